@@ -1,0 +1,46 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier/flat');
+const security = require('eslint-plugin-security');
+const globals = require('globals');
+const layerZones = require('./scripts/layerZones');
+
+const TESTS = ['**/__tests__/**', 'src/test-utils/**', 'src/mocks/**', 'e2e/**'];
+const TOOLING = ['*.js', 'scripts/**', 'bench/**'];
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.build', '**/.expo']),
+  expo,
+  security.configs.recommended,
+  prettier,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    // It flags every lookup table; ours are indexed by union types that tsc checks.
+    rules: { 'security/detect-object-injection': 'off' },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['StyleSheet'], message: 'Use className.' },
+      ],
+    },
+  },
+  {
+    // A gesture builder is handed its callbacks during render, but calls them only on a touch.
+    files: ['src/**/use*Gesture.ts'],
+    rules: { 'react-hooks/refs': 'off' },
+  },
+  {
+    files: [...TESTS, ...TOOLING],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // These files build paths and patterns from the project's own names, never from users' input.
+    rules: {
+      'security/detect-non-literal-fs-filename': 'off',
+      'security/detect-non-literal-regexp': 'off',
+    },
+  },
+]);

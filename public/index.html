@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%" dir="ltr">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* The list has its own pull, so the browser's must not reload the page. */
+      html,
+      body {
+        height: 100%;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      #announcements {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        clip-path: inset(50%);
+        contain: strict;
+        white-space: nowrap;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>The converter needs JavaScript.</noscript>
+    <main id="root"></main>
+    <div id="announcements" role="status" aria-live="polite"></div>
+  </body>
+</html>

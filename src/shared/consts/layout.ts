@@ -1,0 +1,5 @@
+/** The widest that content grows, so a tablet gets a centred column. */
+export const COLUMN_WIDTH = 600;
+
+/** Below this window height, the pinned parts give up padding to the list. */
+export const COMPACT_HEIGHT = 700;

@@ -1,0 +1,80 @@
+export type Scheme = 'light' | 'dark';
+
+// Each is dark enough to carry white text; its other shades are mixed from it.
+export const ACCENTS = {
+  maroon: { name: 'Maroon', fill: '#8A1538' },
+  red: { name: 'Red', fill: '#B8141C' },
+  orange: { name: 'Orange', fill: '#A33F00' },
+  gold: { name: 'Gold', fill: '#755600' },
+  green: { name: 'Green', fill: '#14632F' },
+  teal: { name: 'Teal', fill: '#07616A' },
+  blue: { name: 'Blue', fill: '#1150B0' },
+  indigo: { name: 'Indigo', fill: '#3F36A8' },
+  purple: { name: 'Purple', fill: '#7523A0' },
+  slate: { name: 'Slate', fill: '#3F4957' },
+} as const;
+
+export type AccentId = keyof typeof ACCENTS;
+
+export const ACCENT_IDS = Object.keys(ACCENTS) as [AccentId, ...AccentId[]];
+
+export const DEFAULT_ACCENT: AccentId = 'maroon';
+
+const WHITE = '#FFFFFF';
+
+const NEUTRALS = {
+  light: {
+    ground: WHITE,
+    surface: '#F5F6F8',
+    raised: WHITE,
+    pressed: '#E4E5E8',
+    line: '#EFF0F2',
+    outline: '#828387',
+    ink: '#1B1B1D',
+    muted: '#636366',
+    warning: '#8A5A00',
+    inverse: '#3C3C3E',
+    'on-inverse': WHITE,
+  },
+  dark: {
+    ground: '#121214',
+    surface: '#1C1C1E',
+    raised: '#2C2C30',
+    pressed: '#3C3C3E',
+    line: '#242427',
+    outline: '#828387',
+    ink: '#F5F6F8',
+    muted: '#B0B1B4',
+    warning: '#F8BD34',
+    inverse: '#F5F6F8',
+    'on-inverse': '#1B1B1D',
+  },
+};
+
+function mix(from: string, to: string, share: number) {
+  const channels = [1, 3, 5].map((at) => {
+    const read = (hex: string) => parseInt(hex.slice(at, at + 2), 16);
+    return Math.round(read(from) + (read(to) - read(from)) * share);
+  });
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+export function paletteFor(scheme: Scheme, accentId: AccentId) {
+  const neutrals = NEUTRALS[scheme];
+  const { fill } = ACCENTS[accentId];
+  const isDark = scheme === 'dark';
+  const accent = isDark ? mix(fill, neutrals.ground, 0.12) : fill;
+  return {
+    ...neutrals,
+    scrim: '#00000080',
+    danger: '#C4262C',
+    accent,
+    'accent-selected': mix(accent, WHITE, 0.16),
+    'accent-soft': mix(fill, isDark ? neutrals.surface : WHITE, isDark ? 0.72 : 0.87),
+    'accent-ink': isDark ? mix(fill, WHITE, 0.62) : fill,
+    'on-accent': WHITE,
+    'on-accent-muted': mix(fill, WHITE, 0.88),
+  };
+}
+
+export type Palette = ReturnType<typeof paletteFor>;

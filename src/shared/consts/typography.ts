@@ -1,0 +1,17 @@
+export const FONT_FAMILIES = { regular: 'PlexRegular', semibold: 'PlexSemiBold' } as const;
+
+/** In points, at normal text size. */
+export const FONT_SIZES = {
+  display: 36,
+  largest: 30,
+  large: 24,
+  title: 20,
+  heading: 18,
+  body: 16,
+  note: 14,
+  caption: 12,
+} as const;
+
+export type FontSize = keyof typeof FONT_SIZES;
+
+export const LINE_HEIGHT = 1.35;
