@@ -1,0 +1,12 @@
+import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
+import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { FONT_FAMILIES } from '../consts/typography';
+
+export const loadFonts = () =>
+  loadAsync({
+    [FONT_FAMILIES.regular]: IBMPlexSansArabic_400Regular,
+    [FONT_FAMILIES.semibold]: IBMPlexSansArabic_600SemiBold,
+    ...Ionicons.font,
+  });

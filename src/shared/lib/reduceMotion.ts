@@ -1,0 +1,14 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+// Reanimated's own flag is fixed at launch, so the setting is followed here.
+export const useReduceMotion = create<boolean>(() => false);
+
+export function followReduceMotion() {
+  const update = (isReduced: boolean) => useReduceMotion.setState(isReduced);
+  void AccessibilityInfo.isReduceMotionEnabled().then(update);
+  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', update);
+  return () => subscription.remove();
+}
+
+export const motionDuration = (duration: number) => (useReduceMotion.getState() ? 0 : duration);

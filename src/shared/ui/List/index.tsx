@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { RefObject } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { keepReadingOrder } from './keepReadingOrder';
+
+// With it on, FlashList would scroll to follow a row that is swapped or moved.
+const SCROLL_STAYS_PUT = { disabled: true };
+
+/** Lower rows draw over upper ones, whichever recycled cells they are in. */
+function Cell({ index, style, ...props }: ViewProps & { index: number }) {
+  return <View className="list-cell" style={[style, { zIndex: index }]} {...props} />;
+}
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  ref: RefObject<FlashListRef<Item> | null>;
+}
+
+/** A FlashList of unique strings that is read in the order shown. */
+export function List<Item extends string>({ ref, ...props }: ListProps<Item>) {
+  return (
+    <FlashList
+      ref={ref}
+      keyExtractor={String}
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={SCROLL_STAYS_PUT}
+      showsVerticalScrollIndicator={process.env.EXPO_OS !== 'web'}
+      drawDistance={120}
+      onCommitLayoutEffect={() => keepReadingOrder(ref.current?.getScrollableNode())}
+      {...props}
+    />
+  );
+}

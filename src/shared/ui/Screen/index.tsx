@@ -1,0 +1,20 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ScreenProps extends PropsWithChildren {
+  /** A sheet that the system presents already sits below the status bar. */
+  isSystemSheet?: boolean;
+}
+
+/** The ground and the centred column. Each screen keeps clear of the bottom inset itself. */
+export function Screen({ isSystemSheet, children }: ScreenProps) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 items-center bg-ground"
+      style={{ paddingTop: isSystemSheet ? 0 : top, paddingLeft: left, paddingRight: right }}>
+      <View className="w-full max-w-column flex-1">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+export { AppText, type Tone } from './AppText';
+export { Button } from './Button';
+export { ErrorScreen } from './ErrorScreen';
+export { Flag } from './Flag';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { List } from './List';
+export { MotionView } from './MotionView';
+export { useMotion, type Motion } from './MotionView/motion';
+export { PinnedText } from './PinnedText';
+export { Screen } from './Screen';
+export { Sheet } from './Sheet';
+export { PaletteContext, ThemeScope, usePalette } from './ThemeScope';
+export { TitleBar } from './TitleBar';
+export { ToastHost } from './ToastHost';
