@@ -1,0 +1,14 @@
+export { MAX_WHOLE_DIGITS, type AmountKey, type Digit, type Refusal } from './lib/amount';
+export { selectAmount, swapBase, typeKey } from './model/amountActions';
+export {
+  acknowledgeArrival,
+  addCurrency,
+  forgetRemoval,
+  isListed,
+  moveCurrency,
+  removeCurrency,
+  resetList,
+  undoRemoval,
+} from './model/listActions';
+export { loadConverter } from './model/persistence';
+export { getListedCodes, useConverter } from './model/useConverter';

@@ -1,0 +1,9 @@
+export { hapticTick } from './lib/hapticTick';
+export { followNumberStyle, useNumberStyle } from './model/useNumberStyle';
+export {
+  changePreferences,
+  loadPreferences,
+  THEMES,
+  usePreferences,
+  type Preferences,
+} from './model/usePreferences';

@@ -1,0 +1,11 @@
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { numberStyleOf, type NumberStyle } from '~/entity/currency';
+import { onReturn } from '~/shared/lib/appState';
+
+const readNumberStyle = () => numberStyleOf(getLocales()[0]);
+
+export const useNumberStyle = create<NumberStyle>(readNumberStyle);
+
+/** Android keeps an app running while its user changes region in the system's settings. */
+export const followNumberStyle = () => onReturn(() => useNumberStyle.setState(readNumberStyle()));
