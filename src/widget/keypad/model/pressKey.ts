@@ -1,0 +1,19 @@
+import { MAX_WHOLE_DIGITS, typeKey, useConverter, type AmountKey } from '~/entity/converter';
+import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { hapticTick, useNumberStyle } from '~/entity/preferences';
+import { announce } from '~/shared/lib/announce';
+import { showToast } from '~/shared/lib/showToast';
+
+const LIMITS = {
+  wholeDigits: () => `An amount takes up to ${MAX_WHOLE_DIGITS} digits`,
+  decimals: (code: CurrencyCode) => `${code} has ${CURRENCIES[code].decimals || 'no'} decimals`,
+  secondDecimalSign: () => 'The amount already has a decimal sign',
+};
+
+export function pressKey(key: AmountKey) {
+  const refusal = typeKey(key);
+  const { amountText, baseCode } = useConverter.getState();
+  hapticTick();
+  if (refusal) showToast({ icon: 'information-circle-outline', title: LIMITS[refusal](baseCode) });
+  else announce(speakAmount(amountText, baseCode, useNumberStyle.getState()));
+}

@@ -1,0 +1,2 @@
+/** React Native gives no key events outside a text field; the browser's twin has them. */
+export const usePhysicalKeys = () => undefined;

@@ -1,0 +1,20 @@
+import { useFocusEffect } from 'expo-router';
+import { useNumberStyle } from '~/entity/preferences';
+import { keyForKeystroke } from '../lib/keyForKeystroke';
+import { pressKey } from './pressKey';
+
+function onKeyDown(event: KeyboardEvent) {
+  const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
+  const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
+  const key = keyForKeystroke(event, useNumberStyle.getState());
+  if (!key || isShortcut || isInSheet) return;
+  event.preventDefault();
+  pressKey(key);
+}
+
+function listen() {
+  window.addEventListener('keydown', onKeyDown);
+  return () => window.removeEventListener('keydown', onKeyDown);
+}
+
+export const usePhysicalKeys = () => useFocusEffect(listen);
