@@ -1,0 +1,35 @@
+import type { CurrencyCode } from '~/entity/currency';
+
+export interface Drag {
+  code: CurrencyCode;
+  from: number;
+  to: number;
+  height: number;
+}
+
+const EDGE_ZONE = 56;
+const TOP_SPEED = 0.9;
+
+export const clamp = (value: number, least: number, most: number) =>
+  Math.min(Math.max(value, least), most);
+
+/** The position of the row that lies under a point of the list's content. */
+export const positionAt = (y: number, rowTops: number[]) =>
+  Math.max(rowTops.filter((top) => top <= y).length - 1, 0);
+
+/** How far a row steps aside to open a gap for the dragged one. */
+export function sidestep(position: number, drag: Drag | null) {
+  if (!drag) return 0;
+  if (position > drag.from && position <= drag.to) return -drag.height;
+  return position < drag.from && position >= drag.to ? drag.height : 0;
+}
+
+/**
+ * Points a millisecond to scroll while a row is held near an edge. Only the edge that the finger
+ * has moved towards counts, so lifting a row that already lies at one scrolls nothing.
+ */
+export function edgeScrollSpeed(y: number, travelled: number, viewportHeight: number) {
+  const zone = Math.min(EDGE_ZONE, viewportHeight / 3);
+  const depth = travelled < 0 ? zone - y : y - (viewportHeight - zone);
+  return Math.sign(travelled) * clamp(depth / zone, 0, 1) ** 2 * TOP_SPEED;
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { CURRENCIES } from '~/entity/currency';
+import { Button, Sheet } from '~/shared/ui';
+import type { ActionsButtonProps } from './props';
+
+/** A browser has no screen-reader actions, so they sit behind a button that pointers pass through. */
+export function ActionsButton({ code, actions }: ActionsButtonProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { name } = CURRENCIES[code];
+  const close = () => setIsOpen(false);
+  return (
+    <>
+      <button
+        type="button"
+        aria-label={`Actions for ${name}`}
+        aria-haspopup="dialog"
+        className="pointer-events-none absolute inset-y-0 right-0 w-11 rounded -outline-offset-2"
+        onClick={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={name} onClose={close}>
+          {actions.map(({ label, run }) => (
+            <Button
+              key={label}
+              label={label}
+              variant="neutral"
+              onPress={() => {
+                close();
+                run(code);
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

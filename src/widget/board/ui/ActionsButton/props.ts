@@ -1,0 +1,7 @@
+import type { CurrencyCode } from '~/entity/currency';
+import type { RowAction } from '../../model/rowActions';
+
+export interface ActionsButtonProps {
+  code: CurrencyCode;
+  actions: RowAction[];
+}
