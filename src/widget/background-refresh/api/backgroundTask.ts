@@ -1,0 +1,25 @@
+import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
+import { defineTask } from 'expo-task-manager';
+import { HOUR, SECOND } from '~/shared/consts/time';
+import { refreshInBackground } from '../model/refreshInBackground';
+
+const TASK = 'refresh-rates';
+
+const RESULTS = {
+  updated: BackgroundFetchResult.NewData,
+  skipped: BackgroundFetchResult.NoData,
+  failed: BackgroundFetchResult.Failed,
+};
+
+// At module scope, because the system unregisters a task that it finds undefined.
+defineTask(TASK, async () => RESULTS[await refreshInBackground()]);
+
+export function scheduleBackgroundRefresh() {
+  const options = {
+    minimumInterval: (6 * HOUR) / SECOND,
+    stopOnTerminate: false,
+    startOnBoot: true,
+  };
+  // Expo Go and restricted phones refuse; the refresh on return covers them.
+  registerTaskAsync(TASK, options).catch(() => undefined);
+}

@@ -1,0 +1,2 @@
+/** A closed tab runs nothing; the refresh on return covers the browser. */
+export const scheduleBackgroundRefresh = () => undefined;
