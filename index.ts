@@ -1,0 +1,3 @@
+// The task comes first: the system may start the app for it alone, and routes load lazily.
+import '~/widget/background-refresh';
+import 'expo-router/entry';

@@ -1,0 +1,1 @@
+export { AddCurrencyPage } from './ui/AddCurrencyPage';

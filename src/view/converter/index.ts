@@ -1,0 +1,1 @@
+export { ConverterPage } from './ui/ConverterPage';

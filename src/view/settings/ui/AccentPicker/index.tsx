@@ -1,0 +1,31 @@
+import { Pressable, View } from 'react-native';
+import { changePreferences, usePreferences } from '~/entity/preferences';
+import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
+import { AppText, Icon } from '~/shared/ui';
+
+export function AccentPicker() {
+  const chosen = usePreferences((state) => state.accent);
+  return (
+    <View role="radiogroup" aria-label="Accent" className="flex-row flex-wrap gap-y-2">
+      {ACCENT_IDS.map((accent) => (
+        <Pressable
+          key={accent}
+          testID={`accent-${accent}`}
+          role="radio"
+          aria-label={ACCENTS[accent].name}
+          aria-checked={accent === chosen}
+          className="min-w-[20%] items-center gap-1 rounded px-1 active:opacity-70"
+          onPress={() => changePreferences({ accent })}>
+          <View
+            className="size-11 items-center justify-center rounded-full"
+            style={{ backgroundColor: ACCENTS[accent].fill }}>
+            {accent === chosen && <Icon name="checkmark" tone="on-accent" />}
+          </View>
+          <AppText size="caption" tone={accent === chosen ? 'ink' : 'muted'}>
+            {ACCENTS[accent].name}
+          </AppText>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+import { changePreferences, hapticTick, usePreferences } from '~/entity/preferences';
+import { AppText } from '~/shared/ui';
+
+/** The whole row is the switch, as the system's own control is under 44 points tall. */
+export function HapticsSwitch() {
+  const isOn = usePreferences((state) => state.haptics);
+
+  function toggle() {
+    changePreferences({ haptics: !isOn });
+    hapticTick();
+  }
+
+  return (
+    <Pressable
+      testID="haptics"
+      role="switch"
+      aria-checked={isOn}
+      className="min-h-13 flex-row items-center gap-4 active:opacity-70"
+      onPress={toggle}>
+      <AppText isStrong className="flex-1">
+        Haptics
+      </AppText>
+      <View
+        className={clsx(
+          'w-13 rounded-full p-1',
+          isOn ? 'items-end bg-accent-ink' : 'items-start bg-outline'
+        )}>
+        <View className="size-6 rounded-full bg-ground" />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,33 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+import { changePreferences, THEMES, usePreferences } from '~/entity/preferences';
+import { AppText } from '~/shared/ui';
+
+const LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
+
+export function ThemePicker() {
+  const chosen = usePreferences((state) => state.theme);
+  return (
+    <View
+      role="radiogroup"
+      aria-label="Theme"
+      className="flex-row flex-wrap gap-1 rounded bg-surface p-1">
+      {THEMES.map((theme) => (
+        <Pressable
+          key={theme}
+          testID={`theme-${theme}`}
+          role="radio"
+          aria-checked={theme === chosen}
+          className={clsx(
+            'min-h-11 min-w-[30%] grow items-center justify-center rounded-sm px-3 active:opacity-70',
+            theme === chosen ? 'bg-accent' : 'bg-surface'
+          )}
+          onPress={() => changePreferences({ theme })}>
+          <AppText tone={theme === chosen ? 'on-accent' : 'ink'} isStrong={theme === chosen}>
+            {LABELS[theme]}
+          </AppText>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

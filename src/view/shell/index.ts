@@ -1,0 +1,3 @@
+export { useLaunch } from './model/useLaunch';
+export { AppStack } from './ui/AppStack';
+export { AppTheme } from './ui/AppTheme';

@@ -1,0 +1,24 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { usePreferences } from '~/entity/preferences';
+import { paletteFor } from '~/shared/consts/palette';
+import { PaletteContext, ThemeScope } from '~/shared/ui';
+
+export function AppTheme({ children }: PropsWithChildren) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = usePreferences(({ theme }) => (theme === 'system' ? systemScheme : theme));
+  const accent = usePreferences((state) => state.accent);
+  const palette = useMemo(() => paletteFor(scheme, accent), [scheme, accent]);
+
+  // The window's own colour shows behind screen transitions and while rotating.
+  useEffect(() => void setBackgroundColorAsync(palette.ground), [palette.ground]);
+
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemeScope>{children}</ThemeScope>
+    </PaletteContext>
+  );
+}
