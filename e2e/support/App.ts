@@ -1,0 +1,129 @@
+import type { CDPSession, Page } from '@playwright/test';
+import { createStandIn } from '../../src/mocks/createStandIn';
+import { snapshotAt, storageKey, toEntries } from '../../src/mocks/records';
+import { Finger } from './Finger';
+
+const KEY_NAMES: Record<string, string> = { '.': 'decimal', '<': 'backspace', C: 'clear' };
+
+/** The web build in one page, with the stand-in as its only way out. */
+export class App {
+  /** How far the page's clock is ahead of the real one. */
+  private skew = 0;
+  readonly standIn = createStandIn(() => this.now());
+  readonly finger: Finger;
+  /** Every request for another origin. */
+  readonly outbound: { method: string; url: string; headers: Record<string, string> }[] = [];
+
+  private constructor(
+    readonly page: Page,
+    readonly session: CDPSession,
+    readonly url: string
+  ) {
+    this.finger = new Finger(page, session);
+  }
+
+  static async attach(page: Page, url: string) {
+    const app = new App(page, await page.context().newCDPSession(page), url);
+    await page.route(
+      (target) => target.origin !== url,
+      async (route) => {
+        const request = route.request();
+        app.outbound.push({
+          method: request.method(),
+          url: request.url(),
+          headers: request.headers(),
+        });
+        const isRates = request.url() === 'https://open.er-api.com/v6/latest/USD';
+        const reply = isRates ? await app.standIn.reply() : null;
+        const headers = { 'Access-Control-Allow-Origin': '*' };
+        await (reply ? route.fulfill({ ...reply, headers }) : route.abort('internetdisconnected'));
+      }
+    );
+    return app;
+  }
+
+  now = () => Date.now() + this.skew;
+
+  id = (testId: string) => this.page.getByTestId(testId);
+
+  /** Fills storage, then opens the app. Unless a test says otherwise, the rates are fresh. */
+  async launch(records: Record<string, unknown> = {}, path = '/') {
+    const stored = Object.entries({ snapshot: snapshotAt(this.now()), ...records });
+    await this.page.goto(`${this.url}/metadata.json`);
+    await this.page.evaluate(
+      (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+      toEntries(Object.fromEntries(stored.filter(([, data]) => data !== null)))
+    );
+    await this.page.goto(this.url + path);
+    await this.id(path === '/' ? 'base-code' : 'back').waitFor();
+  }
+
+  async relaunch() {
+    await this.page.reload();
+    await this.page.getByRole('button').first().waitFor();
+  }
+
+  stored(name: string) {
+    return this.page.evaluate(
+      (key) => JSON.parse(localStorage.getItem(key) ?? '{}').data,
+      storageKey(name)
+    );
+  }
+
+  /** Taps keys: digits, "." for the decimal key, "<" for backspace and "C" for clear. */
+  async type(keys: string) {
+    for (const key of keys) await this.id(`key-${KEY_NAMES[key] ?? key}`).tap();
+  }
+
+  setVisibility(state: 'hidden' | 'visible') {
+    return this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
+  /** Moves the date without firing timers, as happens to a suspended app. */
+  async shiftClock(span: number) {
+    this.skew += span;
+    await this.page.clock.setSystemTime(this.now());
+  }
+
+  async returnAfter(span: number) {
+    await this.setVisibility('hidden');
+    await this.shiftClock(span);
+    await this.setVisibility('visible');
+  }
+
+  pull() {
+    return this.finger.slide(this.page.locator('[data-testid^="row-"]').first(), 0, 140);
+  }
+
+  scrollList(top: number) {
+    return this.id('list').evaluate((list, y) => void (list.scrollTop = y), top);
+  }
+
+  scrollTop() {
+    return this.id('list').evaluate((list) => list.scrollTop);
+  }
+
+  /** The codes of the rows that are drawn, in document order and as seen from top to bottom. */
+  rowOrder() {
+    return this.page.locator('[data-testid^="row-"]').evaluateAll((rows) => {
+      const found = rows.map((row) => ({
+        code: row.getAttribute('data-testid')?.slice(4),
+        top: row.getBoundingClientRect().top,
+      }));
+      const read = found.map(({ code }) => code);
+      return { read, shown: found.sort((a, b) => a.top - b.top).map(({ code }) => code) };
+    });
+  }
+
+  async firstRows(count: number) {
+    return (await this.rowOrder()).shown.slice(0, count).join(' ');
+  }
+
+  /** Sets the browser's own font size, as its settings would. */
+  setTextScale(scale: number) {
+    return this.session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  }
+}

@@ -1,0 +1,51 @@
+import { STAND_IN_RATES } from './standInRates';
+
+export interface Reply {
+  status: number;
+  contentType: string;
+  body: string;
+}
+
+/** Makes the provider's reply for a moment on the test's clock; null is a dropped connection. */
+export type Answer = (now: number) => Reply | null;
+
+const json = (body: string, status = 200) => ({ status, contentType: 'application/json', body });
+
+const successBody = (now: number, rates: object = {}, fields: object = {}) =>
+  JSON.stringify({
+    result: 'success',
+    base_code: 'USD',
+    time_last_update_unix: Math.floor(now / 1000),
+    time_next_update_unix: Math.floor(now / 1000) + 86400,
+    time_eol_unix: 0,
+    rates: { ...STAND_IN_RATES, XAU: 0.0003, ...rates },
+    ...fields,
+  });
+
+export const success =
+  (rates?: object, fields?: object): Answer =>
+  (now) =>
+    json(successBody(now, rates, fields));
+
+export const noAnswer: Answer = () => null;
+export const serverError: Answer = () => json('{}', 503);
+export const rateLimited: Answer = () => json('{}', 429);
+
+/** Every kind of reply that must leave the old rates in place. */
+export const BAD_ANSWERS: Record<string, Answer> = {
+  'an error with HTTP 200': () => json('{"result":"error","error-type":"unknown-code"}'),
+  'a 429': rateLimited,
+  'a 5xx': serverError,
+  'an HTML page': () => ({ status: 200, contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' }),
+  'an empty body': () => json(''),
+  'a cut-off body': (now) => json(successBody(now).slice(0, 400)),
+  'another base': success({}, { base_code: 'EUR' }),
+  'a missing date': success({}, { time_last_update_unix: undefined }),
+  'a date in milliseconds': (now) => json(successBody(now, {}, { time_last_update_unix: now })),
+  'a listed rate that is missing': success({ EUR: undefined }),
+  'a listed rate that is zero': success({ EUR: 0 }),
+  'a listed rate that is negative': success({ EUR: -0.88 }),
+  'a listed rate that is text': success({ EUR: '0.88' }),
+  'a listed rate that is infinite': (now) =>
+    json(successBody(now, { EUR: 'huge' }).replace('"huge"', '1e999')),
+};
