@@ -9,7 +9,7 @@ const TESTS = ['**/__tests__/**', 'src/test-utils/**', 'src/mocks/**', 'e2e/**']
 const TOOLING = ['*.js', 'scripts/**', 'bench/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.build', '**/.expo']),
+  globalIgnores(['**/dist', '.build', '**/.expo']),
   expo,
   security.configs.recommended,
   prettier,

@@ -6,6 +6,7 @@ export { expect };
 
 export const test = base.extend<{ app: App }, { siteUrl: string }>({
   siteUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from this pattern
     async ({}, provide) => {
       const site = await listen(webBuild('dist'));
       await provide(site.url);
