@@ -11,6 +11,8 @@ config.transformer.getTransformOptions = async () => ({
 // Metro bakes the rates address into cached modules: a demo's must never reach a release.
 config.cacheVersion = `app:${process.env.EXPO_PUBLIC_RATES_URL ?? ''}`;
 
+config.resolver.assetExts.push('woff2');
+
 // The browser animates by itself (see MotionView), and Reanimated is optional to the rest.
 config.resolver.resolveRequest = (context, name, platform) =>
   platform === 'web' && name === 'react-native-reanimated'

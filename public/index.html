@@ -21,6 +21,7 @@
       #announcements {
         position: fixed;
         top: 0;
+        left: 0;
         width: 1px;
         height: 1px;
         clip-path: inset(50%);
@@ -33,5 +34,9 @@
     <noscript>The converter needs JavaScript.</noscript>
     <main id="root"></main>
     <div id="announcements" role="status" aria-live="polite"></div>
+    <script>
+      // Loads the browser's locale data while it would otherwise wait for the bundle.
+      (0).toLocaleString();
+    </script>
   </body>
 </html>

@@ -1,14 +1,17 @@
 import '../../global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { loadFonts } from '~/shared/lib/loadFonts';
 import { AppStack, AppTheme, useLaunch } from '~/view/shell';
 
 export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
 
 void preventAutoHideAsync();
+// Started here, the fonts load while the router sets itself up.
+const fonts = loadFonts();
 
 export default function RootLayout() {
-  if (!useLaunch()) return null;
+  if (!useLaunch(fonts)) return null;
   return (
     <GestureHandlerRootView>
       <AppTheme>

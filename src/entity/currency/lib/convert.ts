@@ -6,11 +6,13 @@ export type Rates = Partial<Record<CurrencyCode, number>>;
 
 const UNIT_RATE_DIGITS = 4;
 
-// Division is the only inexact step. It rounds to a whole number, so each result rounds once.
-const Decimal = BigNumber.clone({ DECIMAL_PLACES: 0, ROUNDING_MODE: BigNumber.ROUND_HALF_UP });
+const Decimal = BigNumber.clone({ ROUNDING_MODE: BigNumber.ROUND_HALF_UP });
 
-const divide = (dividend: BigNumber, divisor: number, places: number) =>
-  dividend.shiftedBy(places).div(divisor).shiftedBy(-places);
+/** Division is the only inexact step, and it rounds straight to the places wanted: just once. */
+function divide(dividend: BigNumber, divisor: number, places: number) {
+  Decimal.set({ DECIMAL_PLACES: places });
+  return dividend.div(divisor);
+}
 
 const exponentOf = (value: BigNumber) => value.e ?? 0;
 

@@ -17,7 +17,7 @@ export function formatAmount(amount: string, style: NumberStyle) {
 export const formatForClipboard = (amount: string, style: NumberStyle) =>
   (amount || '0').replace(/\.$/, '').replace('.', style.decimalSeparator);
 
-export function speakAmount(amount: string, code: CurrencyCode, style: NumberStyle) {
+export function speakAmount(formatted: string, code: CurrencyCode) {
   const { name, plural } = CURRENCIES[code];
-  return `${formatAmount(amount, style)} ${amount === '1' ? name : plural}`;
+  return `${formatted} ${formatted === '1' ? name : plural}`;
 }

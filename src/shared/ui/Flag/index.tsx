@@ -5,7 +5,7 @@ export function Flag({ emoji }: { emoji: string }) {
     <Text
       aria-hidden
       allowFontScaling={false}
-      className="w-9 text-center text-[26px] leading-[36px] text-ink">
+      className="w-9 text-center font-regular text-[26px] leading-[36px] text-ink">
       {emoji}
     </Text>
   );

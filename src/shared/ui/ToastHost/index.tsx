@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useIsSettled } from '../../lib/useIsSettled';
 import { Icon, type IconName } from '../Icon';
 import { PinnedText } from '../PinnedText';
 
@@ -30,6 +31,7 @@ const LAYOUTS = { message: renderMessage, success: () => null };
 
 /** Toasts show at the foot of its parent, and let touches through. showToast does the speaking. */
 export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }) {
+  if (!useIsSettled()) return null;
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0 overflow-hidden">
       <Toast config={LAYOUTS} position="bottom" bottomOffset={8 + bottomInset} swipeable={false} />

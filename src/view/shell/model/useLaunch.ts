@@ -3,39 +3,41 @@ import { useEffect, useState } from 'react';
 import { loadConverter } from '~/entity/converter';
 import { followNumberStyle, loadPreferences } from '~/entity/preferences';
 import { loadSnapshot } from '~/entity/rates';
-import { loadFonts } from '~/shared/lib/loadFonts';
+
 import { followReduceMotion } from '~/shared/lib/reduceMotion';
+import { settleAfterPaint, useIsSettled } from '~/shared/lib/useIsSettled';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
 import { loadLastReturn, startAutoRefresh } from '~/widget/refresh';
 import { reportStorageTrouble } from './reportStorageTrouble';
 
 /** True once the fonts and every record are in, so the first frame is the user's own screen. */
-export function useLaunch() {
+export function useLaunch(fonts: Promise<void>) {
   const [isReady, setIsReady] = useState(false);
+  const isSettled = useIsSettled();
 
   useEffect(() => {
-    // Settled, not fulfilled: a font that fails to load must not keep the numbers away.
-    void Promise.allSettled([
-      loadFonts(),
+    void Promise.all([
+      fonts,
       loadConverter(),
       loadPreferences(),
       loadSnapshot(),
       loadLastReturn(),
     ]).then(() => setIsReady(true));
-  }, []);
+  }, [fonts]);
 
   useEffect(() => {
     if (!isReady) return;
     hide();
-    scheduleBackgroundRefresh();
-    const stops = [
-      followReduceMotion(),
-      followNumberStyle(),
-      reportStorageTrouble(),
-      startAutoRefresh(),
-    ];
-    return () => stops.forEach((stop) => stop());
+    settleAfterPaint();
+    return followReduceMotion();
   }, [isReady]);
+
+  useEffect(() => {
+    if (!isSettled) return;
+    scheduleBackgroundRefresh();
+    const stops = [followNumberStyle(), reportStorageTrouble(), startAutoRefresh()];
+    return () => stops.forEach((stop) => stop());
+  }, [isSettled]);
 
   return isReady;
 }

@@ -1,6 +1,7 @@
 import { MAX_WHOLE_DIGITS, typeKey, useConverter, type AmountKey } from '~/entity/converter';
-import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { CURRENCIES, formatAmount, speakAmount, type CurrencyCode } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
+import { afterPaint } from '~/shared/lib/afterPaint';
 import { announce } from '~/shared/lib/announce';
 import { showToast } from '~/shared/lib/showToast';
 
@@ -14,6 +15,9 @@ export function pressKey(key: AmountKey) {
   const refusal = typeKey(key);
   const { amountText, baseCode } = useConverter.getState();
   hapticTick();
-  if (refusal) showToast({ icon: 'information-circle-outline', title: LIMITS[refusal](baseCode) });
-  else announce(speakAmount(amountText, baseCode, useNumberStyle.getState()));
+  afterPaint(() => {
+    if (refusal)
+      showToast({ icon: 'information-circle-outline', title: LIMITS[refusal](baseCode) });
+    else announce(speakAmount(formatAmount(amountText, useNumberStyle.getState()), baseCode));
+  });
 }

@@ -10,7 +10,7 @@ import { copyAmount } from '../../model/copyAmount';
 import { BASE_ACTIONS, screenReaderActions } from '../../model/rowActions';
 import { ActionsButton } from '../ActionsButton';
 import { BaseAmount } from '../BaseAmount';
-import { SpokenBase } from '../SpokenBase';
+import { SpokenRow } from '../SpokenRow';
 
 // `inset` is the width that these classes and the amount's own padding take from the line.
 const DENSITIES = {
@@ -46,7 +46,9 @@ export function BaseRow({ motionRef, onLayout }: BaseRowProps) {
 
   return (
     <View className={clsx('z-10', margin)} onLayout={onLayout}>
-      <SpokenBase
+      <SpokenRow
+        testID="base"
+        code={code}
         {...screenReaderActions(BASE_ACTIONS, code)}
         className="rounded-lg active:opacity-90"
         onPress={selectAmount}
@@ -68,10 +70,13 @@ export function BaseRow({ motionRef, onLayout }: BaseRowProps) {
                 </PinnedText>
               </View>
             </View>
-            <BaseAmount room={{ fullSize: size * pinnedScale, besideLabel, onOwnLine }} />
+            <BaseAmount
+              code={code}
+              room={{ fullSize: size * pinnedScale, besideLabel, onOwnLine }}
+            />
           </View>
         </MotionView>
-      </SpokenBase>
+      </SpokenRow>
       <ActionsButton code={code} actions={BASE_ACTIONS} />
     </View>
   );

@@ -1,34 +1,46 @@
-import { useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+import type { CurrencyCode } from '~/entity/currency';
+import { LINE_HEIGHT } from '~/shared/consts/typography';
 import { AppText, MotionView, useMotion, type Tone } from '~/shared/ui';
-
-const FADE = { from: { opacity: 0.55 }, duration: 120 };
+import { fitFigure, type FigureRoom } from '../../lib/fitFigure';
+import { shownAmount, useFigures } from '../../model/useFigures';
+import { Digits } from '../Digits';
 
 interface FigureProps {
-  text: string;
-  /** Which currency the number is in. A recycled row shows its new number without a fade. */
-  subject: string;
-  fontSize: number;
-  lineHeight: number;
+  code: CurrencyCode;
+  room: FigureRoom;
   tone?: Tone;
+  textClassName?: string;
   testID?: string;
 }
 
-/** A number that is right from the first frame, and fades in when it changes. */
-export function Figure({ text, subject, fontSize, lineHeight, ...props }: FigureProps) {
+/** An amount at the end of a wrapping line, sized so that every digit shows. */
+export function Figure({ code, room, tone, textClassName, testID }: FigureProps) {
   const motion = useMotion();
-  const shown = useRef({ text, subject });
-
-  useLayoutEffect(() => {
-    const hasChanged = shown.current.subject === subject && shown.current.text !== text;
-    if (hasChanged) motion.current?.moveTo({}, FADE);
-    shown.current = { text, subject };
-  }, [text, subject, motion]);
-
+  const { fontSize, hasOwnLine } = useFigures(
+    useShallow((figures) => fitFigure(shownAmount(figures, code), room))
+  );
+  // Beside its label a shrinking number keeps its line's height, so typing moves no row.
+  const lineHeight = Math.round((hasOwnLine ? fontSize : room.fullSize) * LINE_HEIGHT);
   return (
-    <MotionView ref={motion}>
-      <AppText isStrong allowFontScaling={false} style={{ fontSize, lineHeight }} {...props}>
-        {text}
-      </AppText>
-    </MotionView>
+    <View
+      className="ml-auto web:block"
+      style={{ width: hasOwnLine ? '100%' : room.besideLabel, height: lineHeight }}>
+      {/* A box of fixed size, so that new digits lay out nothing around them. */}
+      <View className="size-full items-end web:[contain:strict]">
+        <MotionView ref={motion} isBusy>
+          <AppText
+            isStrong
+            testID={testID}
+            tone={tone}
+            className={textClassName}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight }}>
+            <Digits code={code} motion={motion} />
+          </AppText>
+        </MotionView>
+      </View>
+    </View>
   );
 }

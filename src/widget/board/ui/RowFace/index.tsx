@@ -5,13 +5,16 @@ import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import { useRoom } from '~/shared/lib/useRoom';
 import { AppText, Flag, Icon } from '~/shared/ui';
-import { useUnitRate } from '../../model/useFigures';
-import { RowAmount } from '../RowAmount';
+import { useFigures } from '../../model/useFigures';
+import { Figure } from '../Figure';
 
-/** The width that the classes below spend on the margin, the flag and the handle. */
-const FURNITURE_WIDTH = 16 + 36 + 10 + 44;
+// The widths that the classes below spend on the margin and the handle, and on the flag.
+const MARGINS_WIDTH = 16 + 44;
+const FLAG_WIDTH = 36 + 10;
 /** The widest code, and a gap after it. */
 const CODE_WIDTH = 48;
+/** In a window narrower than this, at normal text size, the flag gives its room to the number. */
+const LEAST_WIDTH_FOR_FLAG = 180;
 
 interface RowFaceProps {
   code: CurrencyCode;
@@ -21,9 +24,13 @@ interface RowFaceProps {
 
 export const RowFace = memo(function RowFace({ code, isGhost }: RowFaceProps) {
   const { name, flag } = CURRENCIES[code];
-  const unit = useUnitRate(code);
+  const unitLine = useFigures(({ baseCode, unitRateOf }) => {
+    const rate = unitRateOf(code);
+    return rate === null ? 'Rate unavailable' : `1 ${baseCode} = ${rate} ${code}`;
+  });
   const { width, textScale, isCompact } = useRoom();
-  const onOwnLine = width - FURNITURE_WIDTH;
+  const hasFlag = width / textScale >= LEAST_WIDTH_FOR_FLAG;
+  const onOwnLine = width - MARGINS_WIDTH - (hasFlag ? FLAG_WIDTH : 0);
   const fullSize = FONT_SIZES.title * textScale;
   const idOf = (part: string) => (isGhost ? undefined : `${part}-${code}`);
 
@@ -33,11 +40,11 @@ export const RowFace = memo(function RowFace({ code, isGhost }: RowFaceProps) {
         'ml-4 flex-row items-center border-b border-line',
         isCompact ? 'py-1' : 'py-2'
       )}>
-      <Flag emoji={flag} />
-      <View className="ml-2.5 flex-1">
+      {hasFlag && <Flag emoji={flag} />}
+      <View className={clsx('flex-1', hasFlag && 'ml-2.5')}>
         <View className="flex-row flex-wrap items-center">
           <AppText isStrong>{code}</AppText>
-          <RowAmount
+          <Figure
             testID={idOf('amount')}
             code={code}
             room={{ fullSize, onOwnLine, besideLabel: onOwnLine - CODE_WIDTH * textScale }}
@@ -52,7 +59,7 @@ export const RowFace = memo(function RowFace({ code, isGhost }: RowFaceProps) {
             size="caption"
             tone="muted"
             className="shrink grow text-right">
-            {unit ? `1 ${unit.baseCode} = ${unit.text} ${code}` : 'Rate unavailable'}
+            {unitLine}
           </AppText>
         </View>
       </View>

@@ -1,24 +1,18 @@
 import { Pressable, type PressableProps } from 'react-native';
 import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
-import { useNumberStyle } from '~/entity/preferences';
-import { useConvertedAmount, useUnitRate } from '../../model/useFigures';
+import { useSpokenFigures, type Figures } from '../../model/useFigures';
+
+function labelFor(code: CurrencyCode, { baseCode, amountOf, unitRateOf }: Figures) {
+  const { name } = CURRENCIES[code];
+  const amount = amountOf(code);
+  if (amount === null) return `${name}, Rate unavailable`;
+  const spoken = `${name}, ${speakAmount(amount, code)}`;
+  if (code === baseCode) return `From ${spoken}`;
+  return `${spoken}, 1 ${CURRENCIES[baseCode].name} equals ${unitRateOf(code)}`;
+}
 
 /** A row's target and its one label. It stands apart so that a key redraws none of its children. */
 export function SpokenRow({ code, ...props }: PressableProps & { code: CurrencyCode }) {
-  const amount = useConvertedAmount(code);
-  const unit = useUnitRate(code);
-  const style = useNumberStyle();
-  const value =
-    amount !== null && unit
-      ? `${speakAmount(amount, code, style)}, 1 ${CURRENCIES[unit.baseCode].name} equals ${unit.text}`
-      : 'Rate unavailable';
-
-  return (
-    <Pressable
-      testID={`row-${code}`}
-      role="button"
-      aria-label={`${CURRENCIES[code].name}, ${value}`}
-      {...props}
-    />
-  );
+  const label = useSpokenFigures((figures) => labelFor(code, figures));
+  return <Pressable role="button" aria-label={label} {...props} />;
 }

@@ -1,0 +1,42 @@
+import type { RefObject } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { CurrencyCode } from '~/entity/currency';
+import type { Motion } from '~/shared/ui';
+import type { Reorder } from '../../model/startReorder';
+import { useDragGesture } from '../../model/useDragGesture';
+import { useSwipeGesture } from '../../model/useSwipeGesture';
+
+interface RowGesturesProps {
+  code: CurrencyCode;
+  motion: RefObject<Motion | null>;
+  onLift: (code: CurrencyCode) => Reorder | null;
+  /** Says whether the current touch belongs to a gesture, and so is no tap. */
+  onClaim: (isClaimed: boolean) => void;
+}
+
+// A touch on the handle is neither the row's press nor, in a browser, the list's pull.
+const KEEP_TOUCH = {
+  onStartShouldSetResponder: () => true,
+  onTouchStart: (event: GestureResponderEvent) => event.stopPropagation(),
+};
+
+/** A clear layer over a row. It wraps nothing, so it can join a row that is already under a finger. */
+export function RowGestures({ code, motion, onLift, onClaim }: RowGesturesProps) {
+  const swipe = useSwipeGesture(code, motion, onClaim);
+  const drag = useDragGesture(code, onLift).onFinalize(() => onClaim(true));
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} className="absolute inset-0 flex-row justify-end">
+        <GestureDetector gesture={drag}>
+          <View
+            testID={`handle-${code}`}
+            collapsable={false}
+            className="w-11 web:cursor-grab"
+            {...KEEP_TOUCH}
+          />
+        </GestureDetector>
+      </View>
+    </GestureDetector>
+  );
+}
