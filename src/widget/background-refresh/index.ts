@@ -1,4 +1,6 @@
-// Imported for its effect too: a plain re-export would be loaded only on first use.
-import './api/backgroundTask';
+import { defineBackgroundRefresh, scheduleBackgroundRefresh } from './api/backgroundTask';
 
-export { scheduleBackgroundRefresh } from './api/backgroundTask';
+// At module scope, because the system unregisters a task that it finds undefined.
+defineBackgroundRefresh();
+
+export { scheduleBackgroundRefresh };

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { RefObject } from 'react';
+import { useId, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { keepReadingOrder } from './keepReadingOrder';
 
@@ -20,21 +20,22 @@ function Cell({ index, style, ...props }: ViewProps & { index: number }) {
 }
 
 interface ListProps<Item> extends FlashListProps<Item> {
-  ref: RefObject<FlashListRef<Item> | null>;
+  ref: Ref<FlashListRef<Item>>;
 }
 
 /** A FlashList of unique strings that is read in the order shown. */
-export function List<Item extends string>({ ref, ...props }: ListProps<Item>) {
+export function List<Item extends string>(props: ListProps<Item>) {
+  const id = useId();
   return (
     <FlashList
-      ref={ref}
+      id={id}
       keyExtractor={String}
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={SCROLL_STAYS_PUT}
       showsVerticalScrollIndicator={!IS_BROWSER}
       drawDistance={IS_BROWSER ? BROWSER_DRAW_DISTANCE : undefined}
       overrideProps={FIRST_DRAW}
-      onCommitLayoutEffect={() => keepReadingOrder(ref.current?.getScrollableNode())}
+      onCommitLayoutEffect={() => keepReadingOrder(id)}
       {...props}
     />
   );

@@ -1,17 +1,22 @@
 const positionOf = (cell: HTMLElement) => Number(cell.style.zIndex);
 
+// Moving a cell takes its focus and cancels its drag, so the one last used is never moved.
+let lastUsed: Node | null = null;
+for (const type of ['pointerdown', 'focusin']) {
+  addEventListener(type, ({ target }) => (lastUsed = target as Node), true);
+}
+
 /**
  * FlashList leaves recycled cells where they were in the document, which is the order that Tab and
- * screen readers follow. Moving a cell drops its focus, so the others move around the focused one.
+ * screen readers follow. This puts them in the order shown.
  */
-export function keepReadingOrder(scroller: unknown) {
-  if (!(scroller instanceof HTMLElement)) return;
-  const cells = [...scroller.querySelectorAll<HTMLElement>('.list-cell')].sort(
+export function keepReadingOrder(listId: string) {
+  const cells = [...document.querySelectorAll<HTMLElement>(`[id="${listId}"] .list-cell`)].sort(
     (first, second) => positionOf(first) - positionOf(second)
   );
-  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
-  const pivot = focused >= 0 ? focused : Math.floor(cells.length / 2);
   if (cells.length === 0) return;
+  const used = cells.findIndex((cell) => cell.contains(lastUsed));
+  const pivot = used >= 0 ? used : Math.floor(cells.length / 2);
 
   cells.slice(0, pivot + 1).reduceRight((next, cell) => {
     if (cell.nextSibling !== next) next.before(cell);

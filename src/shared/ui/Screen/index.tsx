@@ -1,3 +1,5 @@
+import { clsx } from 'clsx';
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +12,11 @@ interface ScreenProps extends PropsWithChildren {
 /** The ground and the centred column. Each screen keeps clear of the bottom inset itself. */
 export function Screen({ isSystemSheet, children }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
+  // Hidden from a browser's Tab key and screen readers, but still laid out.
+  const isCovered = !useIsFocused();
   return (
     <View
-      className="flex-1 items-center bg-ground"
+      className={clsx('flex-1 items-center bg-ground', isCovered && 'web:invisible')}
       style={{ paddingTop: isSystemSheet ? 0 : top, paddingLeft: left, paddingRight: right }}>
       <View className="w-full max-w-column flex-1">{children}</View>
     </View>

@@ -11,8 +11,8 @@ const RESULTS = {
   failed: BackgroundFetchResult.Failed,
 };
 
-// At module scope, because the system unregisters a task that it finds undefined.
-defineTask(TASK, async () => RESULTS[await refreshInBackground()]);
+export const defineBackgroundRefresh = () =>
+  defineTask(TASK, async () => RESULTS[await refreshInBackground()]);
 
 export function scheduleBackgroundRefresh() {
   const options = {

@@ -1,2 +1,3 @@
-/** A closed tab runs nothing; the refresh on return covers the browser. */
+// A closed tab runs nothing; the refresh on return covers the browser.
+export const defineBackgroundRefresh = () => undefined;
 export const scheduleBackgroundRefresh = () => undefined;

@@ -10,13 +10,20 @@ export interface FigureRoom {
   fullSize: number;
   besideLabel: number;
   onOwnLine: number;
+  /** What the number's own padding takes from either width. */
+  padding?: number;
 }
 
 /** Sizes a number by its length, so every digit shows from the first frame on any platform. */
-export function fitFigure(text: string, { fullSize, besideLabel, onOwnLine }: FigureRoom) {
+export function fitFigure(
+  text: string,
+  { fullSize, besideLabel, onOwnLine, padding = 0 }: FigureRoom
+) {
   const digits = text.replace(/\D/g, '').length;
   const ems = digits * DIGIT_WIDTH + (text.length - digits) * SIGN_WIDTH;
-  const sizeFor = (width: number) => Math.min(fullSize, Math.floor(width / ems));
+  // Some screens round each glyph's width to a whole pixel.
+  const slack = padding + text.length / 2;
+  const sizeFor = (width: number) => Math.min(fullSize, Math.floor((width - slack) / ems));
   const hasOwnLine = sizeFor(besideLabel) < fullSize * LEAST_INLINE_SHARE;
   return { fontSize: sizeFor(hasOwnLine ? onOwnLine : besideLabel), hasOwnLine };
 }

@@ -21,11 +21,14 @@ export function useTouchPull() {
   }
 
   const handlers = {
-    onTouchStart({ touches, currentTarget }: TouchEvent) {
+    onTouchStart({ touches, target, currentTarget }: TouchEvent) {
       cancel();
       const touch = touches[0];
       const isAtTop = (currentTarget.firstElementChild?.scrollTop ?? 0) <= 0;
-      if (touch && isAtTop) origin.current = { x: touch.pageX, y: touch.pageY, isDownward: false };
+      // What opts out of scrolling, as a drag handle does, opts out of the pull.
+      const canScroll = getComputedStyle(target as Element).touchAction !== 'none';
+      if (touch && isAtTop && canScroll)
+        origin.current = { x: touch.pageX, y: touch.pageY, isDownward: false };
     },
     onTouchMove({ touches }: TouchEvent) {
       const touch = touches[0];

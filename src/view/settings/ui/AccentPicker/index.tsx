@@ -1,19 +1,20 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { changePreferences, usePreferences } from '~/entity/preferences';
 import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
 import { AppText, Icon } from '~/shared/ui';
+import { Choice } from '../Choice';
 
 export function AccentPicker() {
   const chosen = usePreferences((state) => state.accent);
   return (
     <View role="radiogroup" aria-label="Accent" className="flex-row flex-wrap gap-y-2">
       {ACCENT_IDS.map((accent) => (
-        <Pressable
+        <Choice
           key={accent}
           testID={`accent-${accent}`}
           role="radio"
           aria-label={ACCENTS[accent].name}
-          aria-checked={accent === chosen}
+          isChosen={accent === chosen}
           className="min-w-[20%] items-center gap-1 rounded px-1 active:opacity-70"
           onPress={() => changePreferences({ accent })}>
           <View
@@ -24,7 +25,7 @@ export function AccentPicker() {
           <AppText size="caption" tone={accent === chosen ? 'ink' : 'muted'}>
             {ACCENTS[accent].name}
           </AppText>
-        </Pressable>
+        </Choice>
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { changePreferences, hapticTick, usePreferences } from '~/entity/preferences';
 import { AppText } from '~/shared/ui';
+import { Choice } from '../Choice';
 
 /** The whole row is the switch, as the system's own control is under 44 points tall. */
 export function HapticsSwitch() {
@@ -13,10 +14,10 @@ export function HapticsSwitch() {
   }
 
   return (
-    <Pressable
+    <Choice
       testID="haptics"
       role="switch"
-      aria-checked={isOn}
+      isChosen={isOn}
       className="min-h-13 flex-row items-center gap-4 active:opacity-70"
       onPress={toggle}>
       <AppText isStrong className="flex-1">
@@ -29,6 +30,6 @@ export function HapticsSwitch() {
         )}>
         <View className="size-6 rounded-full bg-ground" />
       </View>
-    </Pressable>
+    </Choice>
   );
 }

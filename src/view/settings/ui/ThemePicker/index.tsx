@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { changePreferences, THEMES, usePreferences } from '~/entity/preferences';
 import { AppText } from '~/shared/ui';
+import { Choice } from '../Choice';
 
 const LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
@@ -13,11 +14,11 @@ export function ThemePicker() {
       aria-label="Theme"
       className="flex-row flex-wrap gap-1 rounded bg-surface p-1">
       {THEMES.map((theme) => (
-        <Pressable
+        <Choice
           key={theme}
           testID={`theme-${theme}`}
           role="radio"
-          aria-checked={theme === chosen}
+          isChosen={theme === chosen}
           className={clsx(
             'min-h-11 min-w-[30%] grow items-center justify-center rounded-sm px-3 active:opacity-70',
             theme === chosen ? 'bg-accent' : 'bg-surface'
@@ -26,7 +27,7 @@ export function ThemePicker() {
           <AppText tone={theme === chosen ? 'on-accent' : 'ink'} isStrong={theme === chosen}>
             {LABELS[theme]}
           </AppText>
-        </Pressable>
+        </Choice>
       ))}
     </View>
   );

@@ -4,14 +4,17 @@ import type { CurrencyCode } from '~/entity/currency';
 import type { FigureRoom } from '../../lib/fitFigure';
 import { Figure } from '../Figure';
 
-export function BaseAmount(props: { code: CurrencyCode; room: FigureRoom }) {
+const PADDING = 8 + 8;
+
+export function BaseAmount({ code, room }: { code: CurrencyCode; room: FigureRoom }) {
   const fill = useConverter(({ isSelected }) => (isSelected ? 'bg-accent-selected' : 'bg-accent'));
   return (
     <Figure
       testID="base-amount"
       tone="on-accent"
       textClassName={clsx('rounded px-2', fill)}
-      {...props}
+      code={code}
+      room={{ ...room, padding: PADDING }}
     />
   );
 }

@@ -12,18 +12,18 @@ import { ActionsButton } from '../ActionsButton';
 import { BaseAmount } from '../BaseAmount';
 import { SpokenRow } from '../SpokenRow';
 
-// `inset` is the width that these classes and the amount's own padding take from the line.
+// `inset` is the width that these classes take from the line.
 const DENSITIES = {
   regular: {
     margin: 'px-4 pb-1.5 pt-1.5',
     card: 'min-h-[92px] px-3 py-3',
-    inset: 32 + 24 + 16,
+    inset: 32 + 24,
     size: FONT_SIZES.display,
   },
   compact: {
     margin: 'px-3 pb-0.5',
     card: 'min-h-16 px-2.5 py-1.5',
-    inset: 24 + 20 + 16,
+    inset: 24 + 20,
     size: FONT_SIZES.largest,
   },
 };

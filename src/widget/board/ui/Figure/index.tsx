@@ -28,7 +28,7 @@ export function Figure({ code, room, tone, textClassName, testID }: FigureProps)
       className="ml-auto web:block"
       style={{ width: hasOwnLine ? '100%' : room.besideLabel, height: lineHeight }}>
       {/* A box of fixed size, so that new digits lay out nothing around them. */}
-      <View className="size-full items-end web:[contain:strict]">
+      <View className="size-full items-end web:[contain:size_layout]">
         <MotionView ref={motion} isBusy>
           <AppText
             isStrong

@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { CurrencyCode } from '~/entity/currency';
 import type { Motion } from '~/shared/ui';
@@ -15,11 +15,8 @@ interface RowGesturesProps {
   onClaim: (isClaimed: boolean) => void;
 }
 
-// A touch on the handle is neither the row's press nor, in a browser, the list's pull.
-const KEEP_TOUCH = {
-  onStartShouldSetResponder: () => true,
-  onTouchStart: (event: GestureResponderEvent) => event.stopPropagation(),
-};
+// A touch on the handle is not a press of the row.
+const keepTouch = () => true;
 
 /** A clear layer over a row. It wraps nothing, so it can join a row that is already under a finger. */
 export function RowGestures({ code, motion, onLift, onClaim }: RowGesturesProps) {
@@ -33,7 +30,7 @@ export function RowGestures({ code, motion, onLift, onClaim }: RowGesturesProps)
             testID={`handle-${code}`}
             collapsable={false}
             className="w-11 web:cursor-grab"
-            {...KEEP_TOUCH}
+            onStartShouldSetResponder={keepTouch}
           />
         </GestureDetector>
       </View>
