@@ -1,0 +1,136 @@
+import { selectionAsync } from 'expo-haptics';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { convert } from '~/entity/currency';
+import { SEED } from '~/entity/rates/model/seed';
+import { snapshotAt } from '~/mocks/records';
+import { STAND_IN_RATES } from '~/mocks/standInRates';
+import { MINUTE } from '~/shared/consts/time';
+import {
+  byId,
+  gesture,
+  launch,
+  press,
+  returnAfter,
+  rows,
+  STARTER_ROWS,
+  toast,
+  type,
+  wait,
+} from '~/test-utils/app';
+import { NOW } from '~/test-utils/clock';
+import { phone, spoken } from '~/test-utils/phone';
+import { standIn } from '~/test-utils/provider';
+
+test('check 1: a fresh install offline opens on QAR 100 and built-in rates, and its keys work', async () => {
+  phone.isConnected = false;
+  await launch({ snapshot: null });
+  expect(byId('base-code')).toHaveTextContent('QAR');
+  expect(byId('base-amount')).toHaveTextContent('100');
+  expect(rows()).toBe(STARTER_ROWS);
+  expect(byId('amount-EUR')).toHaveTextContent(convert('100', 'QAR', 'EUR', SEED.rates));
+  expect(byId('freshness')).toHaveTextContent(/Built-in rates from \d+ \w+ 20\d\d/);
+  expect(screen.UNSAFE_queryByProps({ refreshing: true })).toBeNull();
+  expect(standIn.calls).toBe(0);
+
+  await type('364');
+  expect(byId('amount-USD')).toHaveTextContent('100.00');
+});
+
+test('check 2: the Kuwaiti dinar has three decimals, in its row and in its one label', async () => {
+  await launch();
+  expect(byId('amount-KWD')).toHaveTextContent('8.434');
+  expect(byId('unit-KWD')).toHaveTextContent('1 QAR = 0.084 KWD');
+  expect(byId('row-KWD')).toHaveAccessibleName(
+    'Kuwaiti dinar, 8.434 dinars, 1 Qatari riyal equals 0.084'
+  );
+});
+
+test('check 3: the yen has no decimals or decimal key, which works again after it', async () => {
+  await launch();
+  expect(byId('amount-JPY')).toHaveTextContent('4,326');
+  await press('row-JPY');
+  expect(byId('key-decimal')).toBeDisabled();
+
+  await press('row-KWD');
+  await type('.001');
+  expect(byId('base-amount')).toHaveTextContent('0.001');
+});
+
+test('check 4: 10 QAR is 10.09 AED', async () => {
+  await launch();
+  await type('10');
+  expect(byId('amount-AED')).toHaveTextContent('10.09');
+  expect(byId('row-AED')).toHaveAccessibleName(/10\.09 dirhams/);
+  expect(spoken()).toEqual(['1 Qatari riyal', '10 riyals']);
+  expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+test('check 5: a tapped row becomes the base, and the old base takes its slot', async () => {
+  await launch();
+  await press('row-AED');
+  expect(byId('base-code')).toHaveTextContent('AED');
+  expect(byId('base-amount')).toHaveTextContent('100.89');
+  expect(rows()).toBe(STARTER_ROWS.replace('AED', 'QAR'));
+  expect(byId('amount-QAR')).toHaveTextContent('100.00');
+  expect(byId('unit-SAR')).toHaveTextContent('1 AED = 1.02 SAR');
+});
+
+test('a currency without a rate says so and cannot be the base', async () => {
+  await launch({ snapshot: snapshotAt(NOW, { rates: { ...STAND_IN_RATES, GBP: undefined } }) });
+  expect(byId('amount-GBP')).toHaveTextContent('—');
+  expect(byId('unit-GBP')).toHaveTextContent('Rate unavailable');
+  await press('row-GBP');
+  expect(byId('base-code')).toHaveTextContent('QAR');
+});
+
+test('a digit acts as the finger lands, and an erasing key only on a clean release', async () => {
+  await launch();
+  const slippedOff = [{ state: State.BEGAN }, { state: State.FAILED }];
+  gesture('key-7', slippedOff);
+  gesture('key-clear', slippedOff);
+  gesture('key-backspace', slippedOff);
+  expect(byId('base-amount')).toHaveTextContent('7');
+});
+
+test("a screen reader's activation types exactly one digit", async () => {
+  await launch();
+  if (Platform.OS === 'ios') fireEvent(byId('key-4'), 'accessibilityTap');
+  else fireEvent(byId('key-4'), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await wait();
+  expect(byId('base-amount')).toHaveTextContent('4');
+  expect(spoken()).toEqual(['4 riyals']);
+});
+
+test('a refused key names the limit', async () => {
+  await launch();
+  await type('1.234');
+  expect(byId('base-amount')).toHaveTextContent('1.23');
+  expect(toast()).toHaveTextContent(/QAR has 2 decimals/);
+});
+
+test('the amount is selected after a minute away, but not after a glance elsewhere', async () => {
+  await launch();
+  await type('12');
+  await returnAfter(MINUTE - 1000);
+  await type('3');
+  expect(byId('base-amount')).toHaveTextContent('123');
+  await returnAfter(MINUTE);
+  await type('4');
+  expect(byId('base-amount')).toHaveTextContent('4');
+});
+
+test.each([
+  ['ja-JP', '1,234,567.5', '.'],
+  ['en-IN', '12,34,567.5', '.'],
+  ['de-DE', '1.234.567,5', ','],
+  ['ar-QA', '1,234,567.5', '.'],
+])('a phone switched to %s types %s', async (languageTag, expected, sign) => {
+  await launch();
+  phone.languageTag = languageTag;
+  await returnAfter(0);
+  await type('1234567.5');
+  expect(byId('base-amount')).toHaveTextContent(expected);
+  expect(byId('key-decimal')).toHaveTextContent(sign);
+});

@@ -1,0 +1,18 @@
+import { numberStyleOf } from '~/entity/currency';
+import { keyForKeystroke } from '../keyForKeystroke';
+
+test.each([
+  ['en-QA', '7', 'Digit7', '7'],
+  ['ar-QA', '٧', 'Digit7', '7'],
+  ['ar-QA', '٫', 'Period', 'decimal'],
+  ['en-QA', '.', 'Period', 'decimal'],
+  ['en-QA', ',', 'Comma', null],
+  ['de-DE', ',', 'Comma', 'decimal'],
+  ['de-DE', '.', 'Period', null],
+  ['de-DE', '.', 'NumpadDecimal', 'decimal'],
+  ['fr-FR', '.', 'Period', 'decimal'],
+  ['en-QA', 'F1', 'F1', null],
+  ['en-QA', ' ', 'Space', null],
+])('in %s, "%s" on %s is %s', (languageTag, key, code, expected) => {
+  expect(keyForKeystroke({ key, code }, numberStyleOf({ languageTag }))).toBe(expected);
+});

@@ -1,0 +1,230 @@
+import { act, screen } from 'expo-router/testing-library';
+import { noAnswer, rateLimited, serverError, success } from '~/mocks/answers';
+import { snapshotAt } from '~/mocks/records';
+import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
+import {
+  byId,
+  launch,
+  LAUNCH_TIME,
+  press,
+  pull,
+  relaunch,
+  returnAfter,
+  rows,
+  toast,
+  type,
+  wait,
+} from '~/test-utils/app';
+import { NOW, shiftClock } from '~/test-utils/clock';
+import { stored } from '~/test-utils/disk';
+import { runBackgroundTask } from '~/test-utils/nativeMocks';
+import { phone, setAppState, setConnected, spoken } from '~/test-utils/phone';
+import { standIn } from '~/test-utils/provider';
+
+const [OLD_EUROS, NEW_EUROS] = ['25.00', '24.18'];
+const OFFLINE = 'Offline — showing saved rates';
+
+test('check 6: a return after two hours makes one request, and the label reads "just now"', async () => {
+  await launch();
+  await returnAfter(2 * HOUR);
+  expect(standIn.calls).toBe(1);
+  expect(byId('freshness')).toHaveTextContent('Updated just now');
+  expect(byId('amount-EUR')).toHaveTextContent(NEW_EUROS);
+  expect(toast()).toHaveTextContent(/Rates updated/);
+  expect(spoken()).toEqual(['Rates updated']);
+});
+
+test('check 7: a pull with the provider unreachable says so and changes no number', async () => {
+  await launch();
+  standIn.answerWith(noAnswer);
+  await pull();
+  expect(toast()).toHaveTextContent(new RegExp(OFFLINE));
+  expect(spoken()).toEqual([OFFLINE]);
+  expect(byId('amount-EUR')).toHaveTextContent(OLD_EUROS);
+});
+
+test('check 8: rates from 30 hours ago show the warning offline', async () => {
+  phone.isConnected = false;
+  await launch({ snapshot: snapshotAt(NOW - 30 * HOUR) });
+  expect(byId('freshness')).toHaveTextContent('Rates may be out of dateRates from 30 hours ago');
+  expect(screen.getByText('Rates may be out of date').props.className).toContain('text-warning');
+  expect(standIn.calls).toBe(0);
+});
+
+describe.each([
+  ['59 minutes', 59 * MINUTE, 0],
+  ['exactly 60 minutes', HOUR, 0],
+  ['60 minutes and a second', HOUR + SECOND, 1],
+])('with rates %s old', (_, age, requests) => {
+  test(`a return makes ${requests} requests`, async () => {
+    await launch();
+    jest.setSystemTime(NOW);
+    await returnAfter(age);
+    expect(standIn.calls).toBe(requests);
+  });
+
+  test(`a cold launch makes ${requests} requests`, async () => {
+    await launch({ snapshot: snapshotAt(NOW + LAUNCH_TIME - age) });
+    expect(standIn.calls).toBe(requests);
+  });
+});
+
+test('a first launch online replaces the built-in rates', async () => {
+  await launch({ snapshot: null });
+  expect(standIn.calls).toBe(1);
+  expect(stored('snapshot')).toMatchObject({ base: 'USD', source: 'network' });
+  expect(Object.keys(stored('snapshot').rates)).toHaveLength(60);
+});
+
+test('typing goes on under a refresh, which shows no spinner and moves nothing', async () => {
+  await launch();
+  const order = rows();
+  const release = standIn.holdNext();
+  await returnAfter(2 * HOUR);
+  await type('10');
+  expect(screen.UNSAFE_queryByProps({ refreshing: true })).toBeNull();
+  expect(byId('amount-EUR')).toHaveTextContent('2.50');
+
+  release();
+  await wait();
+  await type('0');
+  expect(byId('amount-EUR')).toHaveTextContent(NEW_EUROS);
+  expect(rows()).toBe(order);
+});
+
+test.each([
+  ['Rates updated', success()],
+  ["Couldn't update rates. The rates service has a problem", serverError],
+])(
+  'twenty returns, a pull and the background task at once: one request, one "%s"',
+  async (message, answer) => {
+    await launch();
+    standIn.answerWith(answer);
+    const release = standIn.holdNext();
+    shiftClock(2 * HOUR);
+    const task = runBackgroundTask();
+    for (let count = 0; count < 20; count++) await returnAfter(0);
+    await pull();
+    release();
+    await wait();
+    await task;
+    expect(standIn.calls).toBe(1);
+    expect(spoken()).toEqual([message]);
+    expect(screen.UNSAFE_queryByProps({ refreshing: true })).toBeNull();
+  }
+);
+
+test('a return that found no connection finishes when it comes back', async () => {
+  await launch();
+  phone.isConnected = false;
+  await returnAfter(2 * HOUR);
+  expect(standIn.calls).toBe(0);
+  setConnected(true);
+  await wait();
+  expect(byId('amount-EUR')).toHaveTextContent(NEW_EUROS);
+  expect(spoken()).toEqual([OFFLINE, 'Rates updated']);
+});
+
+test('a connection that carries no data is tried once, not in a loop', async () => {
+  standIn.answerWith(noAnswer);
+  await launch({ snapshot: null });
+  await wait(5 * MINUTE);
+  expect(standIn.calls).toBe(1);
+});
+
+test('unknown connectivity still tries', async () => {
+  phone.isConnected = null;
+  await launch({ snapshot: null });
+  expect(byId('freshness')).toHaveTextContent('Updated just now');
+});
+
+test('returns within ten minutes, relaunches too, try again without repeating the failure', async () => {
+  standIn.answerWith(noAnswer);
+  await launch({ snapshot: null });
+  await returnAfter(9 * MINUTE);
+  await relaunch();
+  expect(standIn.calls).toBe(3);
+  expect(spoken()).toEqual([OFFLINE]);
+
+  await pull();
+  await returnAfter(11 * MINUTE);
+  expect(spoken()).toEqual([OFFLINE, OFFLINE, OFFLINE]);
+
+  standIn.answerWith(serverError);
+  await returnAfter(MINUTE);
+  expect(spoken().at(-1)).toMatch(/^Couldn't update rates/);
+});
+
+test('after a 429, returns wait 20 minutes and a tap on the label does not', async () => {
+  standIn.answerWith(rateLimited);
+  await launch({ snapshot: null });
+  await returnAfter(19 * MINUTE);
+  expect(standIn.calls).toBe(1);
+  await returnAfter(2 * MINUTE);
+  expect(standIn.calls).toBe(2);
+  await press('freshness');
+  expect(standIn.calls).toBe(3);
+});
+
+test.each([
+  ['back', -5 * HOUR],
+  ['forward', 400 * DAY],
+])('a clock set %s holds no refresh off, even after a 429', async (_, span) => {
+  await launch();
+  standIn.answerWith(rateLimited);
+  await pull();
+  await returnAfter(span);
+  expect(standIn.calls).toBe(2);
+  expect(byId('freshness')).not.toHaveTextContent(/-\d|in \d/);
+});
+
+test('a request left hanging blocks no return, and its late answer is ignored', async () => {
+  await launch();
+  standIn.answerWith(success({ EUR: 3.64 }));
+  const release = standIn.holdNext();
+  await returnAfter(2 * HOUR);
+  standIn.answerWith(success());
+  await returnAfter(5 * MINUTE);
+  release();
+  await wait();
+  expect(standIn.calls).toBe(2);
+  expect(byId('amount-EUR')).toHaveTextContent(NEW_EUROS);
+  expect(spoken()).toEqual(['Rates updated']);
+});
+
+test('an answer that lands as a suspended app wakes is not passed off as new', async () => {
+  await launch();
+  const release = standIn.holdNext();
+  await returnAfter(2 * HOUR);
+  act(() => setAppState('background'));
+  shiftClock(DAY);
+  release();
+  await wait();
+  expect(stored('snapshot').fetchedAt).toBe(NOW);
+  expect(spoken()).toEqual([]);
+});
+
+test('the label and the warning follow the clock on screen, with no timer off it', async () => {
+  await launch({
+    snapshot: snapshotAt(NOW, { providerUpdatedAt: (NOW - DAY + 5 * MINUTE) / SECOND }),
+  });
+  await wait(MINUTE);
+  expect(byId('freshness')).toHaveTextContent('Updated 1 minute ago');
+  await wait(4 * MINUTE);
+  expect(byId('freshness')).toHaveTextContent(/Rates may be out of date/);
+
+  act(() => setAppState('background'));
+  expect(jest.getTimerCount()).toBe(0);
+  shiftClock(6 * HOUR);
+  phone.isConnected = false;
+  act(() => setAppState('active'));
+  expect(byId('freshness')).toHaveTextContent(/Rates from 30 hours ago/);
+  await wait();
+});
+
+test('a launch by the system in the background is not a return', async () => {
+  setAppState('background');
+  await launch({ snapshot: null });
+  expect(standIn.calls).toBe(0);
+  expect(stored('lastReturn')).toBeUndefined();
+});
