@@ -1,9 +1,8 @@
 import type { CDPSession, Page } from '@playwright/test';
 import { createStandIn } from '../../src/mocks/createStandIn';
+import { keyIds } from '../../src/mocks/keyIds';
 import { snapshotAt, storageKey, toEntries } from '../../src/mocks/records';
 import { Finger } from './Finger';
-
-const KEY_NAMES: Record<string, string> = { '.': 'decimal', '<': 'backspace', C: 'clear' };
 
 /** The web build in one page, with the stand-in as its only way out. */
 export class App {
@@ -31,7 +30,7 @@ export class App {
         app.outbound.push({
           method: request.method(),
           url: request.url(),
-          headers: request.headers(),
+          headers: await request.allHeaders(),
         });
         const isRates = request.url() === 'https://open.er-api.com/v6/latest/USD';
         const reply = isRates ? await app.standIn.reply() : null;
@@ -70,9 +69,8 @@ export class App {
     );
   }
 
-  /** Taps keys: digits, "." for the decimal key, "<" for backspace and "C" for clear. */
   async type(keys: string) {
-    for (const key of keys) await this.id(`key-${KEY_NAMES[key] ?? key}`).tap();
+    for (const id of keyIds(keys)) await this.id(id).tap();
   }
 
   setVisibility(state: 'hidden' | 'visible') {

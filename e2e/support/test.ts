@@ -16,9 +16,13 @@ export const test = base.extend<{ app: App }, { siteUrl: string }>({
   ],
 
   app: async ({ page, siteUrl }, provide) => {
-    const crashes: Error[] = [];
-    page.on('pageerror', (error) => crashes.push(error));
+    const complaints: string[] = [];
+    page.on('pageerror', (error) => complaints.push(error.message));
+    page.on('console', (message) => {
+      // The browser itself logs each request that the stand-in refuses.
+      if (!message.text().startsWith('Failed to load resource')) complaints.push(message.text());
+    });
     await provide(await App.attach(page, siteUrl));
-    expect(crashes).toEqual([]);
+    expect(complaints).toEqual([]);
   },
 });

@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import { noAnswer } from '../src/mocks/answers';
+import { findLayoutFaults } from './support/findLayoutFaults';
+import { expect, test } from './support/test';
+
+const WINDOWS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 1032, height: 1376 },
+  { width: 1376, height: 1032 },
+];
+
+const LONGEST = {
+  snapshot: null,
+  converter: { baseCode: 'KWD', amountText: '999999999999.999' },
+  list: ['KWD', 'LBP', 'UZS', 'QAR', 'NZD', 'VND'],
+};
+
+for (const viewport of WINDOWS) {
+  for (const scale of [1, 2]) {
+    test.describe(`${viewport.width} × ${viewport.height} at ${scale * 100}% text`, () => {
+      // Indian grouping writes the longest numbers.
+      test.use({ viewport, locale: 'en-IN' });
+
+      test('nothing is cut, overlaps or is too small to tap', async ({ app, page }) => {
+        const expectSoundLayout = () =>
+          expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
+        app.standIn.answerWith(noAnswer);
+        await app.setTextScale(scale);
+        await app.launch(LONGEST);
+        await expect(app.id('unit-LBP')).toHaveCSS('font-size', `${12 * scale}px`);
+        await expectSoundLayout();
+        await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });
+        expect((await app.id('list').boundingBox()).height).toBeGreaterThan(150);
+
+        await app.id('row-LBP').tap();
+        await expect(app.id('base-amount')).toHaveText(/^[\d,]{26}\.\d\d$/);
+        await expectSoundLayout();
+
+        await app.id('open-add').tap();
+        await app.id('option-QAR').waitFor();
+        await expectSoundLayout();
+        await app.id('back').tap();
+        await app.id('open-settings').tap();
+        await app.id('reset').waitFor();
+        await expectSoundLayout();
+      });
+    });
+  }
+}
+
+test('every length of amount fits a 320-point screen', async ({ app, page }) => {
+  await page.setViewportSize(WINDOWS[0]);
+  await app.launch({
+    converter: { baseCode: 'UZS', amountText: '' },
+    list: ['UZS', 'KWD', 'LBP', 'AMD'],
+  });
+  for (const key of '888888888888.88') {
+    await app.type(key);
+    await expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
+  }
+});
+
+for (const theme of ['light', 'dark']) {
+  test(`axe finds nothing on any screen in ${theme}`, async ({ app, page }) => {
+    async function expectAccessible() {
+      await page.waitForTimeout(400);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+    }
+
+    app.standIn.answerWith(noAnswer);
+    await app.launch({ snapshot: null, preferences: { theme }, list: ['QAR', 'AED'] });
+    await expectAccessible();
+    await page.getByRole('button', { name: 'Actions for UAE dirham' }).press('Enter');
+    await expectAccessible();
+    await page.getByRole('button', { name: 'Remove' }).tap();
+    await expectAccessible();
+    await app.id('open-add').tap();
+    await expectAccessible();
+    await app.id('search').fill('zzz');
+    await expectAccessible();
+    await app.id('back').tap();
+    await app.id('open-settings').tap();
+    await expectAccessible();
+    await app.id('reset').tap();
+    await expectAccessible();
+  });
+}

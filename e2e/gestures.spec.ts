@@ -1,0 +1,183 @@
+import { CURRENCY_CODES } from '../src/entity/currency';
+import { centreOf } from './support/Finger';
+import { expect, test } from './support/test';
+
+const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+async function mouseDrag(page, target, dx, dy) {
+  const { x, y } = await centreOf(target);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + dx, y + dy, { steps: 10 });
+  await page.waitForTimeout(150);
+  await page.mouse.up();
+}
+
+/** Nothing was swapped, removed, moved, copied or fetched. */
+async function expectNoEffect(app) {
+  await app.page.waitForTimeout(300);
+  expect(await app.stored('list')).toBeUndefined();
+  await expect(app.id('toast')).toHaveCount(0);
+  expect(app.standIn.calls).toBe(0);
+}
+
+test('check 9: a swiped row goes, and Undo puts it back where it was', async ({ app }) => {
+  await app.launch();
+  await app.finger.slide(app.id('amount-EUR'), -200, 0);
+  await expect(app.id('row-EUR')).toHaveCount(0);
+  expect(await app.firstRows(8)).toBe('AED SAR KWD BHD OMR USD GBP INR');
+  await app.id('undo').tap();
+  expect(await app.firstRows(8)).toBe('AED SAR KWD BHD OMR USD EUR GBP');
+  await expect(app.id('base-code')).toHaveText('QAR');
+});
+
+test('check 10: a row dragged to the top is still there after a restart', async ({ app }) => {
+  await app.launch();
+  await app.scrollList(100);
+  await app.finger.down(app.id('handle-GBP'));
+  await app.finger.move(0, -380);
+  await expect.poll(() => app.scrollTop()).toBe(0);
+  await app.finger.up();
+  await expect.poll(() => app.firstRows(3)).toBe('GBP AED SAR');
+  const { read, shown } = await app.rowOrder();
+  expect(read).toEqual(shown);
+  expect(app.standIn.calls).toBe(0);
+  await app.relaunch();
+  expect(await app.firstRows(3)).toBe('GBP AED SAR');
+});
+
+test('check 11: a long press copies the number, confirms it and swaps nothing', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.type('12500');
+  await app.finger.longPress(app.id('amount-AED'));
+  await expect(app.id('toast')).toContainText('Copied 12611.61');
+  expect(await clipboard(page)).toBe('12611.61');
+  await expect(app.id('base-code')).toHaveText('QAR');
+  await app.finger.longPress(app.id('base-amount'));
+  expect(await clipboard(page)).toBe('12500');
+});
+
+test('a row travels the whole of a 59-row list, and back', async ({ app }) => {
+  await app.launch({ list: CURRENCY_CODES });
+  const end = await app.id('list').evaluate((list) => list.scrollHeight - list.clientHeight);
+  await app.finger.down(app.id('handle-AED'));
+  await app.finger.move(0, 480);
+  await expect.poll(() => app.scrollTop(), { timeout: 20_000 }).toBeGreaterThan(end - 46);
+  await app.finger.up();
+  await expect.poll(async () => (await app.stored('list')).at(-1)).toBe('AED');
+
+  await app.finger.down(app.id('handle-AED'));
+  await app.finger.move(0, -480);
+  await expect.poll(() => app.scrollTop(), { timeout: 20_000 }).toBe(0);
+  await app.finger.up();
+  await expect.poll(() => app.stored('list')).toEqual(CURRENCY_CODES);
+});
+
+test('a mouse swipes and drags, and neither swaps', async ({ app, page }) => {
+  await app.launch();
+  await mouseDrag(page, app.id('amount-SAR'), -200, 0);
+  await mouseDrag(page, app.id('handle-AED'), 0, 120);
+  await mouseDrag(page, app.id('amount-OMR'), -40, 0);
+  await mouseDrag(page, app.id('amount-OMR'), 0, 100);
+  expect(await app.firstRows(4)).toBe('KWD BHD AED OMR');
+  await expect(app.id('base-code')).toHaveText('QAR');
+  await app.id('row-OMR').click();
+  await expect(app.id('base-code')).toHaveText('OMR');
+});
+
+test('a swipe can start on the handle', async ({ app }) => {
+  await app.launch();
+  await app.finger.slide(app.id('handle-SAR'), -200, 3);
+  await expect.poll(() => app.firstRows(3)).toBe('AED KWD BHD');
+});
+
+const IDLE_TOUCHES = {
+  'a scroll, and one back up to the top': async (app) => {
+    await app.finger.slide(app.id('row-USD'), -8, -100);
+    expect(await app.scrollTop()).toBeGreaterThan(50);
+    await app.finger.slide(app.id('row-KWD'), 0, 250);
+  },
+  'a short, slow swipe': async (app) => {
+    await app.finger.down(app.id('amount-SAR'));
+    await app.finger.move(-50, 0);
+    await app.page.waitForTimeout(800);
+    await app.finger.up();
+  },
+  'a swipe that turns back and then down': async (app) => {
+    await app.finger.down(app.id('amount-SAR'));
+    await app.finger.move(-150, 0);
+    await app.finger.move(150, 120);
+    await app.finger.up();
+  },
+  'a swipe to the right': (app) => app.finger.slide(app.id('row-SAR'), 150, 0),
+  'a short pull': (app) => app.finger.slide(app.id('row-SAR'), 0, 40),
+  'a tap on the handle': (app) => app.id('handle-SAR').tap(),
+  'a long press on the handle': (app) => app.finger.longPress(app.id('handle-SAR')),
+  'a drag that the system cancels': async (app) => {
+    await app.finger.down(app.id('handle-AED'));
+    await app.finger.move(0, 150);
+    await app.finger.send('touchCancel', []);
+    await expect(app.id('drag-ghost')).toHaveCount(0);
+  },
+};
+
+for (const [name, touch] of Object.entries(IDLE_TOUCHES)) {
+  test(`${name} triggers nothing`, async ({ app }) => {
+    await app.launch();
+    await touch(app);
+    await expectNoEffect(app);
+  });
+}
+
+test('a drag down from the top is no pull', async ({ app }) => {
+  await app.launch();
+  await app.finger.slide(app.id('handle-AED'), 0, 180);
+  await expect.poll(() => app.firstRows(4)).toBe('SAR KWD BHD AED');
+  expect(app.standIn.calls).toBe(0);
+});
+
+test("recycled rows keep no other's swipe or number, and are read in the order shown", async ({
+  app,
+  page,
+}) => {
+  await app.launch({ list: CURRENCY_CODES });
+  await app.finger.slide(app.id('amount-SAR'), -200, 0);
+  await app.type('7');
+  for (const top of [700, 1500, 3000, 2600, 900, 830, 0]) {
+    await app.scrollList(top);
+    const faults = () =>
+      page.locator('[data-testid^="row-"]').evaluateAll((rows) =>
+        rows.flatMap((row, index) => {
+          const amount = row.querySelector('[data-testid^="amount-"]');
+          const isInPlace = getComputedStyle(row.firstElementChild).transform === 'none';
+          const isInOrder =
+            !index || rows[index - 1].getBoundingClientRect().top < row.getBoundingClientRect().top;
+          return isInPlace && isInOrder && row.ariaLabel.includes(`, ${amount.textContent} `)
+            ? []
+            : [row.ariaLabel];
+        })
+      );
+    await page.waitForTimeout(100);
+    await expect.poll(faults).toEqual([]);
+  }
+});
+
+test("a keyboard reaches every row in order, and each row's actions", async ({ app, page }) => {
+  await app.launch();
+  await app.id('handle-AED').waitFor();
+  await app.id('row-AED').focus();
+  for (const code of 'SAR KWD BHD OMR USD EUR GBP INR PKR EGP TRY JPY THB'.split(' ')) {
+    await app.id(`row-${code}`).waitFor({ state: 'attached' });
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(app.id(`row-${code}`)).toBeFocused();
+  }
+  await page.getByRole('button', { name: 'Actions for Thai baht' }).press('Enter');
+  await page.getByRole('button', { name: 'Move up' }).press('Enter');
+  await expect.poll(async () => (await app.stored('list'))?.slice(-2)).toEqual(['THB', 'JPY']);
+  await app.id('row-THB').press('Enter');
+  await expect(app.id('base-code')).toHaveText('THB');
+});

@@ -1,0 +1,111 @@
+import { CURRENCY_CODES } from '../src/entity/currency';
+import { expect, test } from './support/test';
+
+const DARK_GROUND = 'rgb(18, 18, 20)';
+
+test('check 12: Dark and red outlast a relaunch', async ({ app, page }) => {
+  await app.launch();
+  await app.id('open-settings').tap();
+  await app.id('theme-dark').tap();
+  await app.id('accent-red').tap();
+  await app.relaunch();
+  await expect(app.id('theme-dark')).toBeChecked();
+  await expect(app.id('accent-red')).toBeChecked();
+  await expect(page.locator('body')).toHaveCSS('background-color', DARK_GROUND);
+  await app.id('back').tap();
+  await app.type('1');
+  await expect(app.id('base-amount')).toHaveCSS('background-color', 'rgb(164, 20, 27)');
+});
+
+test('System follows a change while the app is open', async ({ app, page }) => {
+  await app.launch();
+  await expect(app.id('amount-AED')).toHaveCSS('color', 'rgb(27, 27, 29)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(app.id('amount-AED')).toHaveCSS('color', 'rgb(245, 246, 248)');
+});
+
+test('the first tap on a result adds it while the field has focus, and the list scrolls to it', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.id('open-add').tap();
+  await expect(app.id('option-QAR')).toBeDisabled();
+  await app.id('search').fill('(.*');
+  await expect(app.id('options')).toContainText('No currency matches');
+  await app.id('search').fill(' PESO ');
+  await expect(page.locator('[data-testid^="option-"]')).toHaveCount(2);
+  await expect(app.id('search')).toBeFocused();
+  await app.id('option-MXN').tap();
+  await expect(app.id('row-MXN')).toBeInViewport({ ratio: 0.95 });
+});
+
+test('a search from a scrolled list shows its exact code first', async ({ app, page }) => {
+  await app.launch({}, '/add');
+  await app.id('options').evaluate((list) => (list.scrollTop = 2000));
+  await app.id('search').pressSequentially('aud');
+  await expect(page.locator('[data-testid^="option-"]').first()).toHaveAccessibleName(
+    /^Australian/
+  );
+  await expect(app.id('option-AUD')).toBeInViewport();
+});
+
+test('all 60 can be added, and each is scrolled to', async ({ app }) => {
+  test.slow();
+  await app.launch({ list: CURRENCY_CODES.slice(0, 15) });
+  for (const code of CURRENCY_CODES.slice(15)) {
+    await app.id('open-add').tap();
+    await app.id('search').fill(code);
+    await app.id(`option-${code}`).tap();
+    await expect(app.id(`row-${code}`)).toBeInViewport({ ratio: 0.95 });
+  }
+  expect(await app.stored('list')).toEqual(CURRENCY_CODES);
+});
+
+test('the list is where it was left after a visit to Settings', async ({ app }) => {
+  await app.launch({ list: CURRENCY_CODES });
+  await app.scrollList(1500);
+  await app.id('row-YER').waitFor();
+  await app.id('open-settings').tap();
+  await app.id('theme-dark').tap();
+  await app.id('back').tap();
+  await expect(app.id('row-YER')).toBeInViewport();
+  expect(await app.scrollTop()).toBe(1500);
+});
+
+test('an emptied list stays empty, until a confirmed reset', async ({ app, page }) => {
+  await app.launch({ list: ['QAR', 'EUR'] });
+  await app.finger.slide(app.id('amount-EUR'), -200, 0);
+  await expect(page.getByText('Add currencies to compare')).toBeVisible();
+  await app.relaunch();
+  await expect(page.getByText('Add currencies to compare')).toBeVisible();
+  await app.id('open-settings').tap();
+  await app.id('reset').tap();
+  expect(await app.stored('list')).toEqual(['QAR']);
+  await app.id('reset-confirm').tap();
+  await app.id('back').tap();
+  await expect.poll(() => app.firstRows(3)).toBe('AED SAR KWD');
+});
+
+test('Space works the radios and the switch', async ({ app }) => {
+  await app.launch({}, '/settings');
+  await app.id('theme-light').press('Space');
+  await app.id('accent-teal').press('Space');
+  await app.id('haptics').press('Space');
+  await expect
+    .poll(() => app.stored('preferences'))
+    .toEqual({ theme: 'light', accent: 'teal', haptics: false });
+});
+
+for (const path of ['/add', '/settings']) {
+  test(`${path}, opened directly, leads back to the converter`, async ({ app }) => {
+    await app.launch({}, path);
+    await app.id('back').tap();
+    await expect(app.id('amount-AED')).toHaveText('100.89');
+  });
+}
+
+test('an unknown address opens the converter', async ({ app, page }) => {
+  await page.goto(`${app.url}/nowhere`);
+  await expect(app.id('base-code')).toHaveText('QAR');
+});
