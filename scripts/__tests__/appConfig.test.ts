@@ -1,0 +1,58 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+
+const readJson = (...command) =>
+  JSON.parse(execFileSync(process.execPath, [...command, '--json'], { encoding: 'utf8' }));
+
+const config = readJson('scripts/expo.mjs', 'config', '--type', 'introspect');
+const { manifest } = config._internal.modResults.android.manifest;
+const { infoPlist, entitlements } = config._internal.modResults.ios;
+
+/** Gradle merges every native library's own permissions into the app's. */
+function librariesPermissions() {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  return Object.keys(packages)
+    .map((folder) => `${folder}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap((file) => [
+      ...readFileSync(file, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g),
+    ])
+    .map(([, name]) => name);
+}
+
+test('Android asks only for the network, vibration and what the background task needs', () => {
+  const declared = manifest['uses-permission'].map(({ $ }) => $);
+  const removed = declared
+    .filter((entry) => entry['tools:node'] === 'remove')
+    .map((entry) => entry['android:name']);
+  const all = new Set([
+    ...declared.map((entry) => entry['android:name']),
+    ...librariesPermissions(),
+  ]);
+  const asked = [...all]
+    .filter((name) => !removed.includes(name))
+    .map((name) => name.replace('android.permission.', ''));
+  expect(asked.sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'INTERNET',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ]);
+});
+
+test("Android's cloud backup is off", () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('iOS asks for background fetch and no permission or entitlement', () => {
+  expect(infoPlist.UIBackgroundModes).toEqual(['fetch']);
+  expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+  expect(entitlements).toEqual({});
+});
+
+test('phones stay upright and left to right, and an iPad turns', () => {
+  expect(infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+  expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+  expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
