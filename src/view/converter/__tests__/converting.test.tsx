@@ -82,6 +82,7 @@ test('a currency without a rate says so and cannot be the base', async () => {
   expect(byId('amount-GBP')).toHaveTextContent('—');
   expect(byId('unit-GBP')).toHaveTextContent('Rate unavailable');
   await press('row-GBP');
+  expect(toast()).toHaveTextContent(/There is no rate for GBP/);
   expect(byId('base-code')).toHaveTextContent('QAR');
 });
 

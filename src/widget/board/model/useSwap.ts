@@ -6,6 +6,7 @@ import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { announce } from '~/shared/lib/announce';
+import { showToast } from '~/shared/lib/showToast';
 import { useMotion } from '~/shared/ui';
 import { SWAP_DURATION, useBoardMotion } from './boardMotion';
 
@@ -20,6 +21,8 @@ export function useSwap(listRef: RefObject<FlashListRef<CurrencyCode> | null>) {
       const rowTop = listRef.current?.getLayout(list.indexOf(code))?.y ?? 0;
       const scrolled = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
       const distance = baseHeight.current + rowTop - scrolled;
+      if (!getRates()[code])
+        showToast({ icon: 'alert-circle-outline', title: `There is no rate for ${code}` });
       if (!swapBase(code, getRates())) return;
 
       useBoardMotion.setState({ descent: { code: baseCode, distance } });

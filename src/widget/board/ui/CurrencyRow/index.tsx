@@ -40,7 +40,7 @@ export function CurrencyRow({ code, onSwap, onLift }: CurrencyRowProps) {
       <SpokenRow
         testID={`row-${code}`}
         code={code}
-        className="select-none -outline-offset-2"
+        className="min-h-11 select-none -outline-offset-2"
         {...screenReaderActions(ROW_ACTIONS, code)}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
