@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { noAnswer } from '../src/mocks/answers';
 import { findLayoutFaults } from './support/findLayoutFaults';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { server } from '~/mocks/server';
 import { NOW } from './clock';
 import { wipeMemory } from './memory';

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import axios from 'axios';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadSnapshot, useRates } from '~/entity/rates';
 import { BAD_ANSWERS, noAnswer, success } from '~/mocks/answers';
 import { snapshotAt } from '~/mocks/records';

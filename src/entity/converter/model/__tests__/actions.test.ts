@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CURRENCIES, CURRENCY_CODES } from '~/entity/currency';
 import { keyNames } from '~/mocks/keyIds';
 import { STAND_IN_RATES } from '~/mocks/standInRates';

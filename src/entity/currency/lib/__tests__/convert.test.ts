@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SEED } from '~/entity/rates/model/seed';
 import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { exactValue } from '~/test-utils/exactValue';
