@@ -3,7 +3,7 @@ import { COLUMN_WIDTH } from './src/shared/consts/layout';
 import { DEFAULT_ACCENT, paletteFor } from './src/shared/consts/palette';
 import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHT } from './src/shared/consts/typography';
 
-const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16];
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16, 23];
 
 const rem = (points: number) => `${points / 16}rem`;
 

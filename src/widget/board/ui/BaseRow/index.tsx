@@ -16,7 +16,7 @@ import { SpokenRow } from '../SpokenRow';
 const DENSITIES = {
   regular: {
     margin: 'px-4 pb-1.5 pt-1.5',
-    card: 'min-h-[92px] px-3 py-3',
+    card: 'min-h-23 px-3 py-3',
     inset: 32 + 24,
     size: FONT_SIZES.display,
   },
