@@ -3,3 +3,6 @@ export const COLUMN_WIDTH = 600;
 
 /** Below this window height, the pinned parts give up padding to the list. */
 export const COMPACT_HEIGHT = 700;
+
+/** A window's width over its text scale, below which choices stack. */
+export const CROWDED_WIDTH = 280;

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH, COMPACT_HEIGHT } from '../consts/layout';
+import { COLUMN_WIDTH, COMPACT_HEIGHT, CROWDED_WIDTH } from '../consts/layout';
 import { useTextScale } from './useTextScale';
 
 /** How much room the window gives, and how large its text should be. */
@@ -11,6 +11,8 @@ export function useRoom() {
   return {
     width: Math.min(width, COLUMN_WIDTH),
     isCompact: height < COMPACT_HEIGHT,
+    /** Large text on a phone leaves no room for labels side by side. */
+    isCrowded: width / textScale < CROWDED_WIDTH,
     textScale,
     pinnedScale: Math.min(textScale, pinnedLimit),
   };

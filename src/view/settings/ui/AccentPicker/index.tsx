@@ -1,11 +1,14 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, usePreferences } from '~/entity/preferences';
 import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
+import { useRoom } from '~/shared/lib/useRoom';
 import { AppText, Icon } from '~/shared/ui';
 import { Choice } from '../Choice';
 
 export function AccentPicker() {
   const chosen = usePreferences((state) => state.accent);
+  const { isCrowded } = useRoom();
   return (
     <View role="radiogroup" aria-label="Accent" className="flex-row flex-wrap gap-y-2">
       {ACCENT_IDS.map((accent) => (
@@ -15,7 +18,10 @@ export function AccentPicker() {
           role="radio"
           aria-label={ACCENTS[accent].name}
           isChosen={accent === chosen}
-          className="min-w-[20%] items-center gap-1 rounded px-1 active:opacity-70"
+          className={clsx(
+            'items-center gap-1 rounded active:opacity-70',
+            isCrowded ? 'w-[33%]' : 'w-1/5'
+          )}
           onPress={() => changePreferences({ accent })}>
           <View
             className="size-11 items-center justify-center rounded-full"

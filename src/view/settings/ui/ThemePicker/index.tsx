@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, THEMES, usePreferences } from '~/entity/preferences';
+import { useRoom } from '~/shared/lib/useRoom';
 import { AppText } from '~/shared/ui';
 import { Choice } from '../Choice';
 
@@ -8,11 +9,12 @@ const LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
 export function ThemePicker() {
   const chosen = usePreferences((state) => state.theme);
+  const { isCrowded } = useRoom();
   return (
     <View
       role="radiogroup"
       aria-label="Theme"
-      className="flex-row flex-wrap gap-1 rounded bg-surface p-1">
+      className={clsx('gap-1 rounded bg-surface p-1', !isCrowded && 'flex-row')}>
       {THEMES.map((theme) => (
         <Choice
           key={theme}
