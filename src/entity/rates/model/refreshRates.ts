@@ -39,7 +39,9 @@ async function download(startedAt: number, signal: AbortSignal) {
     const snapshot = await fetchRates(signal);
     return isLive(startedAt) ? snapshot : 'timeout';
   } catch (error) {
-    return error instanceof RatesError ? error.failure : 'invalid';
+    const failure = error instanceof RatesError ? error.failure : 'invalid';
+    // Android can report its own timeout as a plain network error.
+    return failure === 'offline' && !isLive(startedAt) ? 'timeout' : failure;
   }
 }
 

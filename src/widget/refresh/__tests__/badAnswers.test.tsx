@@ -1,11 +1,11 @@
 import { act } from 'expo-router/testing-library';
 import { addCurrency, removeCurrency } from '~/entity/converter';
 import { useRates } from '~/entity/rates';
-import { BAD_ANSWERS, success } from '~/mocks/answers';
+import { BAD_ANSWERS, noAnswer, success } from '~/mocks/answers';
 import { snapshotAt } from '~/mocks/records';
 import { HOUR, SECOND } from '~/shared/consts/time';
 import { byId, launch, pull, relaunch, returnAfter, toast, wait } from '~/test-utils/app';
-import { NOW } from '~/test-utils/clock';
+import { NOW, shiftClock } from '~/test-utils/clock';
 import { stored } from '~/test-utils/disk';
 import { netInfo } from '~/test-utils/nativeMocks';
 import { phone, spoken } from '~/test-utils/phone';
@@ -38,6 +38,16 @@ test('a request times out after 10 seconds', async () => {
   await wait(0.5 * SECOND);
   expectOldRatesKept();
   expect(toast()).toHaveTextContent(/took too long/);
+});
+
+test('a timeout that the system reports as a network error is still a timeout', async () => {
+  standIn.answerWith(noAnswer);
+  const release = standIn.holdNext();
+  await launch({ snapshot: OLD, list: FEW_ROWS });
+  shiftClock(10 * SECOND);
+  release();
+  await wait();
+  expectOldRatesKept();
 });
 
 test('the message names the rate that was refused, and the riyal counts even off the list', async () => {

@@ -3,7 +3,7 @@ import { refreshAndReport } from './refreshAndReport';
 
 const usePulls = create(() => ({ waiting: 0 }));
 
-/** Only a refresh that the user asked for shows a spinner. */
+/** Only a refresh that the user asked for shows that it is under way. */
 export const useIsPulling = () => usePulls(({ waiting }) => waiting > 0);
 
 export async function pull() {

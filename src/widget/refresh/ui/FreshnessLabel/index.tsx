@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { Icon, PinnedText } from '~/shared/ui';
-import { pull } from '../../model/pull';
+import { pull, useIsPulling } from '../../model/pull';
 import { useFreshness } from '../../model/useFreshness';
 
 const LOOKS = {
@@ -11,6 +11,7 @@ const LOOKS = {
 export function FreshnessLabel() {
   const { isStale, headline, detail } = useFreshness();
   const { icon, tone } = LOOKS[isStale ? 'stale' : 'fresh'];
+  const isPulling = useIsPulling();
   return (
     <Pressable
       role="button"
@@ -18,7 +19,7 @@ export function FreshnessLabel() {
       accessibilityHint="Refreshes the rates"
       className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       onPress={pull}>
-      <Icon name={icon} size={18} tone={tone} />
+      <Icon name={isPulling ? 'hourglass-outline' : icon} size={18} tone={tone} />
       <View testID="freshness" className="flex-1">
         <PinnedText size="note" tone={tone} isStrong={isStale}>
           {headline}

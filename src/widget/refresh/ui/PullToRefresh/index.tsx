@@ -1,15 +1,25 @@
+import { useState } from 'react';
 import { RefreshControl, type ViewProps } from 'react-native';
 import { usePalette } from '~/shared/ui';
-import { pull, useIsPulling } from '../../model/pull';
+import { pull } from '../../model/pull';
 
 /** A list's refreshControl. Android passes it the list itself, as children. */
 export function PullToRefresh(props: ViewProps) {
   const palette = usePalette();
+  // Only for its own pulls: started by code, iOS's control shifts a scrolled list.
+  const [isPulled, setIsPulled] = useState(false);
+
+  async function refresh() {
+    setIsPulled(true);
+    await pull();
+    setIsPulled(false);
+  }
+
   return (
     <RefreshControl
       {...props}
-      refreshing={useIsPulling()}
-      onRefresh={pull}
+      refreshing={isPulled}
+      onRefresh={refresh}
       tintColor={palette['accent-ink']}
       colors={[palette['accent-ink']]}
       progressBackgroundColor={palette.raised}
