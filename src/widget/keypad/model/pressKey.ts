@@ -1,4 +1,10 @@
-import { MAX_WHOLE_DIGITS, typeKey, useConverter, type AmountKey } from '~/entity/converter';
+import {
+  MAX_WHOLE_DIGITS,
+  typeKey,
+  useConverter,
+  type AmountKey,
+  type Refusal,
+} from '~/entity/converter';
 import { CURRENCIES, formatAmount, speakAmount, type CurrencyCode } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { afterPaint } from '~/shared/lib/afterPaint';
@@ -11,13 +17,14 @@ const LIMITS = {
   secondDecimalSign: () => 'The amount already has a decimal sign',
 };
 
+function respond(refusal: Refusal | null, amountText: string, code: CurrencyCode) {
+  if (refusal) showToast({ icon: 'information-circle-outline', title: LIMITS[refusal](code) });
+  else announce(speakAmount(formatAmount(amountText, useNumberStyle.getState()), code));
+}
+
 export function pressKey(key: AmountKey) {
   const refusal = typeKey(key);
   const { amountText, baseCode } = useConverter.getState();
   hapticTick();
-  afterPaint(() => {
-    if (refusal)
-      showToast({ icon: 'information-circle-outline', title: LIMITS[refusal](baseCode) });
-    else announce(speakAmount(formatAmount(amountText, useNumberStyle.getState()), baseCode));
-  });
+  afterPaint(() => respond(refusal, amountText, baseCode));
 }

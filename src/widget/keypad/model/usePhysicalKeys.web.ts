@@ -9,6 +9,8 @@ function onKeyDown(event: KeyboardEvent) {
   const key = keyForKeystroke(event, useNumberStyle.getState());
   if (!key || isShortcut || isInSheet) return;
   event.preventDefault();
+  // People end an amount with Enter, which would press whatever they clicked last.
+  if (event.target instanceof HTMLElement) event.target.blur();
   pressKey(key);
 }
 

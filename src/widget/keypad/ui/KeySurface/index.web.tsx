@@ -1,9 +1,13 @@
 import { clsx } from 'clsx';
+import { useRef, type SyntheticEvent } from 'react';
 import type { KeySurfaceProps } from './props';
 
-/** Each finger has pointer events of its own, so keys that overlap in time all count. */
+const preventDefault = (event: SyntheticEvent) => event.preventDefault();
+
+/** Each finger has pointer events of its own, while fingers that overlap in time give no click. */
 export function KeySurface(props: KeySurfaceProps) {
   const { actsOn, onAct, label, isDisabled, className, fillClassName, testID, children } = props;
+  const isHeld = useRef(false);
   return (
     <button
       type="button"
@@ -16,13 +20,21 @@ export function KeySurface(props: KeySurfaceProps) {
         className,
         fillClassName
       )}
-      onContextMenu={(event) => event.preventDefault()}
+      onContextMenu={preventDefault}
+      // A key that took the focus from a mouse would be typed again by Enter.
+      onMouseDown={preventDefault}
       onPointerDown={({ button }) => {
-        if (actsOn === 'landing' && button === 0 && !isDisabled) onAct();
+        isHeld.current = button === 0 && !isDisabled;
+        if (isHeld.current && actsOn === 'landing') onAct();
       }}
-      // A click that counts no presses comes from a keyboard or a screen reader, with no landing.
+      onPointerUp={() => {
+        if (isHeld.current && actsOn === 'release') onAct();
+        isHeld.current = false;
+      }}
+      onPointerLeave={() => (isHeld.current = false)}
+      // A click that counts no presses comes from a keyboard or a screen reader, with no pointer.
       onClick={({ detail }) => {
-        if (actsOn === 'release' || detail === 0) onAct();
+        if (detail === 0) onAct();
       }}>
       {children}
     </button>
