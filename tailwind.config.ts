@@ -1,5 +1,5 @@
 import type { Config } from 'tailwindcss';
-import { COLUMN_WIDTH } from './src/shared/consts/layout';
+import { COLUMN_WIDTH, SIDE_KEYPAD_WIDTH } from './src/shared/consts/layout';
 import { DEFAULT_ACCENT, paletteFor } from './src/shared/consts/palette';
 import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHT } from './src/shared/consts/typography';
 
@@ -28,6 +28,7 @@ export default {
     borderRadius: { sm: '8px', DEFAULT: '12px', lg: '20px', full: '9999px' },
     extend: {
       fontFamily: { regular: [FONT_FAMILIES.regular], strong: [FONT_FAMILIES.semibold] },
+      width: { keypad: `${SIDE_KEYPAD_WIDTH}px` },
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },
   },

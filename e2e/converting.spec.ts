@@ -95,6 +95,12 @@ test('two thumbs that overlap both count', async ({ app }) => {
   await app.finger.send('touchStart', [four, nine]);
   await app.finger.up();
   await expect(app.id('base-amount')).toHaveText('49');
+
+  await app.finger.send('touchStart', [four]);
+  await app.finger.send('touchStart', [four, await centreOf(app.id('key-backspace'))]);
+  await app.finger.up();
+  await app.type('1');
+  await expect(app.id('base-amount')).toHaveText('491');
 });
 
 test("a screen reader's click, Enter and a mouse each type exactly once", async ({ app }) => {
@@ -105,6 +111,18 @@ test("a screen reader's click, Enter and a mouse each type exactly once", async 
   await expect(app.id('base-amount')).toHaveText('123');
 });
 
+test('Enter after an amount presses nothing that the mouse clicked before', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.id('row-USD').click();
+  await page.keyboard.type('50\n');
+  await app.id('key-5').click();
+  await page.keyboard.press('Enter');
+  await expect(app.id('base')).toHaveAccessibleName('From US dollar, 505 dollars');
+});
+
 test('physical keys type on the converter, and nowhere else', async ({ app, page }) => {
   await app.launch();
   await page.keyboard.type('1,250.75');
@@ -112,8 +130,10 @@ test('physical keys type on the converter, and nowhere else', async ({ app, page
   await expect(app.id('base-amount')).toHaveText('1,250.7');
 
   await app.id('open-add').tap();
-  await app.id('search').pressSequentially('99');
-  await app.id('back').tap();
+  await expect(app.id('search')).toBeFocused();
+  await page.keyboard.type('99');
+  await page.keyboard.press('Escape');
+  await expect(app.id('keypad')).toBeVisible();
   await expect(app.id('base-amount')).toHaveText('1,250.7');
   await page.keyboard.press('Escape');
   await expect(app.id('base-amount')).toHaveText('0');

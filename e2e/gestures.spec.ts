@@ -88,6 +88,65 @@ test('a mouse swipes and drags, and neither swaps', async ({ app, page }) => {
   await expect(app.id('base-code')).toHaveText('OMR');
 });
 
+test('the first tap after a flick works', async ({ app, page }) => {
+  await app.launch();
+  await app.finger.down(app.id('handle-SAR'));
+  await app.finger.move(-200, 0, 4);
+  await app.finger.up();
+  await page.waitForTimeout(150);
+  await app.id('undo').tap();
+  await expect.poll(() => app.firstRows(2)).toBe('AED SAR');
+});
+
+test('a long press that goes on into a swipe only copies', async ({ app }) => {
+  await app.launch();
+  await app.finger.down(app.id('amount-USD'));
+  await expect(app.id('toast')).toContainText('Copied');
+  await app.finger.move(-200, 0);
+  await app.finger.up();
+  await app.page.waitForTimeout(200);
+  expect(await app.stored('list')).toBeUndefined();
+});
+
+test('a double tap on Undo, a search result or Back acts once', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch();
+  async function doubleTap(testId) {
+    const spot = await centreOf(app.id(testId));
+    // Timers stand still, so a slow machine cannot stretch the two taps apart.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+    await page.touchscreen.tap(spot.x, spot.y);
+    await app.id(testId).waitFor({ state: 'detached' });
+    await page.touchscreen.tap(spot.x, spot.y);
+    await page.clock.resume();
+  }
+  await app.finger.slide(app.id('amount-SAR'), -200, 0);
+  await doubleTap('undo');
+  await app.id('open-add').tap();
+  await doubleTap('option-CHF');
+  await app.id('open-settings').tap();
+  await doubleTap('back');
+  await expect(app.id('base')).toHaveAccessibleName('From Qatari riyal, 100 riyals');
+  expect(app.standIn.calls).toBe(0);
+});
+
+test('a row drops where it is seen after the wheel has scrolled under it', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  const { x, y } = await centreOf(app.id('handle-AED'));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y + 120, { steps: 5 });
+  await app.scrollList(300);
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+  await expect
+    .poll(async () => (await app.stored('list'))?.slice(7, 10))
+    .toEqual(['GBP', 'AED', 'INR']);
+});
+
 test('a swipe can start on the handle', async ({ app }) => {
   await app.launch();
   await app.finger.slide(app.id('handle-SAR'), -200, 3);

@@ -62,7 +62,9 @@ test('all 60 can be added, and each is scrolled to', async ({ app }) => {
   expect(await app.stored('list')).toEqual(CURRENCY_CODES);
 });
 
-test('the list is where it was left after a visit to Settings', async ({ app }) => {
+test('the list is where it was left after Settings, and at its top after a reset', async ({
+  app,
+}) => {
   await app.launch({ list: CURRENCY_CODES });
   await app.scrollList(1500);
   await app.id('row-YER').waitFor();
@@ -71,6 +73,12 @@ test('the list is where it was left after a visit to Settings', async ({ app }) 
   await app.id('back').tap();
   await expect(app.id('row-YER')).toBeInViewport();
   expect(await app.scrollTop()).toBe(1500);
+
+  await app.id('open-settings').tap();
+  await app.id('reset').tap();
+  await app.id('reset-confirm').tap();
+  await app.id('back').tap();
+  await expect(app.id('row-AED')).toBeInViewport();
 });
 
 test('an emptied list stays empty, until a confirmed reset', async ({ app, page }) => {

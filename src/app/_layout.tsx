@@ -2,7 +2,7 @@ import '../../global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { loadFonts } from '~/shared/lib/loadFonts';
-import { AppStack, AppTheme, useLaunch } from '~/view/shell';
+import { AppStack, AppTheme, SecondTapShield, useLaunch } from '~/view/shell';
 
 export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
 
@@ -16,6 +16,7 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <AppTheme>
         <AppStack />
+        <SecondTapShield />
       </AppTheme>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,8 @@
 export { MAX_WHOLE_DIGITS, type AmountKey, type Digit, type Refusal } from './lib/amount';
 export { selectAmount, swapBase, typeKey } from './model/amountActions';
 export {
-  acknowledgeArrival,
   addCurrency,
+  clearPendingScroll,
   forgetRemoval,
   isListed,
   moveCurrency,

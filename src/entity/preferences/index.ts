@@ -1,5 +1,6 @@
 export { hapticTick } from './lib/hapticTick';
 export { followNumberStyle, useNumberStyle } from './model/useNumberStyle';
+export { useScheme } from './model/useScheme';
 export {
   changePreferences,
   loadPreferences,

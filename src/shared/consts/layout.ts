@@ -6,3 +6,8 @@ export const COMPACT_HEIGHT = 700;
 
 /** A window's width over its text scale, below which choices stack. */
 export const CROWDED_WIDTH = 280;
+
+/** In a window lower than this, the keypad stands beside the list. */
+export const LOW_HEIGHT = 460;
+
+export const SIDE_KEYPAD_WIDTH = 240;

@@ -1,3 +1,4 @@
 export { useLaunch } from './model/useLaunch';
 export { AppStack } from './ui/AppStack';
 export { AppTheme } from './ui/AppTheme';
+export { SecondTapShield } from './ui/SecondTapShield';

@@ -8,10 +8,10 @@ export const isListed = ({ baseCode, list }: Lineup, code: CurrencyCode) =>
 
 export function addCurrency(code: CurrencyCode) {
   const state = useConverter.getState();
-  if (!isListed(state, code)) commit({ list: [...state.list, code], arrival: code });
+  if (!isListed(state, code)) commit({ list: [...state.list, code], pendingScroll: 'end' });
 }
 
-export const acknowledgeArrival = () => useConverter.setState({ arrival: null });
+export const clearPendingScroll = () => useConverter.setState({ pendingScroll: null });
 
 export function moveCurrency(code: CurrencyCode, position: number) {
   const { list } = useConverter.getState();
@@ -32,4 +32,4 @@ export function undoRemoval() {
   commit({ list: placeAt(list, removal.code, removal.position), removal: null });
 }
 
-export const resetList = () => commit(STARTER_STATE);
+export const resetList = () => commit({ ...STARTER_STATE, pendingScroll: 'top' });

@@ -6,8 +6,8 @@ import { HOME_CURRENCY, STARTER_LIST, type Lineup } from '../lib/list';
 export interface ConverterState extends Amount, Lineup {
   /** The removal that Undo would reverse. */
   removal: { code: CurrencyCode; position: number } | null;
-  /** A currency that was just added, until the list has shown it. */
-  arrival: CurrencyCode | null;
+  /** The end of the list that an add or a reset changed, until the list has shown it. */
+  pendingScroll: 'top' | 'end' | null;
   isLoaded: boolean;
 }
 
@@ -17,7 +17,7 @@ export const STARTER_STATE = {
   amountText: DEFAULT_AMOUNT,
   isSelected: true,
   removal: null,
-  arrival: null,
+  pendingScroll: null,
 };
 
 export const useConverter = create<ConverterState>(() => ({ ...STARTER_STATE, isLoaded: false }));

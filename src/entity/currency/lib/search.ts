@@ -16,7 +16,7 @@ const fold = (text: string) =>
 export function searchCurrencies(query: string) {
   const wanted = fold(query);
   const matches = CURRENCY_CODES.filter((code) =>
-    fold(`${code} ${CURRENCIES[code].name}`).includes(wanted)
+    fold(`${code} ${CURRENCIES[code].name} ${CURRENCIES[code].plural}`).includes(wanted)
   );
   const exact = matches.find((code) => code.toLowerCase() === wanted);
   return exact ? [exact, ...matches.filter((code) => code !== exact)] : matches;

@@ -1,10 +1,10 @@
-import { Pressable } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
-  onPress: () => void;
+  onPress: PressableProps['onPress'];
   testID?: string;
 }
 

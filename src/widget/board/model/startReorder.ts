@@ -36,7 +36,7 @@ export function startReorder(
   const middle = () => clamp(liftedAt + travelled + height / 2, 0, viewport);
 
   function aim() {
-    ghost.moveTo({ y: middle() - height / 2 });
+    ghost.moveTo({ y: clamp(liftedAt + travelled, 0, Math.max(viewport - height, 0)) });
     const rowTops = codes.map((_, position) => list.getLayout(position)?.y ?? Infinity);
     const target = positionAt(middle() + scrolled, rowTops);
     if (target === to) return;
@@ -53,8 +53,11 @@ export function startReorder(
     if (step !== 0) {
       scrolled = clamp(scrolled + step, 0, end);
       list.scrollToOffset({ offset: scrolled, animated: false });
-      aim();
+    } else {
+      // A mouse wheel can scroll the list in mid-drag.
+      scrolled = list.getAbsoluteLastScrollOffset();
     }
+    aim();
     frame = requestAnimationFrame(scrollAtEdges);
   });
 

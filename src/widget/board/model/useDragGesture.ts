@@ -1,13 +1,18 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import type { CurrencyCode } from '~/entity/currency';
 import type { Reorder } from './startReorder';
+import type { TouchUse } from './touchUse';
 
 // Less than either platform's scroll slop, so a drag wins over the scroll and the pull.
 const LIFT_DISTANCE = 4;
 const SIDEWAYS_LIMIT = 12;
 
-export function useDragGesture(code: CurrencyCode, lift: (code: CurrencyCode) => Reorder | null) {
+export function useDragGesture(
+  code: CurrencyCode,
+  lift: (code: CurrencyCode) => Reorder | null,
+  touchUseRef: RefObject<TouchUse>
+) {
   const landedAt = useRef(0);
   const reorder = useRef<Reorder>(null);
 
@@ -30,5 +35,8 @@ export function useDragGesture(code: CurrencyCode, lift: (code: CurrencyCode) =>
     .onEnd((_, isDropped) => {
       reorder.current?.finish(isDropped);
       reorder.current = null;
+    })
+    .onFinalize(() => {
+      touchUseRef.current = 'travel';
     });
 }

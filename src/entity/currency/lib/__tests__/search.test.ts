@@ -3,6 +3,7 @@ import { searchCurrencies } from '../search';
 test.each([
   [' PESO ', ['PHP', 'MXN']],
   ['kwd', ['KWD']],
+  ['dirhams', ['AED', 'MAD']],
   ['(.*', []],
   ['Złoty', ['PLN']],
   ['đồng', ['VND']],

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { addCurrency, isListed, useConverter } from '~/entity/converter';
 import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
 import { announce } from '~/shared/lib/announce';
@@ -9,10 +9,10 @@ export function CurrencyOption({ code }: { code: CurrencyCode }) {
   const { name, flag } = CURRENCIES[code];
   const isAdded = useConverter((state) => isListed(state, code));
 
-  function add() {
+  function add(press: GestureResponderEvent) {
     addCurrency(code);
     announce(`${name} added`);
-    backToConverter();
+    backToConverter(press);
   }
 
   return (

@@ -1,4 +1,6 @@
 import { TextInput, View } from 'react-native';
+import { useScheme } from '~/entity/preferences';
+import { backToConverter } from '~/shared/lib/backToConverter';
 import { Icon, usePalette } from '~/shared/ui';
 
 /** Well past the longest name. */
@@ -6,6 +8,7 @@ const MAX_QUERY_LENGTH = 60;
 
 export function SearchField({ onSearch }: { onSearch: (query: string) => void }) {
   const palette = usePalette();
+  const scheme = useScheme();
   return (
     <View className="mx-4 mb-2 justify-center">
       <TextInput
@@ -21,6 +24,10 @@ export function SearchField({ onSearch }: { onSearch: (query: string) => void })
         autoCorrect={false}
         clearButtonMode="while-editing"
         enterKeyHint="search"
+        keyboardAppearance={scheme}
+        // A phone's keyboard would cover the list before it was asked for.
+        autoFocus={process.env.EXPO_OS === 'web'}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && backToConverter()}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={onSearch}
       />

@@ -1,33 +1,42 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { useRoom } from '~/shared/lib/useRoom';
 import { AppText, IconButton, Screen } from '~/shared/ui';
 import { Board } from '~/widget/board';
 import { Keypad } from '~/widget/keypad';
 import { Attribution, FreshnessLabel, PullToRefresh } from '~/widget/refresh';
 
 export function ConverterPage() {
+  const { isLow } = useRoom();
   return (
     <Screen>
       <AppText role="heading" className="hidden web:sr-only web:flex">
         Gulf Currency Converter
       </AppText>
-      <View className="flex-row items-center py-0.5 pl-4 pr-2">
-        <FreshnessLabel />
-        <IconButton
-          testID="open-add"
-          icon="add"
-          label="Add currency"
-          onPress={() => router.navigate('/add')}
-        />
-        <IconButton
-          testID="open-settings"
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => router.navigate('/settings')}
-        />
+      <View className={clsx('flex-1', isLow && 'flex-row')}>
+        <View className="flex-1">
+          <View className="flex-row items-center py-0.5 pl-4 pr-2">
+            <FreshnessLabel />
+            <IconButton
+              testID="open-add"
+              icon="add"
+              label="Add currency"
+              onPress={() => router.navigate('/add')}
+            />
+            <IconButton
+              testID="open-settings"
+              icon="settings-outline"
+              label="Settings"
+              onPress={() => router.navigate('/settings')}
+            />
+          </View>
+          <Board refreshControl={<PullToRefresh />} footer={<Attribution />} />
+        </View>
+        <View className={clsx('justify-end', isLow && 'w-keypad')}>
+          <Keypad />
+        </View>
       </View>
-      <Board refreshControl={<PullToRefresh />} footer={<Attribution />} />
-      <Keypad />
     </Screen>
   );
 }

@@ -1,14 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
-import { usePreferences } from '~/entity/preferences';
+import { usePreferences, useScheme } from '~/entity/preferences';
 import { paletteFor } from '~/shared/consts/palette';
 import { PaletteContext, ThemeScope } from '~/shared/ui';
 
 export function AppTheme({ children }: PropsWithChildren) {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = usePreferences(({ theme }) => (theme === 'system' ? systemScheme : theme));
+  const scheme = useScheme();
   const accent = usePreferences((state) => state.accent);
   const palette = useMemo(() => paletteFor(scheme, accent), [scheme, accent]);
 

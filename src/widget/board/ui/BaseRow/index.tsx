@@ -39,9 +39,9 @@ interface BaseRowProps extends Pick<ViewProps, 'onLayout'> {
 export function BaseRow({ motionRef, onLayout }: BaseRowProps) {
   const code = useConverter((state) => state.baseCode);
   const { name, flag } = CURRENCIES[code];
-  const { width, pinnedScale, isCompact } = useRoom();
+  const { listWidth, pinnedScale, isCompact } = useRoom();
   const { margin, card, inset, size } = DENSITIES[isCompact ? 'compact' : 'regular'];
-  const onOwnLine = width - inset;
+  const onOwnLine = listWidth - inset;
   const besideLabel = onOwnLine - FLAG_WIDTH - NAME_WIDTH * pinnedScale;
 
   return (

@@ -1,11 +1,12 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { List, ToastHost, useMotion } from '~/shared/ui';
+import { preventFling } from '../../model/preventFling';
 import { startReorder } from '../../model/startReorder';
-import { useShowArrival } from '../../model/useShowArrival';
+import { usePendingScroll } from '../../model/usePendingScroll';
 import { useSwap } from '../../model/useSwap';
 import { BaseRow } from '../BaseRow';
 import { CurrencyRow } from '../CurrencyRow';
@@ -22,7 +23,8 @@ export function Board({ refreshControl, footer }: BoardProps) {
   const listRef = useRef<FlashListRef<CurrencyCode>>(null);
   const ghost = useMotion();
   const { swap, baseMotion, onBaseLayout } = useSwap(listRef);
-  useShowArrival(listRef);
+  usePendingScroll(listRef);
+  useEffect(() => preventFling(), []);
 
   const renderRow = useCallback(
     ({ item }: { item: CurrencyCode }) => (

@@ -9,6 +9,7 @@ import { useBoardMotion } from '../../model/boardMotion';
 import { copyAmount } from '../../model/copyAmount';
 import { ROW_ACTIONS, screenReaderActions } from '../../model/rowActions';
 import type { Reorder } from '../../model/startReorder';
+import type { TouchUse } from '../../model/touchUse';
 import { useRowMotion } from '../../model/useRowMotion';
 import { ActionsButton } from '../ActionsButton';
 import { RowFace } from '../RowFace';
@@ -28,7 +29,7 @@ export function CurrencyRow({ code, onSwap, onLift }: CurrencyRowProps) {
   const isSwiped = useBoardMotion(({ swipedCode }) => swipedCode === code);
   const isSettled = useIsSettled();
   const [isPressed, setIsPressed] = useState(false);
-  const isTouchClaimed = useRef(false);
+  const touchUseRef = useRef<TouchUse>('tap');
 
   return (
     <>
@@ -44,10 +45,13 @@ export function CurrencyRow({ code, onSwap, onLift }: CurrencyRowProps) {
         {...screenReaderActions(ROW_ACTIONS, code)}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
-        onLongPress={() => copyAmount(code)}
+        onLongPress={() => {
+          touchUseRef.current = 'copy';
+          void copyAmount(code);
+        }}
         onPress={(event) => {
           // A browser follows even a long mouse drag with a click.
-          if (!(isPointerClick(event) && isTouchClaimed.current)) onSwap(code);
+          if (touchUseRef.current === 'tap' || !isPointerClick(event)) onSwap(code);
         }}>
         <MotionView ref={motion}>
           <View className={isPressed ? 'bg-surface' : 'bg-ground'}>
@@ -55,12 +59,7 @@ export function CurrencyRow({ code, onSwap, onLift }: CurrencyRowProps) {
           </View>
         </MotionView>
         {isSettled && (
-          <RowGestures
-            code={code}
-            motion={motion}
-            onLift={onLift}
-            onClaim={(isClaimed) => (isTouchClaimed.current = isClaimed)}
-          />
+          <RowGestures code={code} motion={motion} onLift={onLift} touchUseRef={touchUseRef} />
         )}
       </SpokenRow>
       {isSettled && <ActionsButton code={code} actions={ROW_ACTIONS} />}

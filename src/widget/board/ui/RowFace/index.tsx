@@ -28,9 +28,9 @@ export const RowFace = memo(function RowFace({ code, isGhost }: RowFaceProps) {
     const rate = unitRateOf(code);
     return rate === null ? 'Rate unavailable' : `1 ${baseCode} = ${rate} ${code}`;
   });
-  const { width, textScale, isCompact } = useRoom();
-  const hasFlag = width / textScale >= LEAST_WIDTH_FOR_FLAG;
-  const onOwnLine = width - MARGINS_WIDTH - (hasFlag ? FLAG_WIDTH : 0);
+  const { listWidth, textScale, isCompact } = useRoom();
+  const hasFlag = listWidth / textScale >= LEAST_WIDTH_FOR_FLAG;
+  const onOwnLine = listWidth - MARGINS_WIDTH - (hasFlag ? FLAG_WIDTH : 0);
   const fullSize = FONT_SIZES.title * textScale;
   const idOf = (part: string) => (isGhost ? undefined : `${part}-${code}`);
 

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { forgetRemoval, undoRemoval, useConverter } from '~/entity/converter';
 import { CURRENCIES } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
 import { announce } from '~/shared/lib/announce';
+import { shieldFromSecondTap } from '~/shared/lib/secondTap';
 import { PinnedText } from '~/shared/ui';
 
 const UNDO_TIME = 4 * SECOND;
@@ -20,7 +21,8 @@ export function UndoBar() {
 
   if (!removal) return null;
 
-  const undo = () => {
+  const undo = (press: GestureResponderEvent) => {
+    shieldFromSecondTap(press);
     undoRemoval();
     announce(`${CURRENCIES[removal.code].name} restored`);
   };
