@@ -14,8 +14,6 @@ export interface Motion {
 
 export interface MotionViewProps {
   ref: Ref<Motion>;
-  /** Marks a view that moves on every key, so a browser keeps a layer ready for it. */
-  isBusy?: boolean;
   children: ReactNode;
 }
 

@@ -72,7 +72,7 @@ export function BaseRow({ motionRef, onLayout }: BaseRowProps) {
             </View>
             <BaseAmount
               code={code}
-              room={{ fullSize: size * pinnedScale, besideLabel, onOwnLine }}
+              room={{ fullSize: size, textScale: pinnedScale, besideLabel, onOwnLine }}
             />
           </View>
         </MotionView>

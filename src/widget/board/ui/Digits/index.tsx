@@ -1,27 +1,12 @@
-import { useLayoutEffect, useRef, type RefObject } from 'react';
-import type { CurrencyCode } from '~/entity/currency';
-import type { Motion } from '~/shared/ui';
+import { useCallback, useSyncExternalStore } from 'react';
+import { followAmount, type DigitsProps } from '../../model/followAmount';
 import { shownAmount, useFigures } from '../../model/useFigures';
 
-const SOLID = { opacity: 1 };
-const FADE = { from: { opacity: 0.55 }, duration: 120 };
-
-interface DigitsProps {
-  code: CurrencyCode;
-  motion: RefObject<Motion | null>;
-}
-
-/** The bare text of an amount, which is all that most keys redraw. It is right before it fades in. */
+/** The bare text of an amount, which is all that most keys redraw. */
 export function Digits({ code, motion }: DigitsProps) {
-  const text = useFigures((figures) => shownAmount(figures, code));
-  const shown = useRef({ code, text });
-
-  useLayoutEffect(() => {
-    // A cell recycled for another currency shows its number without a fade.
-    const hasChanged = shown.current.code === code && shown.current.text !== text;
-    if (hasChanged) motion.current?.moveTo(SOLID, FADE);
-    shown.current = { code, text };
-  }, [code, text, motion]);
-
-  return text;
+  const follow = useCallback(
+    (redraw: () => void) => followAmount({ code, motion }, redraw),
+    [code, motion]
+  );
+  return useSyncExternalStore(follow, () => shownAmount(useFigures.getState(), code));
 }

@@ -31,7 +31,6 @@ export const RowFace = memo(function RowFace({ code, isGhost }: RowFaceProps) {
   const { listWidth, textScale, isCompact } = useRoom();
   const hasFlag = listWidth / textScale >= LEAST_WIDTH_FOR_FLAG;
   const onOwnLine = listWidth - MARGINS_WIDTH - (hasFlag ? FLAG_WIDTH : 0);
-  const fullSize = FONT_SIZES.title * textScale;
   const idOf = (part: string) => (isGhost ? undefined : `${part}-${code}`);
 
   return (
@@ -47,7 +46,12 @@ export const RowFace = memo(function RowFace({ code, isGhost }: RowFaceProps) {
           <Figure
             testID={idOf('amount')}
             code={code}
-            room={{ fullSize, onOwnLine, besideLabel: onOwnLine - CODE_WIDTH * textScale }}
+            room={{
+              fullSize: FONT_SIZES.title,
+              textScale,
+              onOwnLine,
+              besideLabel: onOwnLine - CODE_WIDTH * textScale,
+            }}
           />
         </View>
         <View className="flex-row flex-wrap gap-x-2">
