@@ -47,11 +47,10 @@ export class App {
 
   /** Fills storage, then opens the app. Unless a test says otherwise, the rates are fresh. */
   async launch(records: Record<string, unknown> = {}, path = '/') {
-    const stored = Object.entries({ snapshot: snapshotAt(this.now()), ...records });
     await this.page.goto(`${this.url}/metadata.json`);
     await this.page.evaluate(
       (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-      toEntries(Object.fromEntries(stored.filter(([, data]) => data !== null)))
+      toEntries({ snapshot: snapshotAt(this.now()), ...records })
     );
     await this.page.goto(this.url + path);
     await this.id(path === '/' ? 'base-code' : 'back').waitFor();

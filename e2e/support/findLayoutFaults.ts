@@ -25,7 +25,14 @@ export function findLayoutFaults() {
       range.selectNodeContents(element);
       const { left, right } = range.getBoundingClientRect();
       const { top, bottom } = element.getBoundingClientRect();
-      return { element, left, right, top, bottom, lines: range.getClientRects().length };
+      return {
+        element,
+        left,
+        right,
+        top,
+        bottom,
+        lines: new Set([...range.getClientRects()].map((line) => line.top)).size,
+      };
     });
 
   texts.forEach((text, index) => {

@@ -1,8 +1,7 @@
 import '../../global.css';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { loadFonts } from '~/shared/lib/loadFonts';
-import { AppStack, AppTheme, SecondTapShield, useLaunch } from '~/view/shell';
+import { AppStack, AppTheme, GestureRoot, SecondTapShield, useLaunch } from '~/view/shell';
 
 export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
 
@@ -13,11 +12,11 @@ const fonts = loadFonts();
 export default function RootLayout() {
   if (!useLaunch(fonts)) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <AppTheme>
         <AppStack />
         <SecondTapShield />
       </AppTheme>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

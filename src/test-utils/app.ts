@@ -29,8 +29,7 @@ async function start(initialUrl = '/') {
 
 /** Opens the whole app. Unless a test says otherwise, the stored rates are fresh. */
 export function launch(records = {}, initialUrl) {
-  const all = Object.entries({ snapshot: snapshotAt(Date.now()), ...records });
-  store(Object.fromEntries(all.filter(([, data]) => data !== null)));
+  store({ snapshot: snapshotAt(Date.now()), ...records });
   return start(initialUrl);
 }
 

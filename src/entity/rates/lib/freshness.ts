@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import type { RateSnapshot } from '../model/snapshot';
@@ -16,13 +15,8 @@ function ago(age: number) {
 }
 
 /** The date as published, in UTC: west of Greenwich the local date would be a day early. */
-function publishedDate(moment: number) {
-  const date = new Date(moment);
-  return format(
-    new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()),
-    'd MMM yyyy'
-  );
-}
+const publishedDate = (moment: number) =>
+  new Date(moment).toUTCString().replace(/^\w+, 0?| [\d:]+ GMT$/g, '');
 
 /** The label counts from the download, and the warning from the provider's own date. */
 export function describeFreshness(snapshot: RateSnapshot, now: number): Freshness {

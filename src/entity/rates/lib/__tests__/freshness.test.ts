@@ -35,6 +35,11 @@ test("the warning counts from the provider's date, however recent the download",
   });
 });
 
+test('an early day of the month has no leading zero', () => {
+  const seed = snapshotAt(Date.parse('2026-10-05'), { source: 'seed' });
+  expect(describeFreshness(seed, NOW).detail).toBe('Built-in rates from 5 Oct 2026');
+});
+
 test('built-in rates say so, with their date', () => {
   const published = Date.parse('2026-09-29');
   const seed = snapshotAt(published, { source: 'seed' });
