@@ -1,4 +1,5 @@
 export { MAX_WHOLE_DIGITS, type AmountKey, type Digit, type Refusal } from './lib/amount';
+export { amountIn } from './lib/amountIn';
 export { selectAmount, swapBase, typeKey } from './model/amountActions';
 export {
   addCurrency,

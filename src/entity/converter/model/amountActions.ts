@@ -1,5 +1,6 @@
-import { convert, CURRENCIES, type CurrencyCode, type Rates } from '~/entity/currency';
+import { CURRENCIES, type CurrencyCode, type Rates } from '~/entity/currency';
 import { DEFAULT_AMOUNT, editAmount, type AmountKey, type Refusal } from '../lib/amount';
+import { amountIn } from '../lib/amountIn';
 import { promote } from '../lib/list';
 import { commit } from './persistence';
 import { useConverter } from './useConverter';
@@ -19,7 +20,7 @@ export const selectAmount = () => useConverter.setState({ isSelected: true });
 export function swapBase(code: CurrencyCode, rates: Rates) {
   const state = useConverter.getState();
   if (!state.list.includes(code) || !rates[code]) return false;
-  const amountText = convert(state.amountText, state.baseCode, code, rates) ?? DEFAULT_AMOUNT;
+  const amountText = amountIn(code, state, rates) ?? DEFAULT_AMOUNT;
   commit({ ...promote(state, code), amountText, isSelected: true });
   return true;
 }

@@ -1,4 +1,5 @@
 import type { CurrencyCode } from '~/entity/currency';
+import { clamp } from '~/shared/lib/clamp';
 
 export interface Drag {
   code: CurrencyCode;
@@ -9,9 +10,6 @@ export interface Drag {
 
 const EDGE_ZONE = 56;
 const TOP_SPEED = 0.9;
-
-export const clamp = (value: number, least: number, most: number) =>
-  Math.min(Math.max(value, least), most);
 
 /** The position of the row that lies under a point of the list's content. */
 export const positionAt = (y: number, rowTops: number[]) =>

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useConverter } from '~/entity/converter';
-import { convert, formatForClipboard, type CurrencyCode } from '~/entity/currency';
+import { amountIn, useConverter } from '~/entity/converter';
+import { formatForClipboard, type CurrencyCode } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { showToast } from '~/shared/lib/showToast';
@@ -9,8 +9,7 @@ const reportFailure = (detail: string) =>
   showToast({ icon: 'alert-circle-outline', title: "Couldn't copy", detail });
 
 export async function copyAmount(code: CurrencyCode) {
-  const { amountText, baseCode } = useConverter.getState();
-  const amount = code === baseCode ? amountText : convert(amountText, baseCode, code, getRates());
+  const amount = amountIn(code, useConverter.getState(), getRates());
   if (amount === null) return reportFailure(`There is no rate for ${code}`);
 
   const text = formatForClipboard(amount, useNumberStyle.getState());

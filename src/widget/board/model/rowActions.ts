@@ -3,7 +3,7 @@ import { moveCurrency, removeCurrency, useConverter } from '~/entity/converter';
 import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
 import { announce } from '~/shared/lib/announce';
-import { clamp } from '../lib/reorder';
+import { clamp } from '~/shared/lib/clamp';
 import { copyAmount } from './copyAmount';
 
 export interface RowAction {

@@ -2,8 +2,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { moveCurrency, useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
+import { clamp } from '~/shared/lib/clamp';
 import type { Motion } from '~/shared/ui';
-import { clamp, edgeScrollSpeed, positionAt } from '../lib/reorder';
+import { edgeScrollSpeed, positionAt } from '../lib/reorder';
 import { useBoardMotion } from './boardMotion';
 
 export interface Reorder {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { useConverter } from '~/entity/converter';
-import { convert, formatAmount, unitRate, type CurrencyCode } from '~/entity/currency';
+import { amountIn, useConverter } from '~/entity/converter';
+import { formatAmount, unitRate, type CurrencyCode } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { getRates, useRates } from '~/entity/rates';
 import { afterPaint } from '~/shared/lib/afterPaint';
@@ -26,12 +26,8 @@ function onDemand(compute: (code: CurrencyCode) => string | null) {
 }
 
 function amounts() {
-  const [{ amountText, baseCode }, rates] = [useConverter.getState(), getRates()];
-  return {
-    amountOf: onDemand((code) =>
-      code === baseCode ? amountText : convert(amountText, baseCode, code, rates)
-    ),
-  };
+  const [state, rates] = [useConverter.getState(), getRates()];
+  return { amountOf: onDemand((code) => amountIn(code, state, rates)) };
 }
 
 function everything(): Figures {

@@ -14,7 +14,10 @@ import { refreshAndReport } from './refreshAndReport';
 /** A traveller without data switches apps all day, and needs telling only once. */
 const QUIET_SPELL = 10 * MINUTE;
 
-const isDue = () => isRefreshDue(useRates.getState(), Date.now());
+async function refreshIfDue() {
+  if (!isRefreshDue(useRates.getState(), Date.now())) return;
+  await refreshAndReport({ mayRepeatFailure: false });
+}
 
 async function handleReturn() {
   const now = Date.now();
@@ -22,14 +25,14 @@ async function handleReturn() {
   // After a longer absence a failure is news again, whichever of the next returns meets it.
   updateLastReturn({ lastForegroundCheck: now, ...(!isQuiet && { toldFailure: null }) });
   await loadSnapshot();
-  if (isDue()) await refreshAndReport({ mayRepeatFailure: false });
+  await refreshIfDue();
 }
 
 async function handleConnection() {
   // A request that was under way as the network changed may yet fail.
   await whenRefreshSettles();
   const isUnfinished = useRates.getState().refreshState === 'failedOffline';
-  if (isUnfinished && isOnScreen() && isDue()) await refreshAndReport({ mayRepeatFailure: false });
+  if (isUnfinished && isOnScreen()) await refreshIfDue();
 }
 
 /** Treats the launch as the first return, then follows the app and the connection. */

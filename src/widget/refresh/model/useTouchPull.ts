@@ -1,4 +1,5 @@
 import { useRef, useState, type TouchEvent } from 'react';
+import { clamp } from '~/shared/lib/clamp';
 import { pull } from './pull';
 
 const PULL_DISTANCE = 70;
@@ -12,7 +13,7 @@ export function useTouchPull() {
 
   function setReach(distance: number) {
     reach.current = distance;
-    setProgress(Math.min(Math.max(distance / PULL_DISTANCE, 0), 1));
+    setProgress(clamp(distance / PULL_DISTANCE, 0, 1));
   }
 
   function cancel() {
