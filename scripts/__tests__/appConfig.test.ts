@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+import { FONT_FAMILIES } from '~/shared/consts/typography';
 
 const readJson = (...command) =>
   JSON.parse(execFileSync(process.execPath, [...command, '--json'], { encoding: 'utf8' }));
@@ -20,7 +21,7 @@ function librariesPermissions() {
     .map(([, name]) => name);
 }
 
-test('Android asks only for the network, vibration and what the background task needs', () => {
+test('Android asks only for the network and what the background task needs', () => {
   const declared = manifest['uses-permission'].map(({ $ }) => $);
   const removed = declared
     .filter((entry) => entry['tools:node'] === 'remove')
@@ -36,7 +37,6 @@ test('Android asks only for the network, vibration and what the background task 
     'ACCESS_NETWORK_STATE',
     'INTERNET',
     'RECEIVE_BOOT_COMPLETED',
-    'VIBRATE',
     'WAKE_LOCK',
   ]);
 });
@@ -55,4 +55,31 @@ test('phones stay upright and left to right, and an iPad turns', () => {
   expect(infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
   expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
   expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
+test('iOS has a scene, without which version 27 stops the app at launch', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test("Android's navigation bar is left clear, so the app's theme shows through it", () => {
+  const { style } = config._internal.modResults.android.styles.resources;
+  const items = style.flatMap(({ item }) => item);
+  const contrast = items.find(({ $ }) => $.name === 'android:enforceNavigationBarContrast');
+  expect(contrast._).toBe('false');
+});
+
+test('both phones carry every font under the name that the app asks for', () => {
+  const [, { ios, android }] = config.plugins.find(([name]) => name === 'expo-font');
+  const families = Object.values(FONT_FAMILIES);
+  // iOS knows a font by the PostScript name inside it, and Android a loose file by the file's name.
+  const holdsName = (file, name) =>
+    readFileSync(file).includes(Buffer.from(name, 'utf16le').swap16());
+  expect(families.map((name, index) => holdsName(ios.fonts[index], name))).not.toContain(false);
+  expect(infoPlist.UIAppFonts).toHaveLength(families.length);
+  expect(android.fonts.map((font) => font.fontFamily ?? font.match(/(\w+)\.ttf$/)[1])).toEqual(
+    families
+  );
 });
