@@ -1,6 +1,3 @@
-module.exports = (api) => ({
-  // Jest compiles no CSS, so class names stay plain props there.
-  presets: api.env('test')
-    ? ['babel-preset-expo']
-    : [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-});
+module.exports = {
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+};

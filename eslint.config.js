@@ -26,13 +26,9 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'react-native', importNames: ['StyleSheet'], message: 'Use className.' },
+        { name: 'react-native', importNames: ['Pressable'], message: 'Use Touchable.' },
       ],
     },
-  },
-  {
-    // A gesture builder is handed its callbacks during render, but calls them only on a touch.
-    files: ['src/**/use*Gesture.ts'],
-    rules: { 'react-hooks/refs': 'off' },
   },
   {
     files: [...TESTS, ...TOOLING],

@@ -23,11 +23,15 @@ const project = (platform) => ({
     pattern.replace('(?!(', `(?!(${UNTRANSPILED}|`)
   ),
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/src/test-utils/empty.ts',
+    '\\.css$': '<rootDir>/src/test-utils/styles.ts',
     '^~/(.*)$': '<rootDir>/src/$1',
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  globalSetup: '<rootDir>/src/test-utils/compileStyles.js',
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+};

@@ -1,9 +1,9 @@
 import type { Config } from 'tailwindcss';
-import { COLUMN_WIDTH, SIDE_KEYPAD_WIDTH } from './src/shared/consts/layout';
+import { COLUMN_WIDTH } from './src/shared/consts/layout';
 import { DEFAULT_ACCENT, paletteFor } from './src/shared/consts/palette';
 import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHT } from './src/shared/consts/typography';
 
-const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16, 23];
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16];
 
 const rem = (points: number) => `${points / 16}rem`;
 
@@ -27,8 +27,11 @@ export default {
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     borderRadius: { sm: '8px', DEFAULT: '12px', lg: '20px', full: '9999px' },
     extend: {
-      fontFamily: { regular: [FONT_FAMILIES.regular], strong: [FONT_FAMILIES.semibold] },
-      width: { keypad: `${SIDE_KEYPAD_WIDTH}px` },
+      fontFamily: {
+        regular: [FONT_FAMILIES.regular],
+        strong: [FONT_FAMILIES.semibold],
+        icons: [FONT_FAMILIES.icons],
+      },
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },
   },

@@ -40,6 +40,7 @@ test('check 3: the yen has no decimals or decimal key, tapped in a scrolled list
   await expect(app.id('base-amount')).toHaveText('4,326');
   expect(await app.scrollTop()).toBe(scrolled);
 
+  await app.pause();
   await app.id('row-QAR').tap();
   await app.type('1.5');
   await expect(app.id('base-amount')).toHaveText('1.5');
@@ -88,6 +89,19 @@ test('a digit acts once as the finger lands; clear waits for a release', async (
   await expect(app.id('base-amount')).toHaveText('71');
 });
 
+test("the system's back swipe from a digit leaves the amount and its selection", async ({
+  app,
+}) => {
+  await app.launch({ converter: { baseCode: 'QAR', amountText: '2450.75' } });
+  await app.finger.down(app.id('key-4'));
+  await app.finger.move(80, 0);
+  await expect(app.id('base-amount')).toHaveText('4');
+  await app.finger.send('touchCancel', []);
+  await expect(app.id('base-amount')).toHaveText('2,450.75');
+  await app.type('9');
+  await expect(app.id('base-amount')).toHaveText('9');
+});
+
 test('two thumbs that overlap both count', async ({ app }) => {
   await app.launch();
   const [four, nine] = [await centreOf(app.id('key-4')), await centreOf(app.id('key-9'))];
@@ -109,6 +123,8 @@ test("a screen reader's click, Enter and a mouse each type exactly once", async 
   await app.id('key-2').press('Enter');
   await app.id('key-3').click();
   await expect(app.id('base-amount')).toHaveText('123');
+  await app.id('row-KWD').evaluate((row) => row.click());
+  await expect(app.id('base-code')).toHaveText('KWD');
 });
 
 test('Enter after an amount presses nothing that the mouse clicked before', async ({

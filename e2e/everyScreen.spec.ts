@@ -67,7 +67,9 @@ for (const theme of ['light', 'dark']) {
     async function expectAccessible() {
       await page.waitForTimeout(400);
       const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+      expect(
+        violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`)
+      ).toEqual([]);
     }
 
     app.standIn.answerWith(noAnswer);

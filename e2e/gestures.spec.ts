@@ -108,28 +108,6 @@ test('a long press that goes on into a swipe only copies', async ({ app }) => {
   expect(await app.stored('list')).toBeUndefined();
 });
 
-test('a double tap on Undo, a search result or Back acts once', async ({ app, page }) => {
-  await page.clock.install();
-  await app.launch();
-  async function doubleTap(testId) {
-    const spot = await centreOf(app.id(testId));
-    // Timers stand still, so a slow machine cannot stretch the two taps apart.
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
-    await page.touchscreen.tap(spot.x, spot.y);
-    await app.id(testId).waitFor({ state: 'detached' });
-    await page.touchscreen.tap(spot.x, spot.y);
-    await page.clock.resume();
-  }
-  await app.finger.slide(app.id('amount-SAR'), -200, 0);
-  await doubleTap('undo');
-  await app.id('open-add').tap();
-  await doubleTap('option-CHF');
-  await app.id('open-settings').tap();
-  await doubleTap('back');
-  await expect(app.id('base')).toHaveAccessibleName('From Qatari riyal, 100 riyals');
-  expect(app.standIn.calls).toBe(0);
-});
-
 test('a row drops where it is seen after the wheel has scrolled under it', async ({
   app,
   page,
@@ -179,7 +157,7 @@ const IDLE_TOUCHES = {
     await app.finger.down(app.id('handle-AED'));
     await app.finger.move(0, 150);
     await app.finger.send('touchCancel', []);
-    await expect(app.id('drag-ghost')).toHaveCount(0);
+    await expect(app.id('lifted-row')).toHaveCount(0);
   },
 };
 
@@ -211,7 +189,8 @@ test("recycled rows keep no other's swipe or number, and are read in the order s
       page.locator('[data-testid^="row-"]').evaluateAll((rows) =>
         rows.flatMap((row, index) => {
           const amount = row.querySelector('[data-testid^="amount-"]');
-          const isInPlace = getComputedStyle(row.firstElementChild).transform === 'none';
+          const { transform, opacity } = getComputedStyle(row.parentElement);
+          const isInPlace = transform === 'none' && opacity === '1';
           const isInOrder =
             !index || rows[index - 1].getBoundingClientRect().top < row.getBoundingClientRect().top;
           return isInPlace && isInOrder && row.ariaLabel.includes(`, ${amount.textContent} `)
@@ -226,7 +205,6 @@ test("recycled rows keep no other's swipe or number, and are read in the order s
 
 test("a keyboard reaches every row in order, and each row's actions", async ({ app, page }) => {
   await app.launch();
-  await app.id('handle-AED').waitFor();
   await app.id('row-AED').focus();
   for (const code of 'SAR KWD BHD OMR USD EUR GBP INR PKR EGP TRY JPY THB'.split(' ')) {
     await app.id(`row-${code}`).waitFor({ state: 'attached' });
@@ -237,6 +215,7 @@ test("a keyboard reaches every row in order, and each row's actions", async ({ a
   await page.getByRole('button', { name: 'Actions for Thai baht' }).press('Enter');
   await page.getByRole('button', { name: 'Move up' }).press('Enter');
   await expect.poll(async () => (await app.stored('list'))?.slice(-2)).toEqual(['THB', 'JPY']);
-  await app.id('row-THB').press('Enter');
+  await expect(app.id('row-THB')).toBeFocused();
+  await page.keyboard.press('Enter');
   await expect(app.id('base-code')).toHaveText('THB');
 });

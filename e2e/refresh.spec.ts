@@ -99,6 +99,7 @@ test('no bad answer changes a number', async ({ app, page }) => {
   const before = await app.stored('snapshot');
   for (const answer of Object.values(BAD_ANSWERS)) {
     app.standIn.answerWith(answer);
+    await app.pause();
     await Promise.all([page.waitForResponse(/latest/), app.id('freshness').tap()]);
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await expect(app.id('toast')).toContainText("Couldn't update rates");

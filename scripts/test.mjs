@@ -15,7 +15,7 @@ const STEPS = [
   {
     command: 'npx playwright test',
     report: '.build/playwright.json',
-    count: ({ stats }) => [stats.expected + stats.flaky, stats.unexpected],
+    count: ({ stats }) => [stats.expected, stats.unexpected + stats.flaky],
   },
 ];
 

@@ -2,7 +2,13 @@ import type { CDPSession, Page } from '@playwright/test';
 import { createStandIn } from '../../src/mocks/createStandIn';
 import { keyIds } from '../../src/mocks/keyIds';
 import { snapshotAt, storageKey, toEntries } from '../../src/mocks/records';
-import { Finger } from './Finger';
+import { centreOf, Finger } from './Finger';
+
+declare const pageClock: {
+  shortestHeld: number;
+  sleep(span: number): Promise<void>;
+  pass(span: number): void;
+};
 
 /** The web build in one page, with the stand-in as its only way out. */
 export class App {
@@ -23,6 +29,7 @@ export class App {
 
   static async attach(page: Page, url: string) {
     const app = new App(page, await page.context().newCDPSession(page), url);
+    await page.addInitScript({ path: 'e2e/support/pageClock.js' });
     await page.route(
       (target) => target.origin !== url,
       async (route) => {
@@ -82,7 +89,35 @@ export class App {
   /** Moves the date without firing timers, as happens to a suspended app. */
   async shiftClock(span: number) {
     this.skew += span;
-    await this.page.clock.setSystemTime(this.now());
+    await this.page.evaluate((skew) => sessionStorage.setItem('skew', `${skew}`), this.skew);
+  }
+
+  /** Lets time pass on screen, which fires the long timers that fall due. */
+  async wait(span: number) {
+    await this.shiftClock(span);
+    await this.page.evaluate((each) => pageClock.pass(each), span);
+  }
+
+  /** Long enough that the next tap in the same spot is not half of a double tap. */
+  pause() {
+    return this.page.evaluate(() => pageClock.sleep(400));
+  }
+
+  /** While it runs, no stall can stretch two touches further apart than a double tap's. */
+  async inAnInstant(touches: () => Promise<unknown>) {
+    await this.page.evaluate(() => (pageClock.shortestHeld = 300));
+    await touches();
+    await this.page.evaluate(() => (pageClock.shortestHeld = 2000));
+    await this.wait(400);
+  }
+
+  async doubleTap(testId: string) {
+    const { x, y } = await centreOf(this.id(testId));
+    await this.inAnInstant(async () => {
+      await this.page.touchscreen.tap(x, y);
+      await this.page.evaluate(() => pageClock.sleep(150));
+      await this.page.touchscreen.tap(x, y);
+    });
   }
 
   async returnAfter(span: number) {

@@ -53,7 +53,8 @@ export class Finger {
 
   async longPress(target: Locator) {
     await this.down(target);
-    await this.page.waitForTimeout(800);
+    // Timed in the page, so the app's own timer has fired by then however slow the machine is.
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 800)));
     await this.up();
   }
 }

@@ -1,8 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { snapshotAt } from '~/mocks/records';
-import { keyIds } from '~/mocks/keyIds';
 import { drain, shiftClock } from './clock';
 import { store } from './disk';
 import { wipeMemory } from './memory';
@@ -29,6 +27,7 @@ async function start(initialUrl = '/') {
 
 /** Opens the whole app. Unless a test says otherwise, the stored rates are fresh. */
 export function launch(records = {}, initialUrl) {
+  wipeMemory();
   store({ snapshot: snapshotAt(Date.now()), ...records });
   return start(initialUrl);
 }
@@ -53,44 +52,26 @@ export async function press(testId) {
   await wait();
 }
 
-export const gesture = (testId, events) =>
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+const pullControl = () => screen.UNSAFE_getByType(RefreshControl);
 
-export async function type(keys) {
-  for (const id of keyIds(keys)) gesture(id);
-  await wait();
-}
-
-async function pan(testId, to) {
-  const from = { absoluteX: 0, absoluteY: 0, velocityX: 0 };
-  const end = { ...from, ...to };
-  gesture(testId, [
-    { state: State.BEGAN, ...from },
-    { state: State.ACTIVE, ...from },
-    { state: State.ACTIVE, ...end },
-    { state: State.END, ...end },
-  ]);
-  await wait();
-}
-
-export const swipe = (code, distance = 200) => pan(`swipe-${code}`, { absoluteX: -distance });
-
-export const drag = (code, distance) => pan(`drag-${code}`, { absoluteY: distance });
+export const isSpinning = () => pullControl().props.refreshing;
 
 export async function pull() {
-  act(() => void screen.UNSAFE_getByProps({ refreshing: false }).props.onRefresh());
+  act(() => void pullControl().props.onRefresh());
   await wait();
 }
 
 export const toast = () => screen.queryByTestId('toast', { includeHiddenElements: true });
 
+/** The style of the list's cell that holds a view. */
+export const cellOf = (node) =>
+  node.props.testID === 'cell' ? StyleSheet.flatten(node.props.style) : cellOf(node.parent);
+
 /** The rows' codes from top to bottom, by where their cells are placed. */
 export function rows() {
-  const topOf = (node) =>
-    [node.props.style].flat(3).find((style) => style?.top >= 0)?.top ?? topOf(node.parent);
   return screen
     .queryAllByTestId(/^row-/)
-    .sort((first, second) => topOf(first) - topOf(second))
+    .sort((first, second) => cellOf(first).top - cellOf(second).top)
     .map((row) => row.props.testID.slice(4))
     .join(' ');
 }

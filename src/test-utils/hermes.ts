@@ -1,21 +1,16 @@
-/** Takes from Intl, for one test file, what Node has and a phone does not. */
-export function withoutWhatHermesLacks() {
-  const full = Intl;
+const fullIntl = Intl;
 
-  function NumberFormat(...settings) {
-    const { format } = new full.NumberFormat(...settings);
-    // Unary plus throws on a BigInt and turns a string into a float, as Hermes does.
-    return { format: (value) => format(+value) };
-  }
-
-  beforeAll(() => {
-    globalThis.Intl = {
-      NumberFormat,
-      DateTimeFormat: full.DateTimeFormat,
-      Collator: full.Collator,
-    };
-  });
-  afterAll(() => {
-    globalThis.Intl = full;
-  });
+function NumberFormat(tag, options) {
+  // iOS drops a tag's extensions, and with them any request for the digits 0–9.
+  const { format } = new fullIntl.NumberFormat(tag?.replace(/-u-.*/, ''), options);
+  // Unary plus throws on a BigInt and turns a string into a float, as Hermes does.
+  return { format: (value) => format(+value) };
 }
+
+/** Takes from Intl what Node has and a phone does not. */
+export const hermesIntl = {
+  NumberFormat,
+  DateTimeFormat: fullIntl.DateTimeFormat,
+  Collator: fullIntl.Collator,
+  getCanonicalLocales: fullIntl.getCanonicalLocales,
+};

@@ -5,11 +5,12 @@ export function trackedZustand() {
   const zustand = jest.requireActual('zustand');
   const track = (make) => (initializer) => {
     const store = make(initializer);
-    stores.push(store);
+    stores.push({ store, initializer });
     return store;
   };
   return { ...zustand, create: track(zustand.create), createStore: track(zustand.createStore) };
 }
 
+/** Each store starts over, and reads the phone again if it did so at first. */
 export const wipeMemory = () =>
-  stores.forEach((store) => store.setState(store.getInitialState(), true));
+  stores.forEach(({ store, initializer }) => store.setState(initializer(), true));

@@ -1,4 +1,4 @@
-import { listenTo, phone, setConnected } from './phone';
+import { connectionState, listenTo, phone, ROW_HEIGHT, setConnected } from './phone';
 
 export const asyncStorage = {
   getItem: jest.fn(async (key) => {
@@ -19,11 +19,20 @@ export const netInfo = {
   async refresh() {
     await Promise.resolve();
     setConnected(phone.isConnected);
-    return { isConnected: phone.isConnected };
+    return connectionState();
   },
 };
 
 export const localization = { getLocales: () => [{ languageTag: phone.languageTag }] };
+
+export const haptics = {
+  AndroidHaptics: { Keyboard_Tap: 'keyboard-tap' },
+  selectionAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+};
+
+export const ticks = () =>
+  haptics.selectionAsync.mock.calls.length + haptics.performAndroidHapticsAsync.mock.calls.length;
 
 export const definedTasks = new Map();
 
@@ -35,7 +44,7 @@ const box = (width, height) => () => ({ x: 0, y: 0, width, height });
 export const listLayout = {
   measureParentSize: box(390, 1000),
   measureFirstChildLayout: box(390, 0),
-  measureItemLayout: box(390, 60),
+  measureItemLayout: box(390, ROW_HEIGHT),
 };
 
 export const runBackgroundTask = () => definedTasks.get('refresh-rates')({});

@@ -1,4 +1,7 @@
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+
+export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const ROW_HEIGHT = 60;
 
 /** The system around the app, as the native modules' mocks see it. */
 export const phone = {
@@ -22,20 +25,27 @@ export function setAppState(state) {
   tell(phone.listeners.appState, state);
 }
 
+/** Android calls a connection that it cannot name "unknown", and not connected. */
+export function connectionState() {
+  if (phone.isConnected === null) return { type: 'unknown', isConnected: false };
+  return { type: phone.isConnected ? 'wifi' : 'none', isConnected: phone.isConnected };
+}
+
 export function setConnected(isConnected) {
   phone.isConnected = isConnected;
-  tell(phone.listeners.connection, { isConnected });
+  tell(phone.listeners.connection, connectionState());
 }
 
 export const setReduceMotion = (isReduced) => tell(phone.listeners.reduceMotion, isReduced);
 
 export const spoken = () =>
-  AccessibilityInfo.announceForAccessibility.mock.calls.map(([words]) => words);
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
 
 export function resetPhone() {
   Object.assign(phone, { isDiskFull: false, isConnected: true, languageTag: 'en-QA' });
   phone.disk.clear();
   phone.unreadableKeys.clear();
+  Dimensions.set({ window: WINDOW, screen: WINDOW });
   AppState.currentState = 'active';
   AppState.addEventListener = (_, listener) => listenTo(phone.listeners.appState, listener);
   AccessibilityInfo.addEventListener = (_, listener) =>

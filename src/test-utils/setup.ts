@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
+import { View } from 'react-native';
 import { server } from '~/mocks/server';
 import { NOW } from './clock';
+import { hermesIntl } from './hermes';
 import { wipeMemory } from './memory';
 import { resetPhone } from './phone';
 import { resetProvider } from './provider';
@@ -17,7 +19,26 @@ jest.mock('expo-background-fetch', () => ({
   ...jest.requireActual('expo-background-fetch'),
   registerTaskAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('expo-haptics', () => jest.requireActual('./nativeMocks').haptics);
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
+jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => ({
+  __esModule: true,
+  default: jest.requireActual('./scrollView').ScrollView,
+}));
+jest.mock('react-native/Libraries/Components/RefreshControl/RefreshControl', () => ({
+  __esModule: true,
+  default: ({ children }) => children,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+// The router's own mocks would replace Reanimated, which runs for real here.
+jest.mock('expo-router/build/testing-library/mocks', () => ({}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `gulfconverter://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock(
   'react-native-safe-area-context',
@@ -27,6 +48,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   ...jest.requireActual('./nativeMocks').listLayout,
 }));
+
+globalThis.Intl = hermesIntl;
+
+// Only the Undo bar asks where it is: over the fourth row.
+View.prototype.getBoundingClientRect = () => ({ x: 16, y: 338, width: 358, height: 44 });
 
 fc.configureGlobal({ seed: 974 });
 

@@ -1,6 +1,13 @@
-export { MAX_WHOLE_DIGITS, type AmountKey, type Digit, type Refusal } from './lib/amount';
+export {
+  editAmount,
+  MAX_WHOLE_DIGITS,
+  type Amount,
+  type AmountKey,
+  type Digit,
+  type Refusal,
+} from './lib/amount';
 export { amountIn } from './lib/amountIn';
-export { selectAmount, swapBase, typeKey } from './model/amountActions';
+export { selectAfterAbsence, selectAmount, setAmount, swapBase } from './model/amountActions';
 export {
   addCurrency,
   clearPendingScroll,

@@ -1,4 +1,9 @@
-export const FONT_FAMILIES = { regular: 'PlexRegular', semibold: 'PlexSemiBold' } as const;
+/** Their PostScript names, by which iOS finds the fonts built into the app. */
+export const FONT_FAMILIES = {
+  regular: 'IBMPlexSansArabic-Regular',
+  semibold: 'IBMPlexSansArabic-SemiBold',
+  icons: 'Ionicons',
+} as const;
 
 /** In points, at normal text size. */
 export const FONT_SIZES = {
@@ -15,3 +20,6 @@ export const FONT_SIZES = {
 export type FontSize = keyof typeof FONT_SIZES;
 
 export const LINE_HEIGHT = 1.35;
+
+/** Digits and codes have no tails or accents, so their lines can be lower. */
+export const NUMBER_LINE_HEIGHT = 1.2;

@@ -1,12 +1,13 @@
+import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
+import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { FONT_FAMILIES } from '../consts/typography';
-import { regularFont, semiboldFont } from './fontFiles';
 
-/** Never rejects: a font that fails to load must not keep the numbers away. */
-export const loadFonts = () =>
+/** A build has these built in (see app.json), which expo-font sees. Only Expo Go loads them. */
+export const loadFonts = (): Promise<unknown> =>
   loadAsync({
-    [FONT_FAMILIES.regular]: regularFont,
-    [FONT_FAMILIES.semibold]: semiboldFont,
-    ...Ionicons.font,
-  }).catch(() => undefined);
+    [FONT_FAMILIES.regular]: IBMPlexSansArabic_400Regular,
+    [FONT_FAMILIES.semibold]: IBMPlexSansArabic_600SemiBold,
+    [FONT_FAMILIES.icons]: Ionicons.font.ionicons,
+  });

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { numberStyleOf, type NumberStyle } from '~/entity/currency';
 import { onReturn } from '~/shared/lib/appState';
 
@@ -8,4 +9,8 @@ const readNumberStyle = () => numberStyleOf(getLocales()[0]);
 export const useNumberStyle = create<NumberStyle>(readNumberStyle);
 
 /** Android keeps an app running while its user changes region in the system's settings. */
-export const followNumberStyle = () => onReturn(() => useNumberStyle.setState(readNumberStyle()));
+export const followNumberStyle = () =>
+  onReturn(() => {
+    const style = readNumberStyle();
+    if (!shallow(style, useNumberStyle.getState())) useNumberStyle.setState(style);
+  });

@@ -1,20 +1,30 @@
-import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import {
+  addEventListener,
+  configure,
+  refresh,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
 
-// Left on, NetInfo would probe a third-party host. Without the probe only isConnected is telling.
+// Left on, NetInfo would probe a third-party host.
 configure({ reachabilityShouldRun: () => false });
+
+// Phones report a connection that they cannot name as not connected, so only its type is telling.
+// Chromium is the other way round: offline, its type is "unknown".
+const isNone = (state: NetInfoState | null) =>
+  process.env.EXPO_OS === 'web' ? state?.isConnected === false : state?.type === 'none';
 
 let checksUnderWay = 0;
 
-/** Asks afresh, as iOS sends no changes to a suspended app. Unknown does not count as offline. */
+/** Asks afresh, as a suspended app hears of no changes. Unknown does not count as offline. */
 export async function isOffline() {
   checksUnderWay += 1;
   const state = await refresh().catch(() => null);
   checksUnderWay -= 1;
-  return state?.isConnected === false;
+  return isNone(state);
 }
 
 /** NetInfo echoes each check to its listeners. Passing those on would make a retry loop. */
 export const onConnection = (listener: () => void) =>
-  addEventListener(({ isConnected }) => {
-    if (isConnected && checksUnderWay === 0) listener();
+  addEventListener((state) => {
+    if (!isNone(state) && checksUnderWay === 0) listener();
   });

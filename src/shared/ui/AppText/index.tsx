@@ -13,9 +13,10 @@ const SIZES: Record<FontSize, string> = {
   caption: 'text-caption',
 };
 
-const TONES = {
+export const TONES = {
   ink: 'text-ink',
   muted: 'text-muted',
+  outline: 'text-outline',
   warning: 'text-warning',
   'accent-ink': 'text-accent-ink',
   'on-accent': 'text-on-accent',

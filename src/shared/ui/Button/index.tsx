@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { easeOut } from '../../lib/motion';
 import { AppText } from '../AppText';
-import { MotionView } from '../MotionView';
-import { useMotion } from '../MotionView/motion';
+import { Touchable } from '../Touchable';
 
 const VARIANTS = {
   primary: { fill: 'bg-accent', tone: 'on-accent' },
@@ -18,22 +19,23 @@ interface ButtonProps {
 }
 
 export function Button({ label, variant = 'primary', ...props }: ButtonProps) {
-  const motion = useMotion();
-  const scaleTo = (scale: number) => motion.current?.moveTo({ scale }, { duration: 100 });
+  const scale = useSharedValue(1);
+  const shrink = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scaleTo = (size: number) => scale.set(withTiming(size, easeOut(100)));
   const { fill, tone } = VARIANTS[variant];
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      className="min-h-13"
       onPressIn={() => scaleTo(0.96)}
       onPressOut={() => scaleTo(1)}
       {...props}>
-      <MotionView ref={motion}>
+      <Animated.View style={shrink}>
         <View className={clsx('min-h-13 justify-center rounded px-6 py-2', fill)}>
           <AppText tone={tone} isStrong className="text-center">
             {label}
           </AppText>
         </View>
-      </MotionView>
-    </Pressable>
+      </Animated.View>
+    </Touchable>
   );
 }

@@ -1,15 +1,36 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { Palette } from '../../consts/palette';
-import { usePalette } from '../ThemeScope';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { clsx } from 'clsx';
+import { Text, type TextProps } from 'react-native';
+import { TONES, type Tone } from '../AppText';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
-interface IconProps {
+const SIZES = {
+  small: 'text-[18px]',
+  medium: 'text-[20px]',
+  large: 'text-[24px]',
+};
+
+interface IconProps extends Pick<TextProps, 'className' | 'testID'> {
   name: IconName;
-  size?: number;
-  tone?: keyof Palette;
+  size?: keyof typeof SIZES;
+  tone?: Tone;
 }
 
-export function Icon({ name, size = 24, tone = 'ink' }: IconProps) {
-  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+/** An Ionicons glyph. The library's own component would load its font again, at run time. */
+export function Icon({ name, size = 'large', tone = 'ink', className, testID }: IconProps) {
+  return (
+    <Text
+      aria-hidden
+      testID={testID}
+      allowFontScaling={false}
+      className={clsx(
+        'select-none font-icons web:pointer-events-none',
+        SIZES[size],
+        TONES[tone],
+        className
+      )}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }

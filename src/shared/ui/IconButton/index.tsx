@@ -1,21 +1,20 @@
-import { Pressable, type PressableProps } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
-  onPress: PressableProps['onPress'];
+  onPress: () => void;
   testID?: string;
 }
 
 export function IconButton({ icon, label, ...props }: IconButtonProps) {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       className="size-11 items-center justify-center rounded-full active:bg-pressed"
       {...props}>
       <Icon name={icon} />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -9,31 +9,31 @@ const SCROLL_STAYS_PUT = { disabled: true };
 // A screenful at once: FlashList's two rows a pass would lay the screen out five times over.
 const FIRST_DRAW = { initialDrawBatchSize: 20 };
 
-const IS_BROWSER = process.env.EXPO_OS === 'web';
+// Every drawn row is redrawn by a key, so only a few are kept ready beyond the edges.
+const DRAW_DISTANCE = 60;
 
-// Every drawn row is redrawn by a key. One spare row is enough for Tab to reach the next.
-const BROWSER_DRAW_DISTANCE = 40;
+/** A cell must not have a zIndex: iOS cancels a touch inside a view whose zIndex changes. */
+export type CellProps = ViewProps & { index: number };
 
-/** Lower rows draw over upper ones, whichever recycled cells they are in. */
-function Cell({ index, style, ...props }: ViewProps & { index: number }) {
-  return <View className="list-cell" style={[style, { zIndex: index }]} {...props} />;
-}
+const PlainCell = ({ index: _, ...props }: CellProps) => <View testID="cell" {...props} />;
 
-interface ListProps<Item> extends FlashListProps<Item> {
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'keyExtractor'> {
   ref: Ref<FlashListRef<Item>>;
 }
 
-/** A FlashList of unique strings that is read in the order shown. */
-export function List<Item extends string>(props: ListProps<Item>) {
+/**
+ * A FlashList that is read in the order shown. Its cells are known by position: given keys that
+ * move, FlashList can leave a spare cell lying on a row as its double.
+ */
+export function List<Item>(props: ListProps<Item>) {
   const id = useId();
   return (
     <FlashList
       id={id}
-      keyExtractor={String}
-      CellRendererComponent={Cell}
+      CellRendererComponent={PlainCell}
       maintainVisibleContentPosition={SCROLL_STAYS_PUT}
-      showsVerticalScrollIndicator={!IS_BROWSER}
-      drawDistance={IS_BROWSER ? BROWSER_DRAW_DISTANCE : undefined}
+      showsVerticalScrollIndicator={process.env.EXPO_OS !== 'web'}
+      drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}
       onCommitLayoutEffect={() => keepReadingOrder(id)}
       {...props}

@@ -1,4 +1,4 @@
-const positionOf = (cell: HTMLElement) => Number(cell.style.zIndex);
+const positionOf = (cell: HTMLElement) => parseFloat(cell.style.top);
 
 // Moving a cell takes its focus and cancels its drag, so the one last used is never moved.
 let lastUsed: Node | null = null;
@@ -11,9 +11,9 @@ for (const type of ['pointerdown', 'focusin']) {
  * screen readers follow. This puts them in the order shown.
  */
 export function keepReadingOrder(listId: string) {
-  const cells = [...document.querySelectorAll<HTMLElement>(`[id="${listId}"] .list-cell`)].sort(
-    (first, second) => positionOf(first) - positionOf(second)
-  );
+  const cells = [
+    ...document.querySelectorAll<HTMLElement>(`[id="${listId}"] [data-testid=cell]`),
+  ].sort((first, second) => positionOf(first) - positionOf(second));
   if (cells.length === 0) return;
   const used = cells.findIndex((cell) => cell.contains(lastUsed));
   const pivot = used >= 0 ? used : Math.floor(cells.length / 2);

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReduceMotion } from '../../lib/reduceMotion';
+import { useReduceMotion } from '../../lib/motion';
 import { AppText } from '../AppText';
 import { ThemeScope } from '../ThemeScope';
+import { Touchable } from '../Touchable';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -23,12 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       onRequestClose={onClose}>
       <ThemeScope>
         <View className="flex-1 items-center bg-scrim" style={{ paddingTop: top }}>
-          <Pressable
-            role="button"
-            aria-label="Close"
-            className="min-h-11 w-full flex-1"
-            onPress={onClose}
-          />
+          <Touchable aria-label="Close" className="min-h-11 w-full flex-1" onPress={onClose} />
           <View
             className="w-full max-w-column shrink rounded-t-lg bg-ground"
             style={{ paddingBottom: bottom }}>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { CURRENCY_CODES } from '~/entity/currency';
 import { byId, launch, press, rows, STARTER_ROWS, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
@@ -47,3 +48,10 @@ test.each(['/add', '/settings'])(
     expect(byId('base-code')).toHaveTextContent('QAR');
   }
 );
+
+test('the results end above the keyboard', async () => {
+  await launch({}, '/add');
+  const avoiding = screen.UNSAFE_getByProps({ behavior: 'padding', automaticOffset: true });
+  expect(within(avoiding).getByTestId('options')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(KeyboardProvider)).toContainElement(byId('options'));
+});

@@ -1,16 +1,21 @@
-import { selectionAsync } from 'expo-haptics';
+import { NavigationBar } from 'expo-navigation-bar';
 import { screen } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
-import { byId, launch, press, relaunch, rows, STARTER_ROWS, swipe, type } from '~/test-utils/app';
+import { byId, launch, press, relaunch, rows, STARTER_ROWS } from '~/test-utils/app';
+import { swipe, tapRow, type } from '~/test-utils/fingers';
 import { stored } from '~/test-utils/disk';
+import { ticks } from '~/test-utils/nativeMocks';
 
-test('check 12: Dark and red outlast a relaunch, and the status bar follows', async () => {
+const barIcons = () =>
+  [StatusBar, NavigationBar].map((bar) => screen.UNSAFE_getByType(bar).props.style);
+
+test("check 12: Dark and red outlast a relaunch, and the system's bars follow", async () => {
   await launch({}, '/settings');
-  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('dark');
+  expect(barIcons()).toEqual(['dark', 'dark']);
   await press('theme-dark');
   await press('accent-red');
   await relaunch();
-  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
+  expect(barIcons()).toEqual(['light', 'light']);
   await press('open-settings');
   expect(byId('theme-dark')).toBeChecked();
   expect(byId('accent-red')).toBeChecked();
@@ -22,9 +27,9 @@ test('with haptics off, nothing makes a haptic call', async () => {
   await press('haptics');
   await press('back');
   await type('12C');
-  await press('row-AED');
+  await tapRow('AED');
   await swipe('SAR');
-  expect(selectionAsync).not.toHaveBeenCalled();
+  expect(ticks()).toBe(0);
 });
 
 test('reset asks first, then restores the list and leaves the preferences', async () => {

@@ -1,12 +1,13 @@
 import { screen } from 'expo-router/testing-library';
-import * as figures from '~/widget/board/lib/fitFigure';
-import { byId, launch, press, rows, type } from '~/test-utils/app';
+import * as sizes from '~/widget/board/lib/fitAmounts';
+import { byId, launch, press, rows } from '~/test-utils/app';
+import { type } from '~/test-utils/fingers';
 import { stored } from '~/test-utils/disk';
 
 test('an unexpected error shows a plain screen, and a retry finds everything as it was', async () => {
   await launch({ list: ['QAR', 'INR'] });
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const fault = jest.spyOn(figures, 'fitFigure').mockImplementation(() => {
+  const fault = jest.spyOn(sizes, 'fitRowAmount').mockImplementation(() => {
     throw new Error('Unexpected');
   });
   await type('7');

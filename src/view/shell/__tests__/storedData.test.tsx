@@ -4,18 +4,8 @@ import { useConverter } from '~/entity/converter';
 import { usePreferences } from '~/entity/preferences';
 import { useRates } from '~/entity/rates';
 import { storageKey } from '~/mocks/records';
-import {
-  byId,
-  launch,
-  press,
-  relaunch,
-  rows,
-  STARTER_ROWS,
-  swipe,
-  toast,
-  type,
-  wait,
-} from '~/test-utils/app';
+import { byId, launch, press, relaunch, rows, STARTER_ROWS, toast, wait } from '~/test-utils/app';
+import { swipe, tapRow, type } from '~/test-utils/fingers';
 import { stored } from '~/test-utils/disk';
 import { phone, spoken } from '~/test-utils/phone';
 
@@ -49,7 +39,7 @@ test('records in format version 1 open whole', async () => {
 
 test('base, amount and list are remembered, and the amount comes back selected', async () => {
   await launch();
-  await press('row-KWD');
+  await tapRow('KWD');
   await type('7.25');
   await relaunch();
   expect(opened()).toMatchObject({ amount: '7.25 KWD', list: STARTER_ROWS.replace('KWD', 'QAR') });

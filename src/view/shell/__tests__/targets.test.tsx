@@ -1,27 +1,31 @@
 import { screen } from 'expo-router/testing-library';
-import { launch, swipe } from '~/test-utils/app';
-import tailwind from '../../../../tailwind.config';
+import { Dimensions, StyleSheet } from 'react-native';
+import { launch } from '~/test-utils/app';
+import { swipe } from '~/test-utils/fingers';
+import { WINDOW } from '~/test-utils/phone';
 
 const TARGET_ROLES = /^(button|link|radio|switch|searchbox)$/;
 
-/** The height that a view's classes, or its content's, hold it to. Only pixels are points on a phone. */
+/** The height that a view's styles, or its content's, hold it to on a phone. */
 function leastHeight(view) {
-  const step = view.props?.className?.match(/\b(?:min-h|size)-(\d+)/)?.[1];
-  const own = Number(tailwind.theme.spacing[step]?.match(/^(\d+)px$/)?.[1] ?? 0);
-  return Math.max(own, ...(view.children ?? []).map(leastHeight));
+  const { height = 0, minHeight = 0 } = StyleSheet.flatten(view.props?.style) ?? {};
+  return Math.max(height, minHeight, ...(view.children ?? []).map(leastHeight));
 }
 
-test.each(['/', '/add', '/settings'])(
-  "every target on %s is at least 44 of the phone's points",
-  async (path) => {
-    await launch({}, path);
-    if (path === '/') await swipe('AED');
-    const targets = screen.root.findAll(
-      ({ type, props }) => typeof type === 'string' && TARGET_ROLES.test(props.role)
-    );
-    expect(targets.length).toBeGreaterThan(10);
-    expect(
-      targets.filter((target) => leastHeight(target) < 44).map(({ props }) => props.testID)
-    ).toEqual([]);
-  }
-);
+const isSmall = (view) => leastHeight(view) < 44 || StyleSheet.flatten(view.props.style).width < 44;
+
+describe.each([844, 568])('in a window %d points tall', (height) => {
+  test.each(['/', '/add', '/settings'])(
+    "every target on %s is at least 44 of the phone's points",
+    async (path) => {
+      Dimensions.set({ window: { ...WINDOW, height } });
+      await launch({}, path);
+      if (path === '/') await swipe('AED');
+      const targets = screen.root.findAll(
+        ({ type, props }) => typeof type === 'string' && TARGET_ROLES.test(props.role)
+      );
+      expect(targets.length).toBeGreaterThan(10);
+      expect(targets.filter(isSmall).map(({ props }) => props.testID)).toEqual([]);
+    }
+  );
+});

@@ -1,4 +1,4 @@
-import { showToast } from '~/shared/lib/showToast';
+import { showToast } from '~/shared/lib/toasts';
 import { useRecordStatus } from '~/shared/lib/storage';
 
 // Rates can be fetched again; these records hold what only the user can bring back.

@@ -1,43 +1,58 @@
-import { hide } from 'expo-splash-screen';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { loadConverter } from '~/entity/converter';
+import { loadConverter, selectAfterAbsence } from '~/entity/converter';
 import { followNumberStyle, loadPreferences } from '~/entity/preferences';
 import { loadSnapshot } from '~/entity/rates';
-
-import { followReduceMotion } from '~/shared/lib/reduceMotion';
-import { settleAfterPaint, useIsSettled } from '~/shared/lib/useIsSettled';
+import { afterPaint } from '~/shared/lib/afterPaint';
+import { loadFonts } from '~/shared/lib/loadFonts';
+import { followReduceMotion } from '~/shared/lib/motion';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
 import { loadLastReturn, startAutoRefresh } from '~/widget/refresh';
 import { reportStorageTrouble } from './reportStorageTrouble';
 
-/** True once the fonts and every record are in, so the first frame is the user's own screen. */
-export function useLaunch(fonts: Promise<void>) {
-  const [isReady, setIsReady] = useState(false);
-  const isSettled = useIsSettled();
+// At module scope, as the router would hide the splash screen with its own first render.
+void preventAutoHideAsync();
 
-  useEffect(() => {
-    void Promise.all([
-      fonts,
-      loadConverter(),
-      loadPreferences(),
-      loadSnapshot(),
-      loadLastReturn(),
-    ]).then(() => setIsReady(true));
-  }, [fonts]);
+/** Whatever fails here has a default, and must not keep the numbers away. */
+const readForFirstFrame = () =>
+  Promise.allSettled([
+    loadFonts(),
+    loadConverter(),
+    loadPreferences(),
+    loadSnapshot(),
+    loadLastReturn(),
+  ]);
+
+/** None depends on a screen or on another. Each returns the function that stops it. */
+const SERVICES = [
+  followReduceMotion,
+  followNumberStyle,
+  selectAfterAbsence,
+  reportStorageTrouble,
+  startAutoRefresh,
+];
+
+/**
+ * The launch, in order:
+ * 1. Behind the splash screen, read the records and the fonts.
+ * 2. Draw the user's own screen, ready for a touch, and lift the splash screen.
+ * 3. Once that frame is painted, start the services.
+ */
+export function useLaunch() {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => void readForFirstFrame().then(() => setIsReady(true)), []);
 
   useEffect(() => {
     if (!isReady) return;
     hide();
-    settleAfterPaint();
-    return followReduceMotion();
+    let stops: (() => void)[] = [];
+    const cancelStart = afterPaint(() => {
+      scheduleBackgroundRefresh();
+      stops = SERVICES.map((start) => start());
+    });
+    return () => [cancelStart, ...stops].forEach((stop) => stop());
   }, [isReady]);
-
-  useEffect(() => {
-    if (!isSettled) return;
-    scheduleBackgroundRefresh();
-    const stops = [followNumberStyle(), reportStorageTrouble(), startAutoRefresh()];
-    return () => stops.forEach((stop) => stop());
-  }, [isSettled]);
 
   return isReady;
 }

@@ -1,12 +1,4 @@
-import type { CurrencyCode } from '~/entity/currency';
 import { clamp } from '~/shared/lib/clamp';
-
-export interface Drag {
-  code: CurrencyCode;
-  from: number;
-  to: number;
-  height: number;
-}
 
 const EDGE_ZONE = 56;
 const TOP_SPEED = 0.9;
@@ -16,8 +8,7 @@ export const positionAt = (y: number, rowTops: number[]) =>
   Math.max(rowTops.filter((top) => top <= y).length - 1, 0);
 
 /** How far a row steps aside to open a gap for the dragged one. */
-export function sidestep(position: number, drag: Drag | null) {
-  if (!drag) return 0;
+export function sidestep(position: number, drag: { from: number; to: number; height: number }) {
   if (position > drag.from && position <= drag.to) return -drag.height;
   return position < drag.from && position >= drag.to ? drag.height : 0;
 }

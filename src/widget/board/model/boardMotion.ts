@@ -1,18 +1,57 @@
-import { create } from 'zustand';
-import type { CurrencyCode } from '~/entity/currency';
-import type { Drag } from '../lib/reorder';
+import { createContext, useEffect, type ComponentProps, type RefObject } from 'react';
+import type Animated from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useConverter } from '~/entity/converter';
+import { useRates } from '~/entity/rates';
+import { easeOut, useReduceMotion } from '~/shared/lib/motion';
+import type { RowList } from './useRowTouch';
 
-export const SWAP_DURATION = 260;
+const FADE = { from: 0.55, to: 1, duration: 120 };
+const SWAP_DURATION = 260;
 
-interface BoardMotion {
-  drag: Drag | null;
-  swipedCode: CurrencyCode | null;
-  /** The old base and its way down to the list, until its row has set off. */
-  descent: { code: CurrencyCode; distance: number } | null;
+function play(value: SharedValue<number>, { from, to, duration }: typeof FADE) {
+  if (useReduceMotion.getState()) return;
+  value.set(from);
+  value.set(withTiming(to, easeOut(duration)));
 }
 
-export const useBoardMotion = create<BoardMotion>(() => ({
-  drag: null,
-  swipedCode: null,
-  descent: null,
-}));
+export type AnimatedViewStyle = ComponentProps<typeof Animated.View>['style'];
+
+export const NumberFadeContext = createContext<AnimatedViewStyle>(null);
+
+/** One animated style that every amount shares, so a key starts one fade and not a dozen. */
+export function useNumberFade() {
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    const stops = [
+      useConverter.subscribe(
+        (now, before) => now.amountText !== before.amountText && play(opacity, FADE)
+      ),
+      useRates.subscribe((now, before) => now.snapshot !== before.snapshot && play(opacity, FADE)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
+}
+
+/** A swap happens at once. The card then rises from the tapped row, and uncovers the old base. */
+export function useCardRise(listRef: RefObject<RowList | null>, cardHeight: number) {
+  const drop = useSharedValue(0);
+  useEffect(
+    () =>
+      useConverter.subscribe(({ baseCode, list }, before) => {
+        const position = before.list.indexOf(baseCode);
+        const rows = listRef.current;
+        if (!rows || list[position] !== before.baseCode) return;
+        const rowTop = (rows.getLayout(position)?.y ?? 0) - rows.getAbsoluteLastScrollOffset();
+        play(drop, { from: cardHeight + rowTop, to: 0, duration: SWAP_DURATION });
+      }),
+    [drop, listRef, cardHeight]
+  );
+  return useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+}

@@ -1,11 +1,12 @@
-import { useBoardMotion } from './boardMotion';
+import { useRowTouch } from './useRowTouch';
 
 function keepGestureMove(event: TouchEvent) {
-  const { drag, swipedCode } = useBoardMotion.getState();
-  if ((drag || swipedCode) && event.cancelable) event.preventDefault();
+  const isGesture =
+    useRowTouch.getState().lift || getComputedStyle(event.target as Element).touchAction === 'none';
+  if (isGesture && event.cancelable) event.preventDefault();
 }
 
-/** Chromium flings after a flick even where nothing scrolls, and spends the next tap on stopping it. */
+/** Chromium flings after a flick even where nothing scrolls, and spends the next click on stopping it. */
 export function preventFling() {
   addEventListener('touchmove', keepGestureMove, { passive: false });
   return () => removeEventListener('touchmove', keepGestureMove);

@@ -1,15 +1,33 @@
-import type { AccessibilityActionEvent } from 'react-native';
-import { moveCurrency, removeCurrency, useConverter } from '~/entity/converter';
-import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
-import { hapticTick } from '~/entity/preferences';
-import { announce } from '~/shared/lib/announce';
+import { setStringAsync } from 'expo-clipboard';
+import { amountIn, moveCurrency, removeCurrency, swapBase, useConverter } from '~/entity/converter';
+import { CURRENCIES, formatForClipboard, type CurrencyCode } from '~/entity/currency';
+import { hapticTick, useNumberStyle } from '~/entity/preferences';
+import { getRates } from '~/entity/rates';
 import { clamp } from '~/shared/lib/clamp';
-import { copyAmount } from './copyAmount';
+import { announce, type SpokenAction } from '~/shared/lib/screenReader';
+import { showToast } from '~/shared/lib/toasts';
+import { useRowTouch } from './useRowTouch';
 
-export interface RowAction {
-  name: string;
-  label: string;
-  run: (code: CurrencyCode) => unknown;
+const reportFailure = (title: string, detail?: string) =>
+  showToast({ icon: 'alert-circle-outline', title, detail });
+
+export function swapRow(code: CurrencyCode) {
+  if (!getRates()[code]) return reportFailure(`There is no rate for ${code}`);
+  if (!swapBase(code, getRates())) return;
+  hapticTick();
+  announce(`Converting from ${CURRENCIES[code].name}`);
+}
+
+export async function copyAmount(code: CurrencyCode) {
+  const amount = amountIn(code, useConverter.getState(), getRates());
+  if (amount === null) return reportFailure("Couldn't copy", `There is no rate for ${code}`);
+
+  const text = formatForClipboard(amount, useNumberStyle.getState());
+  if (!(await setStringAsync(text).catch(() => false))) {
+    return reportFailure("Couldn't copy", 'The clipboard is not available');
+  }
+  hapticTick();
+  showToast({ icon: 'copy-outline', title: `Copied ${text}` });
 }
 
 export function removeRow(code: CurrencyCode) {
@@ -18,28 +36,22 @@ export function removeRow(code: CurrencyCode) {
   announce(`${CURRENCIES[code].name} removed. Undo is available`);
 }
 
-function nudge(code: CurrencyCode, step: number) {
+function nudgeRow(code: CurrencyCode, step: number) {
   const { list } = useConverter.getState();
   const position = clamp(list.indexOf(code) + step, 0, list.length - 1);
   moveCurrency(code, position);
+  useRowTouch.setState({ focusCode: code });
   announce(`${CURRENCIES[code].name} is ${position + 1} of ${list.length}`);
 }
 
-const COPY = { name: 'copy', label: 'Copy', run: copyAmount };
-
-/** What the gestures do, for those who cannot make them. */
-export const ROW_ACTIONS: RowAction[] = [
-  { name: 'remove', label: 'Remove', run: removeRow },
-  { name: 'moveUp', label: 'Move up', run: (code) => nudge(code, -1) },
-  { name: 'moveDown', label: 'Move down', run: (code) => nudge(code, 1) },
-  COPY,
+export const baseActions = (code: CurrencyCode): SpokenAction[] => [
+  { name: 'copy', label: 'Copy', run: () => copyAmount(code) },
 ];
 
-export const BASE_ACTIONS: RowAction[] = [COPY];
-
-export const screenReaderActions = (actions: RowAction[], code: CurrencyCode) => ({
-  accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
-  onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => {
-    actions.find(({ name }) => name === nativeEvent.actionName)?.run(code);
-  },
-});
+/** What the gestures do, for those who cannot make them. */
+export const rowActions = (code: CurrencyCode): SpokenAction[] => [
+  { name: 'remove', label: 'Remove', run: () => removeRow(code) },
+  { name: 'moveUp', label: 'Move up', run: () => nudgeRow(code, -1) },
+  { name: 'moveDown', label: 'Move down', run: () => nudgeRow(code, 1) },
+  ...baseActions(code),
+];

@@ -1,12 +1,11 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type RefObject } from 'react';
 import { clearPendingScroll, useConverter } from '~/entity/converter';
-import type { CurrencyCode } from '~/entity/currency';
-import { useReduceMotion } from '~/shared/lib/reduceMotion';
+import { useReduceMotion } from '~/shared/lib/motion';
+import type { RowList } from './useRowTouch';
 
 /** Once the converter is back on screen, shows an added row, or the top of a reset list. */
-export function usePendingScroll(listRef: RefObject<FlashListRef<CurrencyCode> | null>) {
+export function usePendingScroll(listRef: RefObject<RowList | null>) {
   useFocusEffect(
     useCallback(() => {
       const { pendingScroll } = useConverter.getState();

@@ -1,30 +1,49 @@
 import {
+  editAmount,
   MAX_WHOLE_DIGITS,
-  typeKey,
-  useConverter,
+  type Amount,
   type AmountKey,
   type Refusal,
 } from '~/entity/converter';
-import { CURRENCIES, formatAmount, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { formatAmount } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
-import { afterPaint } from '~/shared/lib/afterPaint';
-import { announce } from '~/shared/lib/announce';
-import { showToast } from '~/shared/lib/showToast';
+import { announce } from '~/shared/lib/screenReader';
+import { showToast } from '~/shared/lib/toasts';
 
-const LIMITS = {
+/** A number that the keypad edits. */
+export interface AmountField {
+  /** What a message about its limits calls it. */
+  name: string;
+  decimals: number;
+  read: () => Amount;
+  write: (amount: Amount) => void;
+  /** Its words for a screen reader, given its text. */
+  speak: (text: string) => string;
+}
+
+const LIMITS: Record<Refusal, (field: AmountField) => string> = {
   wholeDigits: () => `An amount takes up to ${MAX_WHOLE_DIGITS} digits`,
-  decimals: (code: CurrencyCode) => `${code} has ${CURRENCIES[code].decimals || 'no'} decimals`,
+  decimals: ({ name, decimals }) => `${name} has ${decimals || 'no'} decimals`,
   secondDecimalSign: () => 'The amount already has a decimal sign',
 };
 
-function respond(refusal: Refusal | null, amountText: string, code: CurrencyCode) {
-  if (refusal) showToast({ icon: 'information-circle-outline', title: LIMITS[refusal](code) });
-  else announce(speakAmount(formatAmount(amountText, useNumberStyle.getState()), code));
-}
-
-export function pressKey(key: AmountKey) {
-  const refusal = typeKey(key);
-  const { amountText, baseCode } = useConverter.getState();
+/** Returns the function that takes the key back, unless a limit refused it. */
+export function pressKey(key: AmountKey, field: AmountField) {
+  const { amountText, isSelected } = field.read();
+  const edit = editAmount({ amountText, isSelected }, key, field.decimals);
   hapticTick();
-  afterPaint(() => respond(refusal, amountText, baseCode));
+  if ('refusal' in edit) {
+    showToast({ icon: 'information-circle-outline', title: LIMITS[edit.refusal](field) });
+    return undefined;
+  }
+
+  field.write({ amountText: edit.text, isSelected: false });
+  // The next key has to be able to cut this short.
+  announce(field.speak(formatAmount(edit.text, useNumberStyle.getState())), 'default');
+
+  return function takeBack() {
+    // Not once another finger has typed or swapped.
+    const now = field.read();
+    if (now.amountText === edit.text && !now.isSelected) field.write({ amountText, isSelected });
+  };
 }

@@ -1,22 +1,25 @@
 import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import type { AmountKey } from '~/entity/converter';
 import { useNumberStyle } from '~/entity/preferences';
 import { keyForKeystroke } from '../lib/keyForKeystroke';
-import { pressKey } from './pressKey';
 
-function onKeyDown(event: KeyboardEvent) {
-  const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
-  const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
-  const key = keyForKeystroke(event, useNumberStyle.getState());
-  if (!key || isShortcut || isInSheet) return;
-  event.preventDefault();
-  // People end an amount with Enter, which would press whatever they clicked last.
-  if (event.target instanceof HTMLElement) event.target.blur();
-  pressKey(key);
-}
+type Press = (key: AmountKey) => void;
 
-function listen() {
+function listen(press: Press) {
+  function onKeyDown(event: KeyboardEvent) {
+    const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
+    const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
+    const key = keyForKeystroke(event, useNumberStyle.getState());
+    if (!key || isShortcut || isInSheet) return;
+    event.preventDefault();
+    // People end an amount with Enter, which would press whatever they clicked last.
+    if (event.target instanceof HTMLElement) event.target.blur();
+    press(key);
+  }
   window.addEventListener('keydown', onKeyDown);
   return () => window.removeEventListener('keydown', onKeyDown);
 }
 
-export const usePhysicalKeys = () => useFocusEffect(listen);
+export const usePhysicalKeys = (press: Press) =>
+  useFocusEffect(useCallback(() => listen(press), [press]));

@@ -4,6 +4,7 @@ import { snapshotAt } from '~/mocks/records';
 import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import {
   byId,
+  isSpinning,
   launch,
   LAUNCH_TIME,
   press,
@@ -12,9 +13,9 @@ import {
   returnAfter,
   rows,
   toast,
-  type,
   wait,
 } from '~/test-utils/app';
+import { type } from '~/test-utils/fingers';
 import { NOW, shiftClock } from '~/test-utils/clock';
 import { stored } from '~/test-utils/disk';
 import { runBackgroundTask } from '~/test-utils/nativeMocks';
@@ -43,11 +44,22 @@ test('check 7: a pull with the provider unreachable says so and changes no numbe
   expect(byId('amount-EUR')).toHaveTextContent(OLD_EUROS);
 });
 
+test('a pull shows its spinner until the answer lands, over the rows', async () => {
+  await launch();
+  const release = standIn.holdNext();
+  await pull();
+  expect(isSpinning()).toBe(true);
+  expect(byId('amount-EUR')).toHaveTextContent(OLD_EUROS);
+  release();
+  await wait();
+  expect(isSpinning()).toBe(false);
+});
+
 test('check 8: rates from 30 hours ago show the warning offline', async () => {
   phone.isConnected = false;
   await launch({ snapshot: snapshotAt(NOW - 30 * HOUR) });
   expect(byId('freshness')).toHaveTextContent('Rates may be out of dateRates from 30 hours ago');
-  expect(screen.getByText('Rates may be out of date').props.className).toContain('text-warning');
+  expect(screen.getByText('Rates may be out of date')).toHaveStyle({ color: '#8A5A00' });
   expect(standIn.calls).toBe(0);
 });
 
@@ -82,7 +94,7 @@ test('typing goes on under a refresh, which shows no spinner and moves nothing',
   const release = standIn.holdNext();
   await returnAfter(2 * HOUR);
   await type('10');
-  expect(screen.UNSAFE_queryByProps({ refreshing: true })).toBeNull();
+  expect(isSpinning()).toBe(false);
   expect(byId('amount-EUR')).toHaveTextContent('2.50');
 
   release();
@@ -110,7 +122,7 @@ test.each([
     await task;
     expect(standIn.calls).toBe(1);
     expect(spoken()).toEqual([message]);
-    expect(screen.UNSAFE_queryByProps({ refreshing: true })).toBeNull();
+    expect(isSpinning()).toBe(false);
   }
 );
 

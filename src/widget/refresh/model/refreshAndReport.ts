@@ -1,7 +1,7 @@
 import { getListedCodes } from '~/entity/converter';
 import { refreshRates, type RefreshOutcome } from '~/entity/rates';
 import { isOnScreen } from '~/shared/lib/appState';
-import { showToast, type ToastMessage } from '~/shared/lib/showToast';
+import { showToast, type ToastMessage } from '~/shared/lib/toasts';
 import { lastReturn, updateLastReturn } from './lastReturn';
 
 const MESSAGES: Record<RefreshOutcome['refreshState'], ToastMessage> = {

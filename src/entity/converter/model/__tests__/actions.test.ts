@@ -6,8 +6,15 @@ import { wipeMemory } from '~/test-utils/memory';
 import { phone } from '~/test-utils/phone';
 import * as converter from '../..';
 
-const { useConverter, typeKey, addCurrency, removeCurrency, undoRemoval } = converter;
+const { useConverter, editAmount, setAmount, addCurrency, removeCurrency, undoRemoval } = converter;
 const state = () => useConverter.getState();
+function typeKey(key) {
+  const edit = editAmount(state(), key, CURRENCIES[state().baseCode].decimals);
+  if ('refusal' in edit) return edit.refusal;
+  setAmount({ amountText: edit.text, isSelected: false });
+  return null;
+}
+
 const type = (keys) => keyNames(keys).map(typeKey).at(-1);
 const swap = (code) => converter.swapBase(code, STAND_IN_RATES);
 

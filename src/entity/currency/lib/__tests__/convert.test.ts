@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 import { SEED } from '~/entity/rates/model/seed';
 import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { exactValue } from '~/test-utils/exactValue';
-import { withoutWhatHermesLacks } from '~/test-utils/hermes';
 import { CURRENCIES, CURRENCY_CODES } from '../../model/catalogue';
 import { convert, unitRate } from '../convert';
 
@@ -11,8 +10,6 @@ const PAIRS = CURRENCY_CODES.flatMap((base) =>
 );
 
 const anyRate = fc.integer({ min: 1, max: 10 ** 11 }).map((millionths) => millionths / 10 ** 6);
-
-withoutWhatHermesLacks();
 
 describe('convert', () => {
   test.each([

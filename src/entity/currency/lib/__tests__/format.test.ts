@@ -1,10 +1,7 @@
-import { withoutWhatHermesLacks } from '~/test-utils/hermes';
 import { formatAmount, formatForClipboard, speakAmount } from '../format';
 import { numberStyleOf } from '../numberStyle';
 
 const styleOf = (languageTag) => numberStyleOf({ languageTag });
-
-withoutWhatHermesLacks();
 
 test.each([
   ['en-QA', '1234567.89', '1,234,567.89'],
@@ -12,7 +9,12 @@ test.each([
   ['de-DE', '1234567.89', '1.234.567,89'],
   ['ar-QA', '1234567.89', '1,234,567.89'],
   ['ar-QA-u-nu-arab', '1234567.89', '1,234,567.89'],
-  ['bn-BD', '1234567.89', '12,34,567.89'],
+  ['ar-QA', '2345.89', '2,345.89'],
+  ['bn-BD', '1234567.89', '1,234,567.89'],
+  ['fa-IR', '1234567.89', '1,234,567.89'],
+  ['ar-MA', '1234567.89', '1.234.567,89'],
+  ['en_US', '1234567.89', '1,234,567.89'],
+  ['', '1234567.89', '1,234,567.89'],
   ['fr-FR', '1234567.89', '1\u202f234\u202f567,89'],
   ['ja-JP', '0.001', '0.001'],
   ['en-US@posix', '1000', '1,000'],
@@ -34,6 +36,16 @@ test("a number format chosen in the phone's settings wins over the language's", 
     digitGroupingSeparator: '.',
   });
   expect(formatAmount('1234.5', style)).toBe('1.234,5');
+});
+
+test.each([
+  ['ar-QA', '٬', '1.234,5'],
+  ['de_DE', null, '1.234,5'],
+  ['', '\u00a0', '1\u00a0234,5'],
+  ['en-QA', ',', '1.234,5'],
+])('"%s" with a decimal comma and the group sign %j shows %s', (languageTag, sign, expected) => {
+  const style = numberStyleOf({ languageTag, decimalSeparator: ',', digitGroupingSeparator: sign });
+  expect(formatAmount('1234.5', style)).toBe(expected);
 });
 
 test('Arabic signs are not put between Latin digits', () => {

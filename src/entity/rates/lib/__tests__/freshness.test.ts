@@ -1,12 +1,9 @@
 import { snapshotAt } from '~/mocks/records';
 import { DAY, HOUR, MINUTE } from '~/shared/consts/time';
 import { NOW } from '~/test-utils/clock';
-import { withoutWhatHermesLacks } from '~/test-utils/hermes';
 import { describeFreshness } from '../freshness';
 
 const STALE = 'Rates may be out of date';
-
-withoutWhatHermesLacks();
 
 test.each([
   [-3 * HOUR, 'Updated just now', null],

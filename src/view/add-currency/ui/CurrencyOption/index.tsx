@@ -1,24 +1,23 @@
-import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import { addCurrency, isListed, useConverter } from '~/entity/converter';
 import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
-import { announce } from '~/shared/lib/announce';
+import { announce } from '~/shared/lib/screenReader';
 import { backToConverter } from '~/shared/lib/backToConverter';
-import { AppText, Flag, Icon } from '~/shared/ui';
+import { AppText, Flag, Icon, Touchable } from '~/shared/ui';
 
 export function CurrencyOption({ code }: { code: CurrencyCode }) {
   const { name, flag } = CURRENCIES[code];
   const isAdded = useConverter((state) => isListed(state, code));
 
-  function add(press: GestureResponderEvent) {
+  function add() {
     addCurrency(code);
     announce(`${name} added`);
-    backToConverter(press);
+    backToConverter();
   }
 
   return (
-    <Pressable
+    <Touchable
       testID={`option-${code}`}
-      role="button"
       aria-label={`${name}, ${code}${isAdded ? ', already on your list' : ''}`}
       disabled={isAdded}
       className="pl-4 active:bg-surface"
@@ -35,6 +34,6 @@ export function CurrencyOption({ code }: { code: CurrencyCode }) {
         </View>
         {isAdded && <Icon name="checkmark" tone="accent-ink" />}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

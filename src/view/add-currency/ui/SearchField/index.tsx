@@ -32,7 +32,7 @@ export function SearchField({ onSearch }: { onSearch: (query: string) => void })
         onChangeText={onSearch}
       />
       <View pointerEvents="none" className="absolute left-4">
-        <Icon name="search" size={20} tone="muted" />
+        <Icon name="search" size="medium" tone="muted" />
       </View>
     </View>
   );

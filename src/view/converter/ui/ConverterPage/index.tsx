@@ -1,20 +1,20 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { useRoom } from '~/shared/lib/useRoom';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, IconButton, Screen } from '~/shared/ui';
 import { Board } from '~/widget/board';
-import { Keypad } from '~/widget/keypad';
 import { Attribution, FreshnessLabel, PullToRefresh } from '~/widget/refresh';
+import { ConverterKeypad } from '../ConverterKeypad';
 
 export function ConverterPage() {
-  const { isLow } = useRoom();
+  const { hasSideKeypad } = useWindowLayout();
   return (
     <Screen>
       <AppText role="heading" className="hidden web:sr-only web:flex">
         Gulf Currency Converter
       </AppText>
-      <View className={clsx('flex-1', isLow && 'flex-row')}>
+      <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
         <View className="flex-1">
           <View className="flex-row items-center py-0.5 pl-4 pr-2">
             <FreshnessLabel />
@@ -31,11 +31,9 @@ export function ConverterPage() {
               onPress={() => router.navigate('/settings')}
             />
           </View>
-          <Board refreshControl={<PullToRefresh />} footer={<Attribution />} />
+          <Board refreshControl={<PullToRefresh />} foot={<Attribution />} />
         </View>
-        <View className={clsx('justify-end', isLow && 'w-keypad')}>
-          <Keypad />
-        </View>
+        <ConverterKeypad />
       </View>
     </Screen>
   );

@@ -2,13 +2,13 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, usePreferences } from '~/entity/preferences';
 import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
-import { useRoom } from '~/shared/lib/useRoom';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Icon } from '~/shared/ui';
 import { Choice } from '../Choice';
 
 export function AccentPicker() {
   const chosen = usePreferences((state) => state.accent);
-  const { isCrowded } = useRoom();
+  const { isCrowded } = useWindowLayout();
   return (
     <View role="radiogroup" aria-label="Accent" className="flex-row flex-wrap gap-y-2">
       {ACCENT_IDS.map((accent) => (

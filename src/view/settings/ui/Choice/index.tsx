@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps } from 'react-native';
+import type { PressableProps } from 'react-native';
+import { Touchable } from '~/shared/ui';
 
 interface ChoiceProps extends PressableProps {
   role: 'radio' | 'switch';
@@ -15,5 +16,5 @@ export function Choice({ isChosen, ...props }: ChoiceProps) {
       props.onPress();
     },
   };
-  return <Pressable aria-checked={isChosen} {...spaceBar} {...props} />;
+  return <Touchable aria-checked={isChosen} {...spaceBar} {...props} />;
 }

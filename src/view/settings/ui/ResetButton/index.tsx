@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { resetList } from '~/entity/converter';
-import { showToast } from '~/shared/lib/showToast';
+import { showToast } from '~/shared/lib/toasts';
 import { AppText, Button, Sheet } from '~/shared/ui';
 
 export function ResetButton() {

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, THEMES, usePreferences } from '~/entity/preferences';
-import { useRoom } from '~/shared/lib/useRoom';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { AppText } from '~/shared/ui';
 import { Choice } from '../Choice';
 
@@ -9,7 +9,7 @@ const LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
 export function ThemePicker() {
   const chosen = usePreferences((state) => state.theme);
-  const { isCrowded } = useRoom();
+  const { isCrowded } = useWindowLayout();
   return (
     <View
       role="radiogroup"

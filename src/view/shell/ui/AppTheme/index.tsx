@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
@@ -9,13 +10,15 @@ export function AppTheme({ children }: PropsWithChildren) {
   const scheme = useScheme();
   const accent = usePreferences((state) => state.accent);
   const palette = useMemo(() => paletteFor(scheme, accent), [scheme, accent]);
+  const barIcons = scheme === 'dark' ? 'light' : 'dark';
 
   // The window's own colour shows behind screen transitions and while rotating.
   useEffect(() => void setBackgroundColorAsync(palette.ground), [palette.ground]);
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
       <ThemeScope>{children}</ThemeScope>
     </PaletteContext>
   );

@@ -1,4 +1,10 @@
-import type { ActionsButtonProps } from './props';
+import type { CurrencyCode } from '~/entity/currency';
+import type { SpokenAction } from '~/shared/lib/screenReader';
+
+export interface ActionsButtonProps {
+  code: CurrencyCode;
+  getActions: (code: CurrencyCode) => SpokenAction[];
+}
 
 /** On a phone the row itself offers its actions to screen readers. */
 export const ActionsButton = (_props: ActionsButtonProps) => null;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { CURRENCIES } from '~/entity/currency';
 import { Button, Sheet } from '~/shared/ui';
-import type { ActionsButtonProps } from './props';
+import type { ActionsButtonProps } from '.';
 
 /** A browser has no screen-reader actions, so they sit behind a button that pointers pass through. */
-export function ActionsButton({ code, actions }: ActionsButtonProps) {
+export function ActionsButton({ code, getActions }: ActionsButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { name } = CURRENCIES[code];
   const close = () => setIsOpen(false);
@@ -14,19 +14,19 @@ export function ActionsButton({ code, actions }: ActionsButtonProps) {
         type="button"
         aria-label={`Actions for ${name}`}
         aria-haspopup="dialog"
-        className="pointer-events-none absolute inset-y-0 right-0 w-11 rounded -outline-offset-2"
+        className="pointer-events-none absolute inset-y-0 end-0 w-11 rounded -outline-offset-2"
         onClick={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={name} onClose={close}>
-          {actions.map(({ label, run }) => (
+          {getActions(code).map(({ label, run }) => (
             <Button
               key={label}
               label={label}
               variant="neutral"
               onPress={() => {
                 close();
-                run(code);
+                run();
               }}
             />
           ))}

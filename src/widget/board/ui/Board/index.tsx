@@ -1,58 +1,50 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import type { FlashListProps } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
-import type { CurrencyCode } from '~/entity/currency';
-import { List, ToastHost, useMotion } from '~/shared/ui';
+import { List, ToastHost } from '~/shared/ui';
+import { NumberFadeContext, useNumberFade } from '../../model/boardMotion';
+import { noteScroll } from '../../model/coasting';
 import { preventFling } from '../../model/preventFling';
-import { startReorder } from '../../model/startReorder';
 import { usePendingScroll } from '../../model/usePendingScroll';
-import { useSwap } from '../../model/useSwap';
-import { BaseRow } from '../BaseRow';
+import type { RowList } from '../../model/useRowTouch';
+import { BaseCard } from '../BaseCard';
 import { CurrencyRow } from '../CurrencyRow';
-import { DragGhost } from '../DragGhost';
-import { EmptyList } from '../EmptyList';
+import { LiftedRow } from '../LiftedRow';
+import { RowCell } from '../RowCell';
+import { ListFootContext, RowScroller } from '../RowScroller';
 import { UndoBar } from '../UndoBar';
 
-interface BoardProps extends Pick<FlashListProps<CurrencyCode>, 'refreshControl'> {
-  footer: ReactElement;
+const renderRow = ({ item }: { item: number }) => <CurrencyRow position={item} />;
+
+interface BoardProps extends Pick<FlashListProps<number>, 'refreshControl'> {
+  foot: ReactElement;
 }
 
-export function Board({ refreshControl, footer }: BoardProps) {
-  const list = useConverter((state) => state.list);
-  const listRef = useRef<FlashListRef<CurrencyCode>>(null);
-  const ghost = useMotion();
-  const { swap, baseMotion, onBaseLayout } = useSwap(listRef);
+export function Board({ refreshControl, foot }: BoardProps) {
+  const length = useConverter((state) => state.list.length);
+  const positions = useMemo(() => Array.from({ length }, (_, position) => position), [length]);
+  const listRef = useRef<RowList>(null);
   usePendingScroll(listRef);
   useEffect(() => preventFling(), []);
 
-  const renderRow = useCallback(
-    ({ item }: { item: CurrencyCode }) => (
-      <CurrencyRow
-        code={item}
-        onSwap={swap}
-        onLift={(code) =>
-          listRef.current && ghost.current && startReorder(code, listRef.current, ghost.current)
-        }
-      />
-    ),
-    [swap, ghost]
-  );
-
   return (
-    <>
-      <BaseRow motionRef={baseMotion} onLayout={onBaseLayout} />
+    <NumberFadeContext value={useNumberFade()}>
+      <BaseCard listRef={listRef} />
       <View className="flex-1 overflow-hidden">
-        <List
-          ref={listRef}
-          testID="list"
-          data={list}
-          renderItem={renderRow}
-          refreshControl={refreshControl}
-          ListEmptyComponent={EmptyList}
-          ListFooterComponent={footer}
-        />
-        <DragGhost motionRef={ghost} />
+        <ListFootContext value={foot}>
+          <List
+            ref={listRef}
+            testID="list"
+            data={positions}
+            renderItem={renderRow}
+            CellRendererComponent={RowCell}
+            renderScrollComponent={RowScroller}
+            refreshControl={refreshControl}
+            onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
+          />
+        </ListFootContext>
+        <LiftedRow />
         <View pointerEvents="box-none" className="absolute inset-0">
           <View pointerEvents="none" className="flex-1">
             <ToastHost />
@@ -60,6 +52,6 @@ export function Board({ refreshControl, footer }: BoardProps) {
           <UndoBar />
         </View>
       </View>
-    </>
+    </NumberFadeContext>
   );
 }

@@ -1,68 +1,61 @@
-import { useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
-import type { CurrencyCode } from '~/entity/currency';
-import { isPointerClick } from '~/shared/lib/isPointerClick';
-import { useIsSettled } from '~/shared/lib/useIsSettled';
-import { Icon, MotionView } from '~/shared/ui';
-import { useBoardMotion } from '../../model/boardMotion';
-import { copyAmount } from '../../model/copyAmount';
-import { ROW_ACTIONS, screenReaderActions } from '../../model/rowActions';
-import type { Reorder } from '../../model/startReorder';
-import type { TouchUse } from '../../model/touchUse';
-import { useRowMotion } from '../../model/useRowMotion';
+import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { afterPaint } from '~/shared/lib/afterPaint';
+import { buttonProps, moveFocusTo } from '~/shared/lib/screenReader';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { rowActions, swapRow } from '../../model/rowActions';
+import { useBaseCode, useShownAmount, useShownUnitRate } from '../../model/shownNumbers';
+import { useRowTouch } from '../../model/useRowTouch';
 import { ActionsButton } from '../ActionsButton';
-import { RowFace } from '../RowFace';
-import { RowGestures } from '../RowGestures';
-import { SpokenRow } from '../SpokenRow';
+import { rowClassName, RowContent } from '../RowContent';
 
-interface CurrencyRowProps {
-  code: CurrencyCode;
-  onSwap: (code: CurrencyCode) => void;
-  onLift: (code: CurrencyCode) => Reorder | null;
+function useRowLabel(code: CurrencyCode) {
+  const [amount, rate, baseCode] = [useShownAmount(code), useShownUnitRate(code), useBaseCode()];
+  const { name } = CURRENCIES[code];
+  if (amount === null) return `${name}, Rate unavailable`;
+  return `${name}, ${speakAmount(amount, code)}, 1 ${CURRENCIES[baseCode].name} equals ${rate}`;
 }
 
-export function CurrencyRow({ code, onSwap, onLift }: CurrencyRowProps) {
-  // FlashList does not redraw a row when only its index changes.
-  const position = useConverter(({ list }) => list.indexOf(code));
-  const motion = useRowMotion(code, position);
-  const isSwiped = useBoardMotion(({ swipedCode }) => swipedCode === code);
-  const isSettled = useIsSettled();
-  const [isPressed, setIsPressed] = useState(false);
-  const touchUseRef = useRef<TouchUse>('tap');
+/** Cells stay where they are, so a screen reader's focus has to follow a row that it moved. */
+function useFollowingFocus(code: CurrencyCode) {
+  const ref = useRef<View>(null);
+  const isWanted = useRowTouch(({ focusCode }) => focusCode === code);
+  useEffect(() => {
+    if (!isWanted) return;
+    return afterPaint(() => {
+      if (ref.current) moveFocusTo(ref.current);
+      useRowTouch.setState({ focusCode: null });
+    });
+  }, [isWanted]);
+  return ref;
+}
 
+/** The row as a screen reader meets it. It stands apart so that a key redraws none of its children. */
+function SpokenRow({ code, children }: PropsWithChildren<{ code: CurrencyCode }>) {
+  const button = useMemo(() => buttonProps(() => swapRow(code), rowActions(code)), [code]);
+  return (
+    <View
+      ref={useFollowingFocus(code)}
+      testID={`row-${code}`}
+      aria-label={useRowLabel(code)}
+      className={rowClassName(useWindowLayout())}
+      {...button}>
+      {children}
+    </View>
+  );
+}
+
+export function CurrencyRow({ position }: { position: number }) {
+  const code = useConverter(({ list }) => list[position]);
+  if (!code) return null;
   return (
     <>
-      {isSwiped && (
-        <View className="absolute inset-0 items-end justify-center bg-danger pr-6">
-          <Icon name="trash-outline" tone="on-accent" />
-        </View>
-      )}
-      <SpokenRow
-        testID={`row-${code}`}
-        code={code}
-        className="min-h-11 select-none -outline-offset-2"
-        {...screenReaderActions(ROW_ACTIONS, code)}
-        onPressIn={() => setIsPressed(true)}
-        onPressOut={() => setIsPressed(false)}
-        onLongPress={() => {
-          touchUseRef.current = 'copy';
-          void copyAmount(code);
-        }}
-        onPress={(event) => {
-          // A browser follows even a long mouse drag with a click.
-          if (touchUseRef.current === 'tap' || !isPointerClick(event)) onSwap(code);
-        }}>
-        <MotionView ref={motion}>
-          <View className={isPressed ? 'bg-surface' : 'bg-ground'}>
-            <RowFace code={code} />
-          </View>
-        </MotionView>
-        {isSettled && (
-          <RowGestures code={code} motion={motion} onLift={onLift} touchUseRef={touchUseRef} />
-        )}
+      <SpokenRow code={code}>
+        <RowContent code={code} />
       </SpokenRow>
-      {isSettled && <ActionsButton code={code} actions={ROW_ACTIONS} />}
+      <ActionsButton code={code} getActions={rowActions} />
     </>
   );
 }

@@ -1,41 +1,76 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren } from 'react';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { AmountKey } from '~/entity/converter';
-import { pressKey } from '../../model/pressKey';
-import { KeySurface } from '../KeySurface';
+import { useNumberStyle } from '~/entity/preferences';
+import { buttonProps } from '~/shared/lib/screenReader';
+import { Icon, PinnedText } from '~/shared/ui';
+import { frameOf, type Grid } from '../../lib/keyGrid';
+import { isErasing, useFingers } from '../../model/fingers';
 
-// The erasing keys wait for the release, so a swipe from the screen's edge erases nothing.
-const KINDS = {
-  typing: { actsOn: 'landing', fillClassName: 'bg-raised' },
-  erasing: { actsOn: 'release', fillClassName: 'bg-accent-soft' },
-} as const;
-
-interface KeyProps extends PropsWithChildren {
+interface KeyProps {
   name: AmountKey;
-  label?: string;
-  kind?: keyof typeof KINDS;
-  isDisabled?: boolean;
+  grid: Grid;
+  isDisabled: boolean;
+  /** A screen reader's or a keyboard's press. Fingers are the keypad's. */
+  onPress: (key: AmountKey) => void;
 }
 
-export function Key({
+/** It stands apart so that a press redraws no label. */
+function KeyCap({
   name,
-  label = name,
-  kind = 'typing',
-  isDisabled = false,
+  grid,
+  isDisabled,
+  onPress,
+  label,
   children,
-}: KeyProps) {
+}: KeyProps & { label: string; children: ReactNode }) {
+  const isPressed = useFingers((fingers) => fingers.some(({ key }) => key === name));
+  const fill = isErasing(name) ? 'bg-accent-soft' : 'bg-raised';
   return (
-    <KeySurface
-      {...KINDS[kind]}
+    <View
       testID={`key-${name}`}
-      label={label}
-      isDisabled={isDisabled}
+      aria-label={label}
+      aria-disabled={isDisabled}
+      {...buttonProps(() => !isDisabled && onPress(name))}
       className={clsx(
-        'min-h-11 flex-1 items-center justify-center rounded',
+        'absolute items-center justify-center rounded web:cursor-pointer',
+        isPressed ? 'bg-pressed' : fill,
         isDisabled && 'opacity-40'
       )}
-      onAct={() => pressKey(name)}>
+      style={frameOf(name, grid)}>
       {children}
-    </KeySurface>
+    </View>
   );
 }
+
+function faceOf(name: AmountKey, decimalSign: string) {
+  switch (name) {
+    case 'backspace':
+      return {
+        label: 'Delete last digit',
+        children: <Icon name="backspace-outline" tone="accent-ink" />,
+      };
+    case 'clear':
+      return {
+        label: 'Clear',
+        children: (
+          <PinnedText size="title" tone="accent-ink" isStrong>
+            C
+          </PinnedText>
+        ),
+      };
+    case 'decimal':
+      return {
+        label: decimalSign === ',' ? 'Decimal comma' : 'Decimal point',
+        children: <PinnedText size="large">{decimalSign}</PinnedText>,
+      };
+    default:
+      return { label: name, children: <PinnedText size="large">{name}</PinnedText> };
+  }
+}
+
+export const Key = memo(function Key(props: KeyProps) {
+  const decimalSign = useNumberStyle((style) => style.decimalSeparator);
+  return <KeyCap {...props} {...faceOf(props.name, decimalSign)} />;
+});

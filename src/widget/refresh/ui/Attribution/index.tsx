@@ -1,18 +1,17 @@
 import { Link } from 'expo-router';
-import { Pressable } from 'react-native';
 import { ATTRIBUTION } from '~/entity/rates';
-import { AppText } from '~/shared/ui';
+import { AppText, Touchable } from '~/shared/ui';
 
 export function Attribution() {
   return (
     <Link href={ATTRIBUTION.url} target="_blank" rel="noreferrer" asChild>
-      <Pressable
+      <Touchable
         testID="attribution"
         className="min-h-11 justify-center self-center px-4 active:opacity-60">
         <AppText size="caption" tone="muted" className="text-center underline">
           {ATTRIBUTION.text}
         </AppText>
-      </Pressable>
+      </Touchable>
     </Link>
   );
 }

@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { Icon, PinnedText } from '~/shared/ui';
+import { View } from 'react-native';
+import { Icon, PinnedText, Touchable } from '~/shared/ui';
 import { pull, useIsPulling } from '../../model/pull';
 import { useFreshness } from '../../model/useFreshness';
 
@@ -13,13 +13,12 @@ export function FreshnessLabel() {
   const { icon, tone } = LOOKS[isStale ? 'stale' : 'fresh'];
   const isPulling = useIsPulling();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={detail ? `${headline}. ${detail}` : headline}
       accessibilityHint="Refreshes the rates"
       className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       onPress={pull}>
-      <Icon name={isPulling ? 'hourglass-outline' : icon} size={18} tone={tone} />
+      <Icon name={isPulling ? 'hourglass-outline' : icon} size="small" tone={tone} />
       <View testID="freshness" className="flex-1">
         <PinnedText size="note" tone={tone} isStrong={isStale}>
           {headline}
@@ -30,6 +29,6 @@ export function FreshnessLabel() {
           </PinnedText>
         )}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

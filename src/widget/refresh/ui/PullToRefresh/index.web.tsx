@@ -25,7 +25,7 @@ export function PullToRefresh({ children }: ViewProps) {
               'flex size-10 items-center justify-center',
               isPulling && 'web:motion-safe:animate-spin'
             )}>
-            <Icon name="sync-outline" size={22} tone={shown === 1 ? 'accent-ink' : 'muted'} />
+            <Icon name="sync-outline" tone={shown === 1 ? 'accent-ink' : 'muted'} />
           </div>
         </div>
       )}

@@ -1,0 +1,111 @@
+import { CURRENCY_CODES } from '../src/entity/currency';
+import { SECOND } from '../src/shared/consts/time';
+import { centreOf } from './support/Finger';
+import { expect, test } from './support/test';
+
+test('a double tap on a row swaps once', async ({ app }) => {
+  await app.launch({
+    converter: { baseCode: 'TRY', amountText: '450' },
+    list: ['TRY', 'QAR', 'GBP'],
+  });
+  await app.doubleTap('row-GBP');
+  await expect(app.id('base-code')).toHaveText('GBP');
+});
+
+test('a double tap on Undo, a search result or Back acts once', async ({ app }) => {
+  await app.launch();
+  await app.finger.slide(app.id('amount-SAR'), -200, 0);
+  await app.doubleTap('undo');
+  await app.id('open-add').tap();
+  await app.id('option-CHF').scrollIntoViewIfNeeded();
+  await app.doubleTap('option-CHF');
+  await app.id('open-settings').tap();
+  await app.doubleTap('back');
+  await expect(app.id('base')).toHaveAccessibleName('From Qatari riyal, 100 riyals');
+  expect(app.standIn.calls).toBe(0);
+});
+
+test('a double tap on Reset leaves its question open', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.launch({ list: ['QAR', 'MXN'] }, '/settings');
+  await app.id('reset').scrollIntoViewIfNeeded();
+  await app.doubleTap('reset');
+  await expect(app.id('reset-confirm')).toBeVisible();
+  expect(await app.stored('list')).toEqual(['QAR', 'MXN']);
+});
+
+test("a double tap on the empty list's button opens the picker, and adds nothing", async ({
+  app,
+}) => {
+  await app.launch({ list: ['QAR'] });
+  await app.doubleTap('empty-add');
+  await expect(app.id('search')).toBeVisible();
+  expect(await app.stored('list')).toEqual(['QAR']);
+});
+
+test('a tap for Undo that comes just after it vanishes does nothing', async ({ app, page }) => {
+  await app.launch();
+  await app.finger.slide(app.id('amount-SAR'), -200, 0);
+  const { x, y } = await centreOf(app.id('undo'));
+  await app.inAnInstant(async () => {
+    await app.wait(4 * SECOND);
+    await expect(app.id('undo')).toHaveCount(0);
+    await page.touchscreen.tap(x - 30, y);
+  });
+  await expect(app.id('base-code')).toHaveText('QAR');
+  await page.touchscreen.tap(x - 30, y);
+  await expect(app.id('base-code')).not.toHaveText('QAR');
+});
+
+test('a scroll or a tap on a toast reaches the list', async ({ app, page }) => {
+  await app.launch();
+  await app.id('freshness').tap();
+  await expect(app.id('toast')).toBeInViewport({ ratio: 1 });
+  const spot = await centreOf(app.id('toast'));
+  await app.finger.slide(spot, 0, -100);
+  expect(await app.scrollTop()).toBeGreaterThan(50);
+  await app.pause();
+  await page.touchscreen.tap(spot.x, spot.y);
+  await expect(app.id('base-code')).not.toHaveText('QAR');
+});
+
+test('a tap on a row just after a flick of a handle always swaps', async ({ app, page }) => {
+  await app.launch();
+  const [handle, row] = [await centreOf(app.id('handle-AED')), await centreOf(app.id('row-USD'))];
+  for (const base of ['USD', 'QAR', 'USD', 'QAR', 'USD', 'QAR']) {
+    await app.finger.down(handle);
+    await app.finger.move(0, 130, 3);
+    await app.finger.up();
+    await page.waitForTimeout(250);
+    await page.touchscreen.tap(row.x, row.y);
+    await expect(app.id('base-code')).toHaveText(base);
+  }
+});
+
+test('a tap that stops a coasting list swaps nothing', async ({ app, page }) => {
+  await app.launch({ list: CURRENCY_CODES });
+  const spot = await centreOf(app.id('row-USD'));
+  await page.evaluate((now) => (Date.now = () => now), Date.now());
+  // Stamped with their own times, so the flick is as fast on a slow machine.
+  const start = Date.now() / 1000;
+  const send = (type, step) =>
+    app.session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: spot.x, y: spot.y - step * 40 }],
+      timestamp: start + step * 0.008,
+    });
+  await send('touchStart', 0);
+  for (let step = 1; step <= 6; step++) await send('touchMove', step);
+  await send('touchEnd', 6);
+  await app
+    .id('list')
+    .evaluate(
+      (list) =>
+        new Promise((resolve) =>
+          list.addEventListener('scroll', () => list.scrollTop > 400 && resolve())
+        )
+    );
+  await page.touchscreen.tap(spot.x, spot.y);
+  await app.pause();
+  await expect(app.id('base-code')).toHaveText('QAR');
+});

@@ -1,3 +1,0 @@
-import { AccessibilityInfo } from 'react-native';
-
-export const announce = (message: string) => AccessibilityInfo.announceForAccessibility(message);

@@ -1,0 +1,47 @@
+import { createStore } from 'zustand';
+
+/** A place in the window. */
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+interface Area extends Spot {
+  width: number;
+  height: number;
+}
+
+const DOUBLE_TAP_TIME = 350;
+const FINGERTIP = 60;
+
+/** How far a finger may slide and still be tapping. */
+export const TAP_SLOP = 12;
+
+// Every target asks here before it acts. An overlay would not do: Android's gestures see through it.
+const guard = createStore<{ area: Area | null }>(() => ({ area: null }));
+
+/** For a place whose content has just changed: a touch there was aimed at what is now gone. */
+export function guardArea(area: Area) {
+  guard.setState({ area });
+  setTimeout(
+    () => guard.getState().area === area && guard.setState({ area: null }),
+    DOUBLE_TAP_TIME
+  );
+}
+
+/** Follows every tap but a key's, which makes a double tap one tap. */
+export const guardSpot = ({ x, y }: Spot) =>
+  guardArea({ x: x - FINGERTIP / 2, y: y - FINGERTIP / 2, width: FINGERTIP, height: FINGERTIP });
+
+const isInside = ({ x, y }: Spot, area: Area) =>
+  x >= area.x && x <= area.x + area.width && y >= area.y && y <= area.y + area.height;
+
+/** Whether a finger that lands here counts. One elsewhere shows that the user has moved on. */
+export function admitTouch(spot: Spot) {
+  const { area } = guard.getState();
+  if (area && isInside(spot, area)) return false;
+  guard.setState({ area: null });
+  return true;
+}
+
+export const distanceBetween = (from: Spot, to: Spot) => Math.hypot(to.x - from.x, to.y - from.y);

@@ -1,0 +1,76 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
+import { keyIds } from '~/mocks/keyIds';
+import { byId, cellOf, wait } from './app';
+import { ROW_HEIGHT, WINDOW } from './phone';
+import { recognise } from './recognisers';
+
+/** Where the rows and the keys start in the window. */
+export const TOPS = { rows: 150, keys: 1200 };
+
+/** Long enough that a tap in the same spot is not half of a double tap. */
+export const PAUSE = 400;
+
+let fingers = 0;
+
+const run = (step) => act(async () => void step());
+
+async function land(areaId, x, y) {
+  let touch;
+  const place = { id: fingers++, x, y, top: TOPS[areaId], width: WINDOW.width };
+  await run(() => (touch = recognise(byId(areaId), place)));
+  return {
+    /** In small steps, as gestures are told apart by how they start. */
+    async moveBy(across, down) {
+      await run(() => Array.from({ length: 50 }, () => touch.moveBy(across / 50, down / 50)));
+    },
+    lift: () => run(touch.lift),
+    cancel: () => run(touch.cancel),
+  };
+}
+
+export function landOnKey(testId) {
+  const { left, top, width, height } = StyleSheet.flatten(byId(testId).props.style);
+  return land('keys', left + width / 2, top + height / 2);
+}
+
+export const landOnRow = (code, x = WINDOW.width / 2) =>
+  land('rows', x, cellOf(byId(`row-${code}`)).top + ROW_HEIGHT / 2);
+
+export const landOnHandle = (code) => landOnRow(code, WINDOW.width - 22);
+
+export async function type(keys) {
+  for (const id of keyIds(keys)) await (await landOnKey(id)).lift();
+  await wait();
+}
+
+export async function tapRow(code, pause = PAUSE) {
+  await (await landOnRow(code)).lift();
+  await wait(pause);
+}
+
+export async function holdRow(code) {
+  const finger = await landOnRow(code);
+  await wait(600);
+  await finger.lift();
+}
+
+async function slide(landing, across, down) {
+  const finger = await landing;
+  await finger.moveBy(across, down);
+  await finger.lift();
+  await wait();
+}
+
+export const swipe = (code, across = -200) => slide(landOnRow(code), across, 0);
+
+export const drag = (code, down) => slide(landOnHandle(code), 0, down);
+
+/** A finger's press of a Touchable, which unlike a screen reader's has a place. */
+export async function tapAt(testId, from, to = from) {
+  fireEvent(byId(testId), 'pressIn', { nativeEvent: { pageX: from.x, pageY: from.y } });
+  fireEvent.press(byId(testId), { nativeEvent: { pageX: to.x, pageY: to.y }, preventDefault() {} });
+  await wait();
+}
+
+export const liftedRow = () => screen.queryByTestId('lifted-row', { includeHiddenElements: true });

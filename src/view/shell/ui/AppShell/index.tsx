@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTextScale } from '~/shared/lib/useTextScale';
+import { layoutFor, WindowLayoutContext } from '~/shared/lib/windowLayout';
+import { useLaunch } from '../../model/useLaunch';
+import { AppStack } from '../AppStack';
+import { AppTheme } from '../AppTheme';
+
+/** Everything that the screens stand on. It draws nothing until the launch has read what they show. */
+export function AppShell() {
+  const isReady = useLaunch();
+  const { width, height } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const textScale = useTextScale();
+  const layout = useMemo(
+    () => layoutFor(width - left - right, height, textScale),
+    [width, left, right, height, textScale]
+  );
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider preload={false}>
+        <WindowLayoutContext value={layout}>
+          <AppTheme>
+            <AppStack />
+          </AppTheme>
+        </WindowLayoutContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { Icon } from '~/shared/ui';
+import { useRowTouch, type Lift } from '../../model/useRowTouch';
+import { rowClassName, RowContent } from '../RowContent';
+
+const FILLS = { swipe: 'bg-ground', drag: 'rounded bg-accent-soft' };
+
+function Following({ kind, code, top, height, windowHeight, travel }: Lift) {
+  const follow = useAnimatedStyle(() => ({
+    transform:
+      kind === 'swipe'
+        ? [{ translateX: travel.get() }]
+        : [{ translateY: clamp(travel.get(), -top, Math.max(windowHeight - height, 0) - top) }],
+  }));
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-x-0" style={{ top }}>
+      {kind === 'swipe' && (
+        <View className="absolute inset-0 items-end justify-center bg-danger pe-6">
+          <Icon name="trash-outline" tone="on-accent" />
+        </View>
+      )}
+      <Animated.View testID="lifted-row" style={follow}>
+        <View className={FILLS[kind]}>
+          <View className={rowClassName(useWindowLayout())}>
+            <RowContent code={code} isCopy />
+          </View>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+/** The copy of a row that follows a swipe or a drag, over the list. Its own cell may be recycled. */
+export function LiftedRow() {
+  const lift = useRowTouch((state) => state.lift);
+  return lift && <Following key={`${lift.kind} ${lift.code}`} {...lift} />;
+}
