@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { snapshotAt } from '~/mocks/records';
+import { beginLaunch } from '~/view/shell';
 import { drain, shiftClock } from './clock';
 import { store } from './disk';
 import { wipeMemory } from './memory';
@@ -20,6 +21,8 @@ export const wait = (span = TWO_FRAMES) =>
   });
 
 async function start(initialUrl = '/') {
+  // A new process would run the root layout's module again.
+  beginLaunch();
   renderRouter('./src/app', { initialUrl });
   // The records are read, then the first frame is painted, then the refresh starts.
   for (let stage = 0; stage < 3; stage++) await wait();

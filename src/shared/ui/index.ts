@@ -5,7 +5,7 @@ export { Flag } from './Flag';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { List, type CellProps } from './List';
-export { numberLineHeight, NumberText } from './NumberText';
+export { NumberText } from './NumberText';
 export { PinnedText } from './PinnedText';
 export { Screen } from './Screen';
 export { Sheet } from './Sheet';

@@ -1,1 +1,2 @@
+export { beginLaunch } from './model/launch';
 export { AppShell } from './ui/AppShell';

@@ -10,7 +10,7 @@ for (const type of ['pointerdown', 'focusin']) {
  * FlashList leaves recycled cells where they were in the document, which is the order that Tab and
  * screen readers follow. This puts them in the order shown.
  */
-export function keepReadingOrder(listId: string) {
+function sortCells(listId: string) {
   const cells = [
     ...document.querySelectorAll<HTMLElement>(`[id="${listId}"] [data-testid=cell]`),
   ].sort((first, second) => positionOf(first) - positionOf(second));
@@ -26,4 +26,26 @@ export function keepReadingOrder(listId: string) {
     if (cell.previousSibling !== previous) previous.after(cell);
     return cell;
   });
+}
+
+const SCROLL_REST = 100;
+let resting: ReturnType<typeof setTimeout> | undefined;
+let unsortedId: string | undefined;
+
+function sortNow() {
+  if (unsortedId) sortCells(unsortedId);
+  unsortedId = undefined;
+}
+
+addEventListener('keydown', sortNow, true);
+
+/** Nobody reads a list while it scrolls, so a run of changes is sorted at its start and its end. */
+export function keepReadingOrder(listId: string) {
+  unsortedId = listId;
+  if (!resting) sortNow();
+  clearTimeout(resting);
+  resting = setTimeout(() => {
+    resting = undefined;
+    sortNow();
+  }, SCROLL_REST);
 }

@@ -1,32 +1,44 @@
 import { clsx } from 'clsx';
-import { Text, type TextProps } from 'react-native';
+import { createContext, memo, use } from 'react';
+import { Text } from 'react-native';
 import { NUMBER_LINE_HEIGHT } from '../../consts/typography';
 import { TONES, type Tone } from '../AppText';
 
-interface NumberTextProps extends TextProps {
+interface FrameProps {
   /** In points, with the text scale already in it. */
   fontSize: number;
   /** The size whose line it keeps as it shrinks, so that typing moves nothing around it. */
   lineSize?: number;
+  /** Given a width, new digits need no measuring. They stand at its end. */
+  width?: number;
   tone?: Tone;
+  className?: string;
+  testID?: string;
 }
 
-export const numberLineHeight = (fontSize: number) => Math.round(fontSize * NUMBER_LINE_HEIGHT);
+const DigitsContext = createContext('');
 
-/** A number at the size that fitNumber found for it. */
-export function NumberText({
-  fontSize,
-  lineSize = fontSize,
-  tone = 'ink',
-  className,
-  ...props
-}: NumberTextProps) {
+const Digits = () => use(DigitsContext);
+
+const Frame = memo(function Frame(props: FrameProps) {
+  const { fontSize, lineSize = fontSize, width, tone = 'ink', className, testID } = props;
+  const height = Math.round(lineSize * NUMBER_LINE_HEIGHT);
   return (
     <Text
+      testID={testID}
       allowFontScaling={false}
-      className={clsx('font-strong', TONES[tone], className)}
-      style={{ fontSize, lineHeight: numberLineHeight(lineSize) }}
-      {...props}
-    />
+      className={clsx('text-right font-strong', TONES[tone], className)}
+      style={{ fontSize, lineHeight: height, height, width }}>
+      <Digits />
+    </Text>
+  );
+});
+
+/** A number at the size that fitNumber found for it. Most keys redraw its bare digits alone. */
+export function NumberText({ children, ...frame }: FrameProps & { children: string }) {
+  return (
+    <DigitsContext value={children}>
+      <Frame {...frame} />
+    </DigitsContext>
   );
 }

@@ -20,11 +20,10 @@ export function fitRowAmount(text: string, layout: WindowLayout) {
   const { listWidth, textScale } = layout;
   const line = listWidth - ROW_MARGIN - HANDLE_WIDTH - (rowsHaveFlags(layout) ? ROW_FLAG_WIDTH : 0);
   const sizeIn = (width: number) => fitNumber(text, width, FONT_SIZES.title, textScale);
-  const besideCode = sizeIn(line - ROW_CODE_WIDTH * textScale);
-  if (besideCode >= FONT_SIZES.caption) {
-    return { fontSize: besideCode * textScale, lineSize: FONT_SIZES.title * textScale };
-  }
-  return { fontSize: sizeIn(line) * textScale };
+  const besideCode = Math.floor(line - ROW_CODE_WIDTH * textScale);
+  const size = sizeIn(besideCode);
+  if (size < FONT_SIZES.caption) return { width: line, fontSize: sizeIn(line) * textScale };
+  return { width: besideCode, fontSize: size * textScale, lineSize: FONT_SIZES.title * textScale };
 }
 
 const CARD_DENSITIES = {

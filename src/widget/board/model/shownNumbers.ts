@@ -6,21 +6,32 @@ import { useRates } from '~/entity/rates';
 
 export const useBaseCode = () => useConverter((state) => state.baseCode);
 
-const useRateTable = () => useRates((state) => state.snapshot.rates);
-
-/** The amount in a currency, or null without a rate. Only what calls this is redrawn by a key. */
-export function useShownAmount(code: CurrencyCode) {
-  const amountText = useConverter((state) => state.amountText);
-  const digits = amountIn(code, { amountText, baseCode: useBaseCode() }, useRateTable());
+/** What a unit rate is worked out from. A key changes none of it. */
+export function usePricing() {
+  const baseCode = useBaseCode();
+  const rates = useRates((state) => state.snapshot.rates);
   const style = useNumberStyle();
-  return digits === null ? null : formatAmount(digits, style);
+  return useMemo(() => ({ baseCode, rates, style }), [baseCode, rates, style]);
+}
+
+/** What an amount is worked out from. Only what calls this is redrawn by a key. */
+export function useConversion() {
+  const pricing = usePricing();
+  const amountText = useConverter((state) => state.amountText);
+  return useMemo(() => ({ ...pricing, amountText }), [pricing, amountText]);
+}
+
+type Pricing = ReturnType<typeof usePricing>;
+export type Conversion = ReturnType<typeof useConversion>;
+
+/** The amount in a currency, or null without a rate. */
+export function showAmount(code: CurrencyCode, conversion: Conversion) {
+  const digits = amountIn(code, conversion, conversion.rates);
+  return digits === null ? null : formatAmount(digits, conversion.style);
 }
 
 /** What one unit of the base buys, or null without a rate. */
-export function useShownUnitRate(code: CurrencyCode) {
-  const [baseCode, rates, style] = [useBaseCode(), useRateTable(), useNumberStyle()];
-  return useMemo(() => {
-    const digits = unitRate(baseCode, code, rates);
-    return digits === null ? null : formatAmount(digits, style);
-  }, [baseCode, code, rates, style]);
+export function showUnitRate(code: CurrencyCode, { baseCode, rates, style }: Pricing) {
+  const digits = unitRate(baseCode, code, rates);
+  return digits === null ? null : formatAmount(digits, style);
 }

@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTextScale } from '~/shared/lib/useTextScale';
 import { layoutFor, WindowLayoutContext } from '~/shared/lib/windowLayout';
-import { useLaunch } from '../../model/useLaunch';
+import { useLaunch } from '../../model/launch';
 import { AppStack } from '../AppStack';
 import { AppTheme } from '../AppTheme';
 

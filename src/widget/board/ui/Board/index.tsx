@@ -6,6 +6,7 @@ import { List, ToastHost } from '~/shared/ui';
 import { NumberFadeContext, useNumberFade } from '../../model/boardMotion';
 import { noteScroll } from '../../model/coasting';
 import { preventFling } from '../../model/preventFling';
+import { SpokenLabels } from '../../model/spokenLabels';
 import { usePendingScroll } from '../../model/usePendingScroll';
 import type { RowList } from '../../model/useRowTouch';
 import { BaseCard } from '../BaseCard';
@@ -30,28 +31,30 @@ export function Board({ refreshControl, foot }: BoardProps) {
 
   return (
     <NumberFadeContext value={useNumberFade()}>
-      <BaseCard listRef={listRef} />
-      <View className="flex-1 overflow-hidden">
-        <ListFootContext value={foot}>
-          <List
-            ref={listRef}
-            testID="list"
-            data={positions}
-            renderItem={renderRow}
-            CellRendererComponent={RowCell}
-            renderScrollComponent={RowScroller}
-            refreshControl={refreshControl}
-            onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
-          />
-        </ListFootContext>
-        <LiftedRow />
-        <View pointerEvents="box-none" className="absolute inset-0">
-          <View pointerEvents="none" className="flex-1">
-            <ToastHost />
+      <SpokenLabels>
+        <BaseCard listRef={listRef} />
+        <View className="flex-1 overflow-hidden">
+          <ListFootContext value={foot}>
+            <List
+              ref={listRef}
+              testID="list"
+              data={positions}
+              renderItem={renderRow}
+              CellRendererComponent={RowCell}
+              renderScrollComponent={RowScroller}
+              refreshControl={refreshControl}
+              onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
+            />
+          </ListFootContext>
+          <LiftedRow />
+          <View pointerEvents="box-none" className="absolute inset-0">
+            <View pointerEvents="none" className="flex-1">
+              <ToastHost />
+            </View>
+            <UndoBar />
           </View>
-          <UndoBar />
         </View>
-      </View>
+      </SpokenLabels>
     </NumberFadeContext>
   );
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { use, type PropsWithChildren } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
@@ -8,25 +8,53 @@ import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Flag, NumberText, PinnedText } from '~/shared/ui';
 import { fitCard } from '../../lib/fitAmounts';
 import { NumberFadeContext } from '../../model/boardMotion';
-import { useShownAmount } from '../../model/shownNumbers';
+import { showAmount, useConversion } from '../../model/shownNumbers';
 
-function useCardFit(code: CurrencyCode) {
-  const amount = useShownAmount(code) ?? '';
+function useCardFit() {
+  const conversion = useConversion();
   const layout = useWindowLayout();
-  return { amount, scale: layout.pinnedScale, ...fitCard(CURRENCIES[code].name, amount, layout) };
+  const code = conversion.baseCode;
+  const amount = showAmount(code, conversion) ?? '';
+  return {
+    code,
+    amount,
+    scale: layout.pinnedScale,
+    ...fitCard(CURRENCIES[code].name, amount, layout),
+  };
 }
 
-/** Drawn only while the numbers leave it room. */
-function IfRoom({
-  code,
-  part,
-  children,
-}: PropsWithChildren<{ code: CurrencyCode; part: 'hasFlag' | 'hasName' }>) {
-  return useCardFit(code)[part] && children;
+interface LabelProps {
+  code: CurrencyCode;
+  hasFlag: boolean;
+  hasName: boolean;
 }
 
-function CardAmounts({ code }: { code: CurrencyCode }) {
-  const { amount, amountSize, scale } = useCardFit(code);
+const Label = memo(function Label({ code, hasFlag, hasName }: LabelProps) {
+  const { name, flag } = CURRENCIES[code];
+  return (
+    <>
+      {hasFlag && <Flag emoji={flag} className="me-2.5 ms-1" />}
+      <View className="flex-1 items-start">
+        <PinnedText testID="base-code" size="heading" tone="on-accent" isStrong>
+          {code}
+        </PinnedText>
+        {hasName && (
+          <PinnedText size="note" tone="on-accent-muted">
+            {name}
+          </PinnedText>
+        )}
+      </View>
+    </>
+  );
+});
+
+function FittedLabel() {
+  const { code, hasFlag, hasName } = useCardFit();
+  return <Label code={code} hasFlag={hasFlag} hasName={hasName} />;
+}
+
+function CardAmounts() {
+  const { amount, amountSize, scale } = useCardFit();
   const isSelected = useConverter((state) => state.isSelected);
   return (
     <NumberText
@@ -39,25 +67,12 @@ function CardAmounts({ code }: { code: CurrencyCode }) {
   );
 }
 
-export function CardContent({ code }: { code: CurrencyCode }) {
-  const { name, flag } = CURRENCIES[code];
+export function CardContent() {
   return (
     <>
-      <IfRoom code={code} part="hasFlag">
-        <Flag emoji={flag} className="me-2.5 ms-1" />
-      </IfRoom>
-      <View className="flex-1 items-start">
-        <PinnedText testID="base-code" size="heading" tone="on-accent" isStrong>
-          {code}
-        </PinnedText>
-        <IfRoom code={code} part="hasName">
-          <PinnedText size="note" tone="on-accent-muted">
-            {name}
-          </PinnedText>
-        </IfRoom>
-      </View>
+      <FittedLabel />
       <Animated.View style={use(NumberFadeContext)}>
-        <CardAmounts code={code} />
+        <CardAmounts />
       </Animated.View>
     </>
   );

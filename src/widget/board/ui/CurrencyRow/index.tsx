@@ -1,22 +1,15 @@
 import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
-import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
+import type { CurrencyCode } from '~/entity/currency';
 import { afterPaint } from '~/shared/lib/afterPaint';
 import { buttonProps, moveFocusTo } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { rowActions, swapRow } from '../../model/rowActions';
-import { useBaseCode, useShownAmount, useShownUnitRate } from '../../model/shownNumbers';
+import { useRowLabel } from '../../model/spokenLabels';
 import { useRowTouch } from '../../model/useRowTouch';
 import { ActionsButton } from '../ActionsButton';
 import { rowClassName, RowContent } from '../RowContent';
-
-function useRowLabel(code: CurrencyCode) {
-  const [amount, rate, baseCode] = [useShownAmount(code), useShownUnitRate(code), useBaseCode()];
-  const { name } = CURRENCIES[code];
-  if (amount === null) return `${name}, Rate unavailable`;
-  return `${name}, ${speakAmount(amount, code)}, 1 ${CURRENCIES[baseCode].name} equals ${rate}`;
-}
 
 /** Cells stay where they are, so a screen reader's focus has to follow a row that it moved. */
 function useFollowingFocus(code: CurrencyCode) {

@@ -7,7 +7,7 @@ import { useWindowLayout, type WindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Flag, Icon, NumberText } from '~/shared/ui';
 import { fitRowAmount, rowsHaveFlags } from '../../lib/fitAmounts';
 import { NumberFadeContext } from '../../model/boardMotion';
-import { useBaseCode, useShownAmount, useShownUnitRate } from '../../model/shownNumbers';
+import { showAmount, showUnitRate, useConversion, usePricing } from '../../model/shownNumbers';
 
 /** The box that RowContent is laid out for. */
 export const rowClassName = (layout: WindowLayout) =>
@@ -17,13 +17,8 @@ export const rowClassName = (layout: WindowLayout) =>
     rowsHaveFlags(layout) && 'ps-[46px]'
   );
 
-interface NumberProps {
-  code: CurrencyCode;
-  testID?: string;
-}
-
-function Amount({ code, testID }: NumberProps) {
-  const text = useShownAmount(code) ?? '—';
+function Amount({ code, testID }: { code: CurrencyCode; testID?: string }) {
+  const text = showAmount(code, useConversion()) ?? '—';
   return (
     <NumberText testID={testID} {...fitRowAmount(text, useWindowLayout())}>
       {text}
@@ -31,14 +26,14 @@ function Amount({ code, testID }: NumberProps) {
   );
 }
 
-function UnitLine({ code, testID }: NumberProps) {
-  const [baseCode, rate] = [useBaseCode(), useShownUnitRate(code)];
-  return (
-    <AppText testID={testID} size="caption" tone="muted" className="ms-auto shrink">
-      {rate === null ? 'Rate unavailable' : `1 ${baseCode} = ${rate} ${code}`}
-    </AppText>
-  );
+/** Bare text, which is all of the line that a swap redraws. */
+function UnitLine({ code }: { code: CurrencyCode }) {
+  const pricing = usePricing();
+  const rate = showUnitRate(code, pricing);
+  return rate === null ? 'Rate unavailable' : `1 ${pricing.baseCode} = ${rate} ${code}`;
 }
+
+const HANDLE_ICON = <Icon name="reorder-two-outline" size="medium" tone="outline" />;
 
 const AT_LINE_END = { marginStart: 'auto' } as const;
 
@@ -59,12 +54,14 @@ export function RowContent({ code, isCopy }: { code: CurrencyCode; isCopy?: bool
         <AppText size="caption" tone="muted" className="shrink">
           {name}
         </AppText>
-        <UnitLine code={code} testID={idOf('unit')} />
+        <AppText testID={idOf('unit')} size="caption" tone="muted" className="ms-auto shrink">
+          <UnitLine code={code} />
+        </AppText>
       </View>
       <View
         testID={idOf('handle')}
         className="absolute inset-y-0 end-0 w-11 items-center justify-center web:cursor-grab web:touch-none">
-        <Icon name="reorder-two-outline" size="medium" tone="outline" />
+        {HANDLE_ICON}
       </View>
     </>
   );

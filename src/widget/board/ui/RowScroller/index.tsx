@@ -7,28 +7,35 @@ import { EmptyList } from '../EmptyList';
 
 export const ListFootContext = createContext<ReactNode>(null);
 
-function BelowRows() {
+const CellsContext = createContext<ReactNode>(null);
+
+const Cells = () => use(CellsContext);
+
+/** Buttons lie outside the gestures, which would cancel their presses. */
+function Content() {
   const isEmpty = useConverter(({ list }) => list.length === 0);
   return (
     <>
+      <GestureDetector gesture={useRowGestures()} touchAction="pan-y">
+        <View testID="rows" collapsable={false}>
+          <Cells />
+        </View>
+      </GestureDetector>
       {isEmpty && <EmptyList />}
       {use(ListFootContext)}
     </>
   );
 }
 
-const BELOW_ROWS = <BelowRows />;
+const CONTENT = <Content />;
 
-/** The list's scroll view. Buttons lie outside the gestures, which would cancel their presses. */
+/** The list's scroll view. Its cells pass by context, so recycling one sets up no gesture again. */
 export function RowScroller({ children, ...props }: ScrollViewProps) {
   return (
-    <ScrollView scrollEventThrottle={16} {...props}>
-      <GestureDetector gesture={useRowGestures()} touchAction="pan-y">
-        <View testID="rows" collapsable={false}>
-          {children}
-        </View>
-      </GestureDetector>
-      {BELOW_ROWS}
-    </ScrollView>
+    <CellsContext value={children}>
+      <ScrollView scrollEventThrottle={16} {...props}>
+        {CONTENT}
+      </ScrollView>
+    </CellsContext>
   );
 }

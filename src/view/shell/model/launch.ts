@@ -1,0 +1,59 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { loadConverter, selectAfterAbsence } from '~/entity/converter';
+import { followNumberStyle, loadPreferences } from '~/entity/preferences';
+import { loadSnapshot } from '~/entity/rates';
+import { afterPaint } from '~/shared/lib/afterPaint';
+import { loadFonts } from '~/shared/lib/loadFonts';
+import { followReduceMotion } from '~/shared/lib/motion';
+import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
+import { loadLastReturn, startAutoRefresh } from '~/widget/refresh';
+import { reportStorageTrouble } from './reportStorageTrouble';
+
+// The launch, in order:
+// 1. Behind the splash screen, read the records and the fonts while the router sets itself up.
+// 2. Draw the user's own screen, ready for a touch, and lift the splash screen.
+// 3. Once that frame is painted, start the services.
+
+let reading: Promise<unknown> | undefined;
+
+/** Step 1. Whatever fails here has a default, and must not keep the numbers away. */
+export function beginLaunch() {
+  void preventAutoHideAsync();
+  reading = Promise.allSettled([
+    loadFonts(),
+    loadConverter(),
+    loadPreferences(),
+    loadSnapshot(),
+    loadLastReturn(),
+  ]);
+}
+
+/** Step 3. No service depends on a screen or on another. Each returns the function that stops it. */
+function startServices() {
+  scheduleBackgroundRefresh();
+  return [
+    followReduceMotion(),
+    followNumberStyle(),
+    selectAfterAbsence(),
+    reportStorageTrouble(),
+    startAutoRefresh(),
+  ];
+}
+
+/** Step 2: true once the screens may be drawn. */
+export function useLaunch() {
+  const [isRead, setIsRead] = useState(false);
+
+  useEffect(() => void reading?.then(() => setIsRead(true)), []);
+
+  useEffect(() => {
+    if (!isRead) return;
+    hide();
+    let stops: (() => void)[] = [];
+    const cancelStart = afterPaint(() => (stops = startServices()));
+    return () => [cancelStart, ...stops].forEach((stop) => stop());
+  }, [isRead]);
+
+  return isRead;
+}
