@@ -1,3 +1,4 @@
+export { AboveKeyboard } from './AboveKeyboard';
 export { AppText, type Tone } from './AppText';
 export { Button } from './Button';
 export { ErrorScreen } from './ErrorScreen';

@@ -1,25 +1,23 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import type { AmountKey } from '~/entity/converter';
 import { useNumberStyle } from '~/entity/preferences';
 import { keyForKeystroke } from '../lib/keyForKeystroke';
 
-type Press = (key: AmountKey) => void;
-
-function listen(press: Press) {
-  function onKeyDown(event: KeyboardEvent) {
-    const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
-    const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
-    const key = keyForKeystroke(event, useNumberStyle.getState());
-    if (!key || isShortcut || isInSheet) return;
-    event.preventDefault();
-    // People end an amount with Enter, which would press whatever they clicked last.
-    if (event.target instanceof HTMLElement) event.target.blur();
-    press(key);
-  }
-  window.addEventListener('keydown', onKeyDown);
-  return () => window.removeEventListener('keydown', onKeyDown);
+export function usePhysicalKeys(press: (key: AmountKey) => void) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    function onKeyDown(event: KeyboardEvent) {
+      const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
+      const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
+      const key = keyForKeystroke(event, useNumberStyle.getState());
+      if (!key || isShortcut || isInSheet || !navigation.isFocused()) return;
+      event.preventDefault();
+      // People end an amount with Enter, which would press whatever they clicked last.
+      if (event.target instanceof HTMLElement) event.target.blur();
+      press(key);
+    }
+    window.addEventListener('keydown', onKeyDown);
+    return () => window.removeEventListener('keydown', onKeyDown);
+  }, [navigation, press]);
 }
-
-export const usePhysicalKeys = (press: Press) =>
-  useFocusEffect(useCallback(() => listen(press), [press]));

@@ -1,17 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CURRENCY_CODES, searchCurrencies, type CurrencyCode } from '~/entity/currency';
 import { announce } from '~/shared/lib/screenReader';
-import { AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
+import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { CurrencyOption } from '../CurrencyOption';
 import { SearchField } from '../SearchField';
 
 const NO_MATCH = 'No currency matches';
-
-const FILL = { flex: 1 };
 
 const renderOption = ({ item }: { item: CurrencyCode }) => <CurrencyOption code={item} />;
 
@@ -44,8 +41,7 @@ export function AddCurrencyPage() {
     <Screen isSystemSheet={process.env.EXPO_OS === 'ios'}>
       <TitleBar title="Add currency" />
       <SearchField onSearch={search} />
-      {/* Android's keyboard ignores a list's own insets. */}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
+      <AboveKeyboard>
         <List
           ref={listRef}
           testID="options"
@@ -57,7 +53,7 @@ export function AddCurrencyPage() {
           // A browser counts the scroll to the top as a drag, and would drop the field's focus.
           keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
         />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <ToastHost bottomInset={bottom} />
     </Screen>
   );

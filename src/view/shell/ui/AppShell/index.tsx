@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTextScale } from '~/shared/lib/useTextScale';
 import { layoutFor, WindowLayoutContext } from '~/shared/lib/windowLayout';
@@ -23,13 +22,11 @@ export function AppShell() {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider preload={false}>
-        <WindowLayoutContext value={layout}>
-          <AppTheme>
-            <AppStack />
-          </AppTheme>
-        </WindowLayoutContext>
-      </KeyboardProvider>
+      <WindowLayoutContext value={layout}>
+        <AppTheme>
+          <AppStack />
+        </AppTheme>
+      </WindowLayoutContext>
     </GestureHandlerRootView>
   );
 }
