@@ -1,3 +1,4 @@
+import { DAY } from '../shared/consts/time';
 import { STAND_IN_RATES } from './standInRates';
 
 export interface Reply {
@@ -29,14 +30,25 @@ export const success =
 
 export const noAnswer: Answer = () => null;
 export const serverError: Answer = () => json('{}', 503);
+export const loginPage: Answer = () => ({
+  status: 200,
+  contentType: 'text/html',
+  body: '<h1>Hotel Wi-Fi</h1>',
+});
 export const rateLimited: Answer = () => json('{}', 429);
+
+/** A good answer whose date lies this far from the moment of asking. */
+export const dated =
+  (offset: number, rates?: object): Answer =>
+  (now) =>
+    json(successBody(now + offset, rates));
 
 /** Every kind of reply that must leave the old rates in place. */
 export const BAD_ANSWERS: Record<string, Answer> = {
   'an error with HTTP 200': () => json('{"result":"error","error-type":"unknown-code"}'),
   'a 429': rateLimited,
   'a 5xx': serverError,
-  'an HTML page': () => ({ status: 200, contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' }),
+  'an HTML page': loginPage,
   'an empty body': () => json(''),
   'a cut-off body': (now) => json(successBody(now).slice(0, 400)),
   'another base': success({}, { base_code: 'EUR' }),
@@ -45,6 +57,10 @@ export const BAD_ANSWERS: Record<string, Answer> = {
   'a listed rate that is missing': success({ EUR: undefined }),
   'a listed rate that is zero': success({ EUR: 0 }),
   'a listed rate that is negative': success({ EUR: -0.88 }),
+  'a listed rate of 1e-300': success({ EUR: 1e-300 }),
+  'a listed rate over a billion': success({ EUR: 1e9 + 1 }),
+  'a dollar worth 7 dollars': success({ USD: 7 }),
+  'an answer 40 days old': dated(-40 * DAY),
   'a listed rate that is text': success({ EUR: '0.88' }),
   'a listed rate that is infinite': (now) =>
     json(successBody(now, { EUR: 'huge' }).replace('"huge"', '1e999')),

@@ -1,5 +1,6 @@
 export {
   editAmount,
+  groupedPrice,
   MAX_WHOLE_DIGITS,
   type Amount,
   type AmountKey,
@@ -18,5 +19,5 @@ export {
   resetList,
   undoRemoval,
 } from './model/listActions';
-export { loadConverter } from './model/persistence';
+export { getLineupLock, loadConverter } from './model/persistence';
 export { getListedCodes, useConverter } from './model/useConverter';

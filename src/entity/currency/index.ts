@@ -2,4 +2,10 @@ export { convert, unitRate, type Rates } from './lib/convert';
 export { formatAmount, formatForClipboard, speakAmount } from './lib/format';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
 export { searchCurrencies } from './lib/search';
-export { CURRENCIES, CURRENCY_CODES, isCurrencyCode, type CurrencyCode } from './model/catalogue';
+export {
+  CURRENCIES,
+  CURRENCY_CODES,
+  GCC_CODES,
+  isCurrencyCode,
+  type CurrencyCode,
+} from './model/catalogue';

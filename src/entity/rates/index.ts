@@ -1,8 +1,15 @@
 export { onConnection } from './api/connection';
 export { ATTRIBUTION } from './api/provider';
-export { describeFreshness, untilFreshnessChanges } from './lib/freshness';
-export { isRefreshDue } from './lib/schedule';
-export { loadSnapshot } from './model/persistence';
-export { refreshRates, whenRefreshSettles } from './model/refreshRates';
+export { isOfflineFailure, type RefreshFailure } from './lib/failure';
+export {
+  freshnessOf,
+  isAgeUnknown,
+  publishedAt,
+  untilFreshnessChanges,
+  type Freshness,
+} from './lib/freshness';
+export { loadLastReturn, loadSnapshot, updateLastReturn } from './model/persistence';
+export { dropRequest, interruptRequest, isRefreshDue, refreshRates } from './model/refreshRates';
 export { SEED_SOURCE } from './model/seed';
-export { getRates, useRates, type RefreshOutcome } from './model/useRates';
+export { getRates, useRates } from './model/useRates';
+export { useRefresh, type Asker, type RefreshOutcome } from './model/useRefresh';

@@ -1,16 +1,16 @@
 import { FONT_SIZES } from '../consts/typography';
 
-// IBM Plex's advance widths in ems. Its digits are tabular; any sign or space fits the last.
-const CAPITAL_WIDTH = 0.74;
+// IBM Plex's advance widths in ems. Its digits are tabular, and no code's letters average more.
+const CAPITAL_WIDTH = 0.78;
 const DIGIT_WIDTH = 0.6;
-const SIGN_WIDTH = 0.32;
+const SIGN_WIDTH = 0.3;
 
 /** Largest first. Keeping to these sizes spares most keys a resize, and keeps rows alike. */
 const TYPE_SCALE = Object.values(FONT_SIZES);
 
 function widthOf(character: string) {
-  if (character >= '0' && character <= '9') return DIGIT_WIDTH;
-  return /[A-Z=%—]/.test(character) ? CAPITAL_WIDTH : SIGN_WIDTH;
+  if ((character >= '0' && character <= '9') || character === '=') return DIGIT_WIDTH;
+  return /[A-Z%—]/.test(character) ? CAPITAL_WIDTH : SIGN_WIDTH;
 }
 
 /**

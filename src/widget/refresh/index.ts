@@ -1,5 +1,4 @@
 export { startAutoRefresh } from './model/autoRefresh';
-export { loadLastReturn } from './model/lastReturn';
-export { Attribution } from './ui/Attribution';
-export { FreshnessLabel } from './ui/FreshnessLabel';
+export { FreshnessLabel, freshnessLabelWidth } from './ui/FreshnessLabel';
 export { PullToRefresh } from './ui/PullToRefresh';
+export { RatesCredit } from './ui/RatesCredit';

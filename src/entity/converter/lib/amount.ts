@@ -31,6 +31,13 @@ export function editAmount(amount: Amount, key: AmountKey, decimals: number): Ed
   return { text: whole === '0' ? key : whole + key };
 }
 
+/**
+ * Price tags in Turkey and Indonesia group thousands with a dot. Where a refused third decimal
+ * would have completed such a price, this is the whole number that was meant.
+ */
+export const groupedPrice = (text: string, key: AmountKey) =>
+  /^[1-9]\d{0,2}\.\d{3}$/.test(text + key) ? (text + key).replace('.', '') : null;
+
 /** Whether keys and swaps could have produced this text. A swap may carry more than 12 digits. */
 export function isValidAmount(text: string, decimals: number) {
   const [whole = '', fraction, ...extra] = text.split('.');

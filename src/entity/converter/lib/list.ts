@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '~/entity/currency';
 
-export const HOME_CURRENCY: CurrencyCode = 'QAR';
+export const DEFAULT_BASE: CurrencyCode = 'QAR';
 
 // prettier-ignore
 export const STARTER_LIST: readonly CurrencyCode[] = [

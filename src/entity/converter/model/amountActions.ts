@@ -8,7 +8,7 @@ import { promote } from '../lib/list';
 import { commit } from './persistence';
 import { useConverter } from './useConverter';
 
-export const setAmount = (amount: Amount) => commit(amount);
+export const setAmount = (amount: Amount) => void commit(amount);
 
 export const selectAmount = () => useConverter.setState({ isSelected: true });
 
@@ -30,6 +30,6 @@ export function swapBase(code: CurrencyCode, rates: Rates) {
   const state = useConverter.getState();
   if (!state.list.includes(code) || !rates[code]) return false;
   const amountText = amountIn(code, state, rates) ?? DEFAULT_AMOUNT;
-  commit({ ...promote(state, code), amountText, isSelected: true });
+  void commit({ ...promote(state, code), amountText, isSelected: true });
   return true;
 }

@@ -1,31 +1,54 @@
-import { CURRENCIES } from '~/entity/currency';
+import { z } from 'zod/v3';
+import { CURRENCIES, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
+import { defineRecord } from '~/shared/lib/storage';
+import { noteTrouble, saveChange } from '~/shared/lib/storageTrouble';
 import { DEFAULT_AMOUNT, isValidAmount } from '../lib/amount';
 import { promote } from '../lib/list';
-import { converterRecord, listRecord } from './records';
 import { STARTER_STATE, useConverter, type ConverterState } from './useConverter';
 
-const isLoaded = () => useConverter.getState().isLoaded;
+const converterRecord = defineRecord(
+  'converter',
+  z.object({
+    baseCode: z.custom<CurrencyCode>(isCurrencyCode),
+    amountText: z.string().catch(DEFAULT_AMOUNT),
+  })
+);
 
+/** The base leads the stored list, so losing the other record loses no currency. */
+const listRecord = defineRecord(
+  'list',
+  z.array(z.unknown()).transform((codes) => [...new Set(codes.filter(isCurrencyCode))])
+);
+
+/** The two records make one lineup, so neither is written while the other cannot be. */
+export const getLineupLock = () => converterRecord.lock() ?? listRecord.lock();
+
+/** Adopts the stored lineup at launch, and later whatever another copy of the app has stored. */
 export async function loadConverter() {
-  if (isLoaded()) return;
-  const [converter, codes] = await Promise.all([converterRecord.read(), listRecord.read()]);
-  // The screen and the background task may both have started a load.
-  if (isLoaded()) return;
-  const { baseCode, amountText } = converter ?? STARTER_STATE;
+  const news = await Promise.all([converterRecord.load(), listRecord.load()]);
+  noteTrouble(getLineupLock());
+  if (!news.includes(true)) return;
+  const { baseCode, amountText } = converterRecord.data() ?? STARTER_STATE;
+  const codes = listRecord.data();
   const [leader = baseCode, ...rows] = codes ?? [];
   useConverter.setState({
     ...promote(codes ? { baseCode: leader, list: rows } : STARTER_STATE, baseCode),
     amountText: isValidAmount(amountText, CURRENCIES[baseCode].decimals)
       ? amountText
       : DEFAULT_AMOUNT,
-    isLoaded: true,
+    isSelected: true,
   });
 }
 
-/** Applies a change and stores the records that it touches. */
+/** Applies a change and stores the records that it touches. Resolves to whether they are stored. */
 export function commit(change: Partial<ConverterState>) {
   useConverter.setState(change);
   const { baseCode, amountText, list } = useConverter.getState();
-  if ('amountText' in change) void converterRecord.write({ baseCode, amountText });
-  if ('list' in change) void listRecord.write([baseCode, ...list]);
+  const isTyping = !('list' in change);
+  const lock = getLineupLock();
+  if (lock) return saveChange([Promise.resolve(lock)], isTyping);
+  const writes = [];
+  if ('amountText' in change) writes.push(converterRecord.write({ baseCode, amountText }));
+  if (!isTyping) writes.push(listRecord.write([baseCode, ...list]));
+  return saveChange(writes, isTyping);
 }

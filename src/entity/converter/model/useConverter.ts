@@ -1,18 +1,17 @@
 import { create } from 'zustand';
 import type { CurrencyCode } from '~/entity/currency';
 import { DEFAULT_AMOUNT, type Amount } from '../lib/amount';
-import { HOME_CURRENCY, STARTER_LIST, type Lineup } from '../lib/list';
+import { DEFAULT_BASE, STARTER_LIST, without, type Lineup } from '../lib/list';
 
 export interface ConverterState extends Amount, Lineup {
   /** The removal that Undo would reverse. */
   removal: { code: CurrencyCode; position: number } | null;
   /** The end of the list that an add or a reset changed, until the list has shown it. */
   pendingScroll: 'top' | 'end' | null;
-  isLoaded: boolean;
 }
 
 export const STARTER_STATE = {
-  baseCode: HOME_CURRENCY,
+  baseCode: DEFAULT_BASE,
   list: STARTER_LIST,
   amountText: DEFAULT_AMOUNT,
   isSelected: true,
@@ -20,10 +19,10 @@ export const STARTER_STATE = {
   pendingScroll: null,
 };
 
-export const useConverter = create<ConverterState>(() => ({ ...STARTER_STATE, isLoaded: false }));
+export const useConverter = create<ConverterState>(() => STARTER_STATE);
 
-/** The currencies that a fresh set of rates has to cover. */
+/** The currencies that a fresh set of rates has to cover, and those of them that the user can remove. */
 export function getListedCodes() {
   const { baseCode, list } = useConverter.getState();
-  return [HOME_CURRENCY, baseCode, ...list];
+  return { needed: [DEFAULT_BASE, baseCode, ...list], removable: without(list, DEFAULT_BASE) };
 }

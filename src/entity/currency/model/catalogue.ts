@@ -82,5 +82,7 @@ export const CURRENCIES: Readonly<Record<CurrencyCode, Currency>> = TABLE;
 
 export const CURRENCY_CODES = Object.keys(TABLE) as readonly CurrencyCode[];
 
+export const GCC_CODES = CURRENCY_CODES.filter((code) => CURRENCIES[code].isGcc);
+
 export const isCurrencyCode = (value: unknown): value is CurrencyCode =>
   CURRENCY_CODES.includes(value as CurrencyCode);

@@ -1,7 +1,9 @@
 import { z } from 'zod/v3';
 import { create } from 'zustand';
+import { GCC_CODES, type CurrencyCode } from '~/entity/currency';
 import { ACCENT_IDS, DEFAULT_ACCENT } from '~/shared/consts/palette';
 import { defineRecord } from '~/shared/lib/storage';
+import { noteTrouble, saveChange } from '~/shared/lib/storageTrouble';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -10,6 +12,7 @@ const preferencesSchema = z.object({
   theme: z.enum(THEMES).catch('system'),
   accent: z.enum(ACCENT_IDS).catch(DEFAULT_ACCENT),
   haptics: z.boolean().catch(true),
+  home: z.custom<CurrencyCode>((code) => GCC_CODES.includes(code)).catch('QAR'),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -19,11 +22,12 @@ const preferencesRecord = defineRecord('preferences', preferencesSchema);
 export const usePreferences = create<Preferences>(() => preferencesSchema.parse({}));
 
 export async function loadPreferences() {
-  const stored = await preferencesRecord.read();
-  if (stored) usePreferences.setState(stored);
+  const hasNews = await preferencesRecord.load();
+  noteTrouble(preferencesRecord.lock());
+  if (hasNews) usePreferences.setState(preferencesRecord.data() ?? {});
 }
 
 export function changePreferences(change: Partial<Preferences>) {
   usePreferences.setState(change);
-  void preferencesRecord.write(usePreferences.getState());
+  void saveChange([preferencesRecord.write(usePreferences.getState())]);
 }

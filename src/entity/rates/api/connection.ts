@@ -23,8 +23,15 @@ export async function isOffline() {
   return isNone(state);
 }
 
-/** NetInfo echoes each check to its listeners. Passing those on would make a retry loop. */
-export const onConnection = (listener: () => void) =>
-  addEventListener((state) => {
-    if (!isNone(state) && checksUnderWay === 0) listener();
+/**
+ * Calls back when a connection is reported, saying whether it is of another type than the last.
+ * NetInfo echoes each check to its listeners, and passing those on would make a retry loop.
+ */
+export function onConnection(listener: (isAnother: boolean) => void) {
+  let lastType: string | undefined;
+  return addEventListener((state) => {
+    const isAnother = lastType !== undefined && state.type !== lastType;
+    lastType = state.type;
+    if (!isNone(state) && checksUnderWay === 0) listener(isAnother);
   });
+}

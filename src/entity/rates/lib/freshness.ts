@@ -1,41 +1,55 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import type { RateSnapshot } from '../model/snapshot';
 
+/** Clocks are corrected by this much in everyday use. */
+const CLOCK_TOLERANCE = 5 * MINUTE;
+
 export interface Freshness {
+  kind: 'updated' | 'old' | 'ageUnknown' | 'builtIn';
   isStale: boolean;
-  headline: string;
-  detail: string | null;
+  /** The age in whole units: of the download when updated, and of the rates when old. */
+  count: number;
+  unit: 'minute' | 'hour' | 'day';
 }
 
-function ago(age: number) {
-  if (age < MINUTE) return 'just now';
-  const unit = age < HOUR ? 'minute' : age < 2 * DAY ? 'hour' : 'day';
-  return formatDistanceStrict(0, age, { unit, roundingMethod: 'floor', addSuffix: true });
+/** Rates are never younger than their download, whatever date they carry. */
+export const publishedAt = ({ providerUpdatedAt, fetchedAt }: RateSnapshot) =>
+  Math.min(providerUpdatedAt * SECOND, fetchedAt);
+
+export const isAgeUnknown = ({ fetchedAt }: RateSnapshot, now: number) =>
+  fetchedAt - now > CLOCK_TOLERANCE;
+
+function inWholeUnits(age: number): Pick<Freshness, 'count' | 'unit'> {
+  if (age < HOUR) return { count: Math.max(Math.floor(age / MINUTE), 0), unit: 'minute' };
+  if (age < 2 * DAY) return { count: Math.floor(age / HOUR), unit: 'hour' };
+  return { count: Math.floor(age / DAY), unit: 'day' };
 }
 
-/** The date as published, in UTC: west of Greenwich the local date would be a day early. */
-const publishedDate = (moment: number) =>
-  new Date(moment).toUTCString().replace(/^\w+, 0?| [\d:]+ GMT$/g, '');
-
-/** The label counts from the download, and the warning from the provider's own date. */
-export function describeFreshness(snapshot: RateSnapshot, now: number): Freshness {
-  const publishedAt = snapshot.providerUpdatedAt * SECOND;
-  const builtIn =
-    snapshot.source === 'seed' ? `Built-in rates from ${publishedDate(publishedAt)}` : null;
-  if (now - publishedAt > DAY) {
-    const detail = builtIn ?? `Rates from ${ago(now - publishedAt)}`;
-    return { isStale: true, headline: 'Rates may be out of date', detail };
-  }
-  const headline = builtIn ?? `Updated ${ago(now - snapshot.fetchedAt)}`;
-  return { isStale: false, headline, detail: null };
+/**
+ * The label counts from the download, and the warning from the provider's own date. Once the clock
+ * has been seen before the download, its catching up makes the rates no younger.
+ */
+export function freshnessOf(
+  snapshot: RateSnapshot,
+  now: number,
+  wasClockSetBack = false
+): Freshness {
+  const age = now - publishedAt(snapshot);
+  const isUnknown = wasClockSetBack || isAgeUnknown(snapshot, now);
+  const isStale = age > DAY || isUnknown;
+  if (snapshot.source === 'seed') return { kind: 'builtIn', isStale, ...inWholeUnits(0) };
+  if (age > DAY) return { kind: 'old', isStale, ...inWholeUnits(age) };
+  return {
+    kind: isUnknown ? 'ageUnknown' : 'updated',
+    isStale,
+    ...inWholeUnits(now - snapshot.fetchedAt),
+  };
 }
 
-/** The wait until the words can next change: a whole minute on either clock. */
+/** The wait until the freshness can next change: a whole minute on either clock. */
 export function untilFreshnessChanges(snapshot: RateSnapshot, now: number) {
   const untilNextMinute = (since: number) =>
     MINUTE - ((((now - since) % MINUTE) + MINUTE) % MINUTE);
   // The warning starts just after a whole day, not at it.
-  const warningClock = snapshot.providerUpdatedAt * SECOND + 1;
-  return Math.min(untilNextMinute(snapshot.fetchedAt), untilNextMinute(warningClock));
+  return Math.min(untilNextMinute(snapshot.fetchedAt), untilNextMinute(publishedAt(snapshot) + 1));
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
-import { createStore } from 'zustand';
 import { defineRecord } from '~/shared/lib/storage';
+import { isLaterDownload } from '../lib/judge';
 import { epochSecondsSchema, ratesSchema, type RateSnapshot } from './snapshot';
 import { useRates } from './useRates';
+import { useRefresh, type LastReturn } from './useRefresh';
 
 const snapshotRecord = defineRecord<RateSnapshot>(
   'snapshot',
@@ -15,19 +16,36 @@ const snapshotRecord = defineRecord<RateSnapshot>(
   })
 );
 
-// "Newer" cannot be told from dates once the clock has moved, but "changed since we looked" can.
-const lastSeen = createStore<{ fetchedAt: number | null }>(() => ({ fetchedAt: null }));
+// A record of its own: it is written on every return, and the preferences only by their user.
+const lastReturnRecord = defineRecord<LastReturn>(
+  'lastReturn',
+  z.object({
+    lastForegroundCheck: z.number().nullable(),
+    toldFailure: z.enum(['failedOffline', 'failedError']).nullable(),
+    futureDownload: z.number().nullable().catch(null),
+  })
+);
 
-/** Adopts the stored rates at launch, and later those that the background task left. */
+export const saveSnapshot = snapshotRecord.write;
+
+/** Brings the rates in hand and the stored ones level: whichever came later replaces the other. */
 export async function loadSnapshot() {
-  const shown = useRates.getState().snapshot;
-  const stored = await snapshotRecord.read();
-  const wasOvertaken = useRates.getState().snapshot !== shown;
-  if (!stored || wasOvertaken || stored.fetchedAt === lastSeen.getState().fetchedAt) return;
-  lastSeen.setState({ fetchedAt: stored.fetchedAt });
-  useRates.setState({ snapshot: stored });
+  await snapshotRecord.load();
+  const [stored, inHand] = [snapshotRecord.data(), useRates.getState().snapshot];
+  if (stored && isLaterDownload(stored, inHand, Date.now())) {
+    useRates.setState({ snapshot: stored });
+    useRefresh.setState({ outcome: null });
+  } else if (inHand.source === 'network' && inHand.fetchedAt !== stored?.fetchedAt) {
+    await saveSnapshot(inHand);
+  }
 }
 
-export async function saveSnapshot(snapshot: RateSnapshot) {
-  if (await snapshotRecord.write(snapshot)) lastSeen.setState({ fetchedAt: snapshot.fetchedAt });
+export async function loadLastReturn() {
+  if (await lastReturnRecord.load()) useRefresh.setState(lastReturnRecord.data() ?? {});
+}
+
+export function updateLastReturn(change: Partial<LastReturn>) {
+  useRefresh.setState(change);
+  const { lastForegroundCheck, toldFailure, futureDownload } = useRefresh.getState();
+  void lastReturnRecord.write({ lastForegroundCheck, toldFailure, futureDownload });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { CURRENCY_CODES, type Rates } from '~/entity/currency';
+import { CURRENCY_CODES, type CurrencyCode, type Rates } from '~/entity/currency';
 
 export interface RateSnapshot {
   base: 'USD';
@@ -11,14 +11,23 @@ export interface RateSnapshot {
   source: 'seed' | 'network';
 }
 
-const isUsableRate = (rate: unknown) => typeof rate === 'number' && rate > 0 && rate < Infinity;
+const LEAST_RATE = 1e-6;
+const GREATEST_RATE = 1e9;
 
-/** Keeps the catalogue's codes that have a positive finite rate, and drops all else. */
+const isValidRate = (code: CurrencyCode, rate: unknown) =>
+  code === 'USD'
+    ? rate === 1
+    : typeof rate === 'number' && rate >= LEAST_RATE && rate <= GREATEST_RATE;
+
+/** Keeps the catalogue's codes that have a valid rate, and drops all else. */
 export const ratesSchema = z
   .record(z.unknown())
   .transform((table): Rates =>
     Object.fromEntries(
-      CURRENCY_CODES.filter((code) => isUsableRate(table[code])).map((code) => [code, table[code]])
+      CURRENCY_CODES.filter((code) => isValidRate(code, table[code])).map((code) => [
+        code,
+        table[code],
+      ])
     )
   );
 

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import * as sizes from '~/widget/board/lib/fitAmounts';
+import * as sizes from '~/widget/board/lib/fitRow';
 import { byId, launch, press, rows } from '~/test-utils/app';
 import { type } from '~/test-utils/fingers';
 import { stored } from '~/test-utils/disk';

@@ -1,13 +1,14 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { loadConverter, selectAfterAbsence } from '~/entity/converter';
-import { followNumberStyle, loadPreferences } from '~/entity/preferences';
-import { loadSnapshot } from '~/entity/rates';
+import { selectAfterAbsence } from '~/entity/converter';
+import { followNumberStyle } from '~/entity/preferences';
+import { loadLastReturn, loadSnapshot } from '~/entity/rates';
 import { afterPaint } from '~/shared/lib/afterPaint';
 import { loadFonts } from '~/shared/lib/loadFonts';
 import { followReduceMotion } from '~/shared/lib/motion';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
-import { loadLastReturn, startAutoRefresh } from '~/widget/refresh';
+import { startAutoRefresh } from '~/widget/refresh';
+import { followStorage, loadUsersRecords } from './followStorage';
 import { reportStorageTrouble } from './reportStorageTrouble';
 
 // The launch, in order:
@@ -20,13 +21,7 @@ let reading: Promise<unknown> | undefined;
 /** Step 1. Whatever fails here has a default, and must not keep the numbers away. */
 export function beginLaunch() {
   void preventAutoHideAsync();
-  reading = Promise.allSettled([
-    loadFonts(),
-    loadConverter(),
-    loadPreferences(),
-    loadSnapshot(),
-    loadLastReturn(),
-  ]);
+  reading = Promise.allSettled([loadFonts(), loadUsersRecords(), loadSnapshot(), loadLastReturn()]);
 }
 
 /** Step 3. No service depends on a screen or on another. Each returns the function that stops it. */
@@ -36,6 +31,7 @@ function startServices() {
     followReduceMotion(),
     followNumberStyle(),
     selectAfterAbsence(),
+    followStorage(),
     reportStorageTrouble(),
     startAutoRefresh(),
   ];

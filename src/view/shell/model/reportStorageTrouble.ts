@@ -1,30 +1,28 @@
+import { storageTrouble } from '~/shared/lib/storageTrouble';
 import { showToast } from '~/shared/lib/toasts';
-import { useRecordStatus } from '~/shared/lib/storage';
-
-// Rates can be fetched again; these records hold what only the user can bring back.
-const USERS_RECORDS = ['converter', 'list', 'preferences'] as const;
 
 const MESSAGES = {
   unreadable: {
     title: "Couldn't read your saved data",
-    detail: 'It is untouched. Reopen the app to try again.',
+    detail: 'It is untouched, and changes are not saved. Reopen the app to try again.',
   },
-  unsaved: { title: "Couldn't save your changes", detail: "The device's storage may be full." },
+  newer: {
+    title: 'Your saved data is from a newer version',
+    detail: 'It is untouched, and changes are not saved. Update the app to use it.',
+  },
+  unsaved: {
+    title: "Couldn't save your changes",
+    detail: 'Free some storage on this device, and they will be saved.',
+  },
 };
 
-/** Tells the user when one of their records turns unreadable or unsaved. */
+function report() {
+  const { trouble } = storageTrouble.getState();
+  if (trouble) showToast({ icon: 'alert-circle-outline', ...MESSAGES[trouble] });
+}
+
+/** Tells the user of what the launch met, and of each change that cannot be stored. */
 export function reportStorageTrouble() {
-  type Statuses = ReturnType<typeof useRecordStatus.getState>;
-
-  function report(statuses: Statuses, before: Statuses) {
-    for (const name of USERS_RECORDS) {
-      const status = statuses[name];
-      if (status && status !== 'ready' && status !== before[name]) {
-        return showToast({ icon: 'alert-circle-outline', ...MESSAGES[status] });
-      }
-    }
-  }
-
-  report(useRecordStatus.getState(), {});
-  return useRecordStatus.subscribe(report);
+  report();
+  return storageTrouble.subscribe(report);
 }

@@ -1,11 +1,19 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/shallow';
-import { describeFreshness, untilFreshnessChanges, useRates } from '~/entity/rates';
+import {
+  freshnessOf,
+  isOfflineFailure,
+  publishedAt,
+  untilFreshnessChanges,
+  useRates,
+  useRefresh,
+} from '~/entity/rates';
 import { isOnScreen, onPresenceChange } from '~/shared/lib/appState';
 
-/** The label's words, kept true to the clock by a timer that runs only on screen. */
-export function useFreshness() {
+/** The rates' freshness, kept true to the clock by a timer that runs only on screen. */
+function useFreshness() {
   const snapshot = useRates((state) => state.snapshot);
+  const wasClockSetBack = useRefresh(({ futureDownload }) => futureDownload === snapshot.fetchedAt);
 
   const followClock = useCallback(
     (onTick: () => void) => {
@@ -26,6 +34,28 @@ export function useFreshness() {
     [snapshot]
   );
 
-  const describe = useShallow((now: number) => describeFreshness(snapshot, now));
-  return useSyncExternalStore(followClock, () => describe(Date.now()));
+  const freshnessAt = useShallow((now: number) => freshnessOf(snapshot, now, wasClockSetBack));
+  return useSyncExternalStore(followClock, () => freshnessAt(Date.now()));
+}
+
+/** The rates' date as published, in UTC: west of Greenwich the local date would be a day early. */
+export function useRatesDate() {
+  const moment = useRates(({ snapshot }) => publishedAt(snapshot));
+  return new Date(moment).toUTCString().replace(/^\w+, 0?| [\d:]+ GMT$/g, '');
+}
+
+const WARNING = 'Rates may be out of date';
+
+/** The label's two lines. */
+export function useFreshnessWords() {
+  const { kind, isStale, count, unit } = useFreshness();
+  const isOffline = useRefresh(({ outcome }) => isOfflineFailure(outcome?.failure));
+  const builtIn = `Built-in rates from ${useRatesDate()}`;
+  const age = count === 0 ? 'just now' : `${count} ${unit}${count === 1 ? '' : 's'} ago`;
+
+  if (kind === 'updated')
+    return { isStale, headline: `Updated ${age}`, detail: isOffline ? 'Offline' : null };
+  if (!isStale) return { isStale, headline: builtIn, detail: null };
+  const details = { builtIn, old: `Rates from ${age}`, ageUnknown: "Check this phone's date" };
+  return { isStale, headline: WARNING, detail: details[kind] };
 }

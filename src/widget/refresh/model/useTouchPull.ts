@@ -1,6 +1,6 @@
 import { useRef, useState, type TouchEvent } from 'react';
 import { clamp } from '~/shared/lib/clamp';
-import { pull } from './pull';
+import { pull } from './autoRefresh';
 
 const PULL_DISTANCE = 70;
 const DIRECTION_SLOP = 10;
@@ -43,7 +43,7 @@ export function useTouchPull() {
       }
     },
     onTouchEnd() {
-      if (reach.current >= PULL_DISTANCE) void pull();
+      if (reach.current >= PULL_DISTANCE) pull();
       cancel();
     },
     onTouchCancel: cancel,

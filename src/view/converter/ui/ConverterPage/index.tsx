@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { AppText, IconButton, Screen } from '~/shared/ui';
+import { AppText, Screen } from '~/shared/ui';
 import { Board } from '~/widget/board';
-import { Attribution, FreshnessLabel, PullToRefresh } from '~/widget/refresh';
+import { PullToRefresh, RatesCredit } from '~/widget/refresh';
+import { ConverterHeader } from '../ConverterHeader';
 import { ConverterKeypad } from '../ConverterKeypad';
 
 export function ConverterPage() {
@@ -16,22 +16,8 @@ export function ConverterPage() {
       </AppText>
       <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
         <View className="flex-1">
-          <View className="flex-row items-center py-0.5 pl-4 pr-2">
-            <FreshnessLabel />
-            <IconButton
-              testID="open-add"
-              icon="add"
-              label="Add currency"
-              onPress={() => router.navigate('/add')}
-            />
-            <IconButton
-              testID="open-settings"
-              icon="settings-outline"
-              label="Settings"
-              onPress={() => router.navigate('/settings')}
-            />
-          </View>
-          <Board refreshControl={<PullToRefresh />} foot={<Attribution />} />
+          <ConverterHeader />
+          <Board refreshControl={<PullToRefresh />} foot={<RatesCredit />} />
         </View>
         <ConverterKeypad />
       </View>

@@ -1,13 +1,17 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GCC_CODES } from '~/entity/currency';
+import { THEMES } from '~/entity/preferences';
 import { SEED_SOURCE } from '~/entity/rates';
 import { AppText, Screen, TitleBar, ToastHost } from '~/shared/ui';
-import { Attribution } from '~/widget/refresh';
+import { RatesCredit } from '~/widget/refresh';
 import { AccentPicker } from '../AccentPicker';
 import { HapticsSwitch } from '../HapticsSwitch';
 import { ResetButton } from '../ResetButton';
-import { ThemePicker } from '../ThemePicker';
+import { Segments } from '../Segments';
+
+const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
@@ -27,8 +31,19 @@ export function SettingsPage() {
       <TitleBar title="Settings" />
       <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
         <View className="gap-5 p-4">
+          <Section title="Home currency">
+            <Segments preference="home" title="Home currency" values={GCC_CODES} labelOf={String} />
+            <AppText size="note" tone="muted">
+              Any other base also shows its amount in this currency.
+            </AppText>
+          </Section>
           <Section title="Theme">
-            <ThemePicker />
+            <Segments
+              preference="theme"
+              title="Theme"
+              values={THEMES}
+              labelOf={(theme) => THEME_LABELS[theme]}
+            />
           </Section>
           <Section title="Accent">
             <AccentPicker />
@@ -42,7 +57,7 @@ export function SettingsPage() {
             <AppText size="note" tone="muted">
               {`Rates are daily mid-market rates, which an exchange house will not match. They come from ExchangeRate-API, and the built-in ones from ${SEED_SOURCE} (CC0).`}
             </AppText>
-            <Attribution />
+            <RatesCredit />
           </Section>
         </View>
       </ScrollView>

@@ -1,30 +1,44 @@
 import { View } from 'react-native';
+import { FONT_SIZES, LINE_HEIGHT } from '~/shared/consts/typography';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Icon, PinnedText, Touchable } from '~/shared/ui';
-import { pull, useIsPulling } from '../../model/pull';
-import { useFreshness } from '../../model/useFreshness';
+import { pull, useIsPulling } from '../../model/autoRefresh';
+import { useFreshnessWords } from '../../model/useFreshness';
 
 const LOOKS = {
   fresh: { icon: 'refresh-outline', tone: 'muted' },
   stale: { icon: 'alert-circle', tone: 'warning' },
 } as const;
 
-export function FreshnessLabel() {
-  const { isStale, headline, detail } = useFreshness();
+const ICON_WIDTH = 24;
+/** Its longest line, at normal text size. */
+const LINE_WIDTH = 178;
+
+export const freshnessLabelWidth = (scale: number) => ICON_WIDTH + LINE_WIDTH * scale;
+
+/** Its text grows only as far as each line fits the width, and a second line moves nothing. */
+export function FreshnessLabel({ width }: { width: number }) {
+  const { isStale, headline, detail } = useFreshnessWords();
   const { icon, tone } = LOOKS[isStale ? 'stale' : 'fresh'];
   const isPulling = useIsPulling();
+  const { pinnedScale, isCrowded } = useWindowLayout();
+  const scale = Math.min(pinnedScale, (width - (isCrowded ? 0 : ICON_WIDTH)) / LINE_WIDTH);
+  const twoLines = Math.ceil((FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHT * scale) + 1;
   return (
     <Touchable
       aria-label={detail ? `${headline}. ${detail}` : headline}
       accessibilityHint="Refreshes the rates"
       className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       onPress={pull}>
-      <Icon name={isPulling ? 'hourglass-outline' : icon} size="small" tone={tone} />
-      <View testID="freshness" className="flex-1">
-        <PinnedText size="note" tone={tone} isStrong={isStale}>
+      {!isCrowded && (
+        <Icon name={isPulling ? 'hourglass-outline' : icon} size="small" tone={tone} />
+      )}
+      <View testID="freshness" className="flex-1 justify-center" style={{ minHeight: twoLines }}>
+        <PinnedText size="note" scale={scale} tone={tone} isStrong={isStale}>
           {headline}
         </PinnedText>
         {detail !== null && (
-          <PinnedText size="caption" tone="muted">
+          <PinnedText size="caption" scale={scale} tone="muted">
             {detail}
           </PinnedText>
         )}

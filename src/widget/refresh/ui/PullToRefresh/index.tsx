@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { RefreshControl, type ViewProps } from 'react-native';
 import { usePalette } from '~/shared/ui';
-import { pull } from '../../model/pull';
+import { pull, useIsPulling } from '../../model/autoRefresh';
 
 /** A list's refreshControl. Android passes it the list itself, as children. */
 export function PullToRefresh(props: ViewProps) {
   const palette = usePalette();
   // Only for its own pulls: started by code, iOS's control shifts a scrolled list.
   const [isPulled, setIsPulled] = useState(false);
+  const isPulling = useIsPulling();
+  if (isPulled && !isPulling) setIsPulled(false);
 
-  async function refresh() {
+  function refresh() {
+    pull();
     setIsPulled(true);
-    await pull();
-    setIsPulled(false);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ViewProps } from 'react-native';
 import { Icon } from '~/shared/ui';
-import { useIsPulling } from '../../model/pull';
+import { useIsPulling } from '../../model/autoRefresh';
 import { useTouchPull } from '../../model/useTouchPull';
 
 const BADGE_TRAVEL = 56;

@@ -1,0 +1,4 @@
+export function onStoredElsewhere(listener: () => void) {
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
+}
