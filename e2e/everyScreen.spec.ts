@@ -29,7 +29,10 @@ for (const viewport of WINDOWS) {
         app.standIn.answerWith(noAnswer);
         await app.setTextScale(scale);
         await app.launch(LONGEST);
-        await expect(app.id('unit-LBP')).toHaveCSS('font-size', `${12 * scale}px`);
+        await expect(app.id('row-LBP').getByText('LBP', { exact: true })).toHaveCSS(
+          'font-size',
+          `${16 * scale}px`
+        );
         await expectSoundLayout();
         await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });
         expect((await app.id('list').boundingBox()).height).toBeGreaterThan(viewport.height / 4);

@@ -75,6 +75,14 @@ export class App {
     );
   }
 
+  /** Stores records as another tab would. */
+  storeElsewhere(records: Record<string, unknown>) {
+    return this.page.evaluate((entries) => {
+      entries.forEach(([key, value]) => localStorage.setItem(key, value));
+      dispatchEvent(new StorageEvent('storage'));
+    }, toEntries(records));
+  }
+
   async type(keys: string) {
     for (const id of keyIds(keys)) await this.id(id).tap();
   }

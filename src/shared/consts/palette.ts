@@ -72,6 +72,8 @@ export function paletteFor(scheme: Scheme, accentId: AccentId) {
     'accent-selected': mix(accent, WHITE, 0.16),
     'accent-soft': mix(fill, isDark ? neutrals.surface : WHITE, isDark ? 0.72 : 0.87),
     'accent-ink': isDark ? mix(fill, WHITE, 0.62) : fill,
+    // Apart from the accent and from white, both of which flags are made of.
+    'flag-plate': mix(fill, WHITE, 0.68),
     'on-accent': WHITE,
     'on-accent-muted': mix(fill, WHITE, 0.88),
   };

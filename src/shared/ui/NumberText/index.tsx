@@ -12,8 +12,12 @@ interface FrameProps {
   /** Given a width, new digits need no measuring. They stand at its end. */
   width?: number;
   tone?: Tone;
+  isStrong?: boolean;
   className?: string;
   testID?: string;
+  /** Words on its line, which its test id leaves out. */
+  prefix?: string;
+  suffix?: string;
 }
 
 const DigitsContext = createContext('');
@@ -21,15 +25,39 @@ const DigitsContext = createContext('');
 const Digits = () => use(DigitsContext);
 
 const Frame = memo(function Frame(props: FrameProps) {
-  const { fontSize, lineSize = fontSize, width, tone = 'ink', className, testID } = props;
+  const {
+    fontSize,
+    lineSize = fontSize,
+    width,
+    tone = 'ink',
+    isStrong = true,
+    className,
+    testID,
+    prefix,
+    suffix,
+  } = props;
+  const hasWords = prefix !== undefined || suffix !== undefined;
   const height = Math.round(lineSize * NUMBER_LINE_HEIGHT);
   return (
     <Text
-      testID={testID}
+      testID={hasWords ? undefined : testID}
       allowFontScaling={false}
-      className={clsx('text-right font-strong', TONES[tone], className)}
+      className={clsx(
+        'text-right',
+        isStrong ? 'font-strong' : 'font-regular',
+        TONES[tone],
+        className
+      )}
       style={{ fontSize, lineHeight: height, height, width }}>
-      <Digits />
+      {prefix}
+      {hasWords ? (
+        <Text testID={testID}>
+          <Digits />
+        </Text>
+      ) : (
+        <Digits />
+      )}
+      {suffix}
     </Text>
   );
 });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { amountIn, useConverter } from '~/entity/converter';
 import { formatAmount, unitRate, type CurrencyCode } from '~/entity/currency';
-import { useNumberStyle } from '~/entity/preferences';
+import { useNumberStyle, usePreferences } from '~/entity/preferences';
 import { useRates } from '~/entity/rates';
 
 export const useBaseCode = () => useConverter((state) => state.baseCode);
@@ -18,7 +18,8 @@ export function usePricing() {
 export function useConversion() {
   const pricing = usePricing();
   const amountText = useConverter((state) => state.amountText);
-  return useMemo(() => ({ ...pricing, amountText }), [pricing, amountText]);
+  const homeCode = usePreferences((state) => state.home);
+  return useMemo(() => ({ ...pricing, amountText, homeCode }), [pricing, amountText, homeCode]);
 }
 
 type Pricing = ReturnType<typeof usePricing>;
@@ -29,6 +30,10 @@ export function showAmount(code: CurrencyCode, conversion: Conversion) {
   const digits = amountIn(code, conversion, conversion.rates);
   return digits === null ? null : formatAmount(digits, conversion.style);
 }
+
+/** The amount in the home currency, or null when that is the base or has no rate. */
+export const showHomeAmount = (conversion: Conversion) =>
+  conversion.homeCode === conversion.baseCode ? null : showAmount(conversion.homeCode, conversion);
 
 /** What one unit of the base buys, or null without a rate. */
 export function showUnitRate(code: CurrencyCode, { baseCode, rates, style }: Pricing) {

@@ -1,6 +1,12 @@
 import { createContext, use, useDeferredValue, type PropsWithChildren } from 'react';
 import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
-import { showAmount, showUnitRate, useConversion, type Conversion } from './shownNumbers';
+import {
+  showAmount,
+  showHomeAmount,
+  showUnitRate,
+  useConversion,
+  type Conversion,
+} from './shownNumbers';
 
 const SpokenContext = createContext<Conversion | null>(null);
 
@@ -21,6 +27,8 @@ export function useRowLabel(code: CurrencyCode) {
 export function useCardLabel() {
   const conversion = use(SpokenContext);
   if (!conversion) return undefined;
-  const { baseCode } = conversion;
-  return `From ${CURRENCIES[baseCode].name}, ${speakAmount(showAmount(baseCode, conversion) ?? '', baseCode)}`;
+  const { baseCode, homeCode } = conversion;
+  const from = `From ${CURRENCIES[baseCode].name}, ${speakAmount(showAmount(baseCode, conversion) ?? '', baseCode)}`;
+  const homeAmount = showHomeAmount(conversion);
+  return homeAmount === null ? from : `${from}, equals ${homeAmount} ${homeCode}`;
 }

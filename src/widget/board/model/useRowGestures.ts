@@ -7,7 +7,7 @@ import { MINUTE } from '~/shared/consts/time';
 import { onPresenceChange } from '~/shared/lib/appState';
 import { TAP_SLOP } from '~/shared/lib/strayTouch';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { HANDLE_WIDTH } from '../lib/fitAmounts';
+import { HANDLE_WIDTH } from '../lib/fitRow';
 import { createRowTouch } from './createRowTouch';
 
 // Less than either platform's scroll slop, so a drag wins over the scroll and the pull.

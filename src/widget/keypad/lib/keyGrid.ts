@@ -22,7 +22,7 @@ export const KEYS: AmountKey[] = [
 
 const DENSITIES = {
   regular: { margin: 9, gap: 6, keyHeight: 52 },
-  compact: { margin: 4, gap: 4, keyHeight: 44 },
+  compact: { margin: 3, gap: 3, keyHeight: 44 },
 };
 
 /** What a key's digit needs at normal text size. */

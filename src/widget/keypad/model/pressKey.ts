@@ -1,5 +1,6 @@
 import {
   editAmount,
+  groupedPrice,
   MAX_WHOLE_DIGITS,
   type Amount,
   type AmountKey,
@@ -27,13 +28,23 @@ const LIMITS: Record<Refusal, (field: AmountField) => string> = {
   secondDecimalSign: () => 'The amount already has a decimal sign',
 };
 
+function priceHint(price: string) {
+  const style = useNumberStyle.getState();
+  return `For ${formatAmount(price, style)}, leave out the ${style.decimalSeparator === ',' ? 'comma' : 'point'}`;
+}
+
 /** Returns the function that takes the key back, unless a limit refused it. */
 export function pressKey(key: AmountKey, field: AmountField) {
   const { amountText, isSelected } = field.read();
   const edit = editAmount({ amountText, isSelected }, key, field.decimals);
   hapticTick();
   if ('refusal' in edit) {
-    showToast({ icon: 'information-circle-outline', title: LIMITS[edit.refusal](field) });
+    const price = edit.refusal === 'decimals' ? groupedPrice(amountText, key) : null;
+    showToast({
+      icon: 'information-circle-outline',
+      title: LIMITS[edit.refusal](field),
+      detail: price && priceHint(price),
+    });
     return undefined;
   }
 

@@ -5,7 +5,7 @@ import { selectAmount } from '~/entity/converter';
 import { actionProps } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Touchable } from '~/shared/ui';
-import { measureCard } from '../../lib/fitAmounts';
+import { measureCard } from '../../lib/fitCard';
 import { useCardRise } from '../../model/boardMotion';
 import { baseActions, copyAmount } from '../../model/rowActions';
 import { useBaseCode } from '../../model/shownNumbers';

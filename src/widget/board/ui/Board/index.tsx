@@ -34,6 +34,8 @@ export function Board({ refreshControl, foot }: BoardProps) {
       <SpokenLabels>
         <BaseCard listRef={listRef} />
         <View className="flex-1 overflow-hidden">
+          {/* The edge that rows scroll under. The list's content covers it while at its top. */}
+          <View className="absolute inset-x-0 top-0 h-[1px] bg-pressed" />
           <ListFootContext value={foot}>
             <List
               ref={listRef}

@@ -6,21 +6,20 @@ import { useConverter } from '~/entity/converter';
 import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Flag, NumberText, PinnedText } from '~/shared/ui';
-import { fitCard } from '../../lib/fitAmounts';
+import { fitCard, measureCard } from '../../lib/fitCard';
 import { NumberFadeContext } from '../../model/boardMotion';
-import { showAmount, useConversion } from '../../model/shownNumbers';
+import { showAmount, showHomeAmount, useConversion } from '../../model/shownNumbers';
 
 function useCardFit() {
   const conversion = useConversion();
-  const layout = useWindowLayout();
-  const code = conversion.baseCode;
-  const amount = showAmount(code, conversion) ?? '';
-  return {
-    code,
+  const { baseCode, homeCode } = conversion;
+  const [amount, homeAmount] = [showAmount(baseCode, conversion) ?? '', showHomeAmount(conversion)];
+  const text = {
+    name: CURRENCIES[baseCode].name,
     amount,
-    scale: layout.pinnedScale,
-    ...fitCard(CURRENCIES[code].name, amount, layout),
+    homeLine: homeAmount && `= ${homeAmount} ${homeCode}`,
   };
+  return { baseCode, homeCode, amount, homeAmount, ...fitCard(text, useWindowLayout()) };
 }
 
 interface LabelProps {
@@ -31,15 +30,21 @@ interface LabelProps {
 
 const Label = memo(function Label({ code, hasFlag, hasName }: LabelProps) {
   const { name, flag } = CURRENCIES[code];
+  const { nameSize } = measureCard(useWindowLayout());
   return (
     <>
-      {hasFlag && <Flag emoji={flag} className="me-2.5 ms-1" />}
+      {/* On a plate, as a flag may be of the card's own colour. */}
+      {hasFlag && (
+        <View className="me-2 size-11 items-center justify-center rounded bg-flag-plate">
+          <Flag emoji={flag} />
+        </View>
+      )}
       <View className="flex-1 items-start">
         <PinnedText testID="base-code" size="heading" tone="on-accent" isStrong>
           {code}
         </PinnedText>
         {hasName && (
-          <PinnedText size="note" tone="on-accent-muted">
+          <PinnedText testID="base-name" size={nameSize} tone="on-accent-muted">
             {name}
           </PinnedText>
         )}
@@ -49,21 +54,34 @@ const Label = memo(function Label({ code, hasFlag, hasName }: LabelProps) {
 });
 
 function FittedLabel() {
-  const { code, hasFlag, hasName } = useCardFit();
-  return <Label code={code} hasFlag={hasFlag} hasName={hasName} />;
+  const { baseCode, hasFlag, hasName } = useCardFit();
+  return <Label code={baseCode} hasFlag={hasFlag} hasName={hasName} />;
 }
 
 function CardAmounts() {
-  const { amount, amountSize, scale } = useCardFit();
+  const { amount, amountSize, homeAmount, homeCode, homeSize } = useCardFit();
   const isSelected = useConverter((state) => state.isSelected);
   return (
-    <NumberText
-      testID="base-amount"
-      tone="on-accent"
-      fontSize={amountSize * scale}
-      className={clsx('rounded px-2', isSelected ? 'bg-accent-selected' : 'bg-accent')}>
-      {amount}
-    </NumberText>
+    <>
+      <NumberText
+        testID="base-amount"
+        tone="on-accent"
+        fontSize={amountSize}
+        className={clsx('self-end rounded px-2', isSelected ? 'bg-accent-selected' : 'bg-accent')}>
+        {amount}
+      </NumberText>
+      {homeAmount !== null && (
+        <NumberText
+          testID="home-amount"
+          tone="on-accent"
+          fontSize={homeSize}
+          prefix="= "
+          suffix={` ${homeCode}`}
+          className="me-2 self-end">
+          {homeAmount}
+        </NumberText>
+      )}
+    </>
   );
 }
 

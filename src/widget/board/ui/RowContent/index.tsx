@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
 import { useWindowLayout, type WindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Flag, Icon, NumberText } from '~/shared/ui';
-import { fitRowAmount, rowsHaveFlags } from '../../lib/fitAmounts';
+import { fitRowAmount, fitUnitLine, rowsHaveFlags } from '../../lib/fitRow';
 import { NumberFadeContext } from '../../model/boardMotion';
 import { showAmount, showUnitRate, useConversion, usePricing } from '../../model/shownNumbers';
 
@@ -13,11 +13,16 @@ import { showAmount, showUnitRate, useConversion, usePricing } from '../../model
 export const rowClassName = (layout: WindowLayout) =>
   clsx(
     'ms-4 justify-center border-b border-line pe-11 web:cursor-pointer web:-outline-offset-2',
-    layout.isCompact ? 'min-h-13 py-1' : 'min-h-[60px] py-2',
+    layout.isCompact ? 'min-h-13 py-0.5' : 'min-h-[60px] py-2',
     rowsHaveFlags(layout) && 'ps-[46px]'
   );
 
-function Amount({ code, testID }: { code: CurrencyCode; testID?: string }) {
+interface NumberProps {
+  code: CurrencyCode;
+  testID?: string;
+}
+
+function Amount({ code, testID }: NumberProps) {
   const text = showAmount(code, useConversion()) ?? '—';
   return (
     <NumberText testID={testID} {...fitRowAmount(text, useWindowLayout())}>
@@ -26,11 +31,27 @@ function Amount({ code, testID }: { code: CurrencyCode; testID?: string }) {
   );
 }
 
-/** Bare text, which is all of the line that a swap redraws. */
-function UnitLine({ code }: { code: CurrencyCode }) {
-  const pricing = usePricing();
+function UnitLine({ code, testID }: NumberProps) {
+  const [pricing, layout] = [usePricing(), useWindowLayout()];
   const rate = showUnitRate(code, pricing);
-  return rate === null ? 'Rate unavailable' : `1 ${pricing.baseCode} = ${rate} ${code}`;
+  if (rate === null) {
+    return (
+      <AppText testID={testID} size="caption" tone="muted" className="ms-auto shrink">
+        Rate unavailable
+      </AppText>
+    );
+  }
+  const text = `1 ${pricing.baseCode} = ${rate} ${code}`;
+  return (
+    <NumberText
+      testID={testID}
+      tone="muted"
+      isStrong={false}
+      className="ms-auto"
+      {...fitUnitLine(text, layout)}>
+      {text}
+    </NumberText>
+  );
 }
 
 const HANDLE_ICON = <Icon name="reorder-two-outline" size="medium" tone="outline" />;
@@ -50,13 +71,11 @@ export function RowContent({ code, isCopy }: { code: CurrencyCode; isCopy?: bool
           <Amount code={code} testID={idOf('amount')} />
         </Animated.View>
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <AppText size="caption" tone="muted" className="shrink">
           {name}
         </AppText>
-        <AppText testID={idOf('unit')} size="caption" tone="muted" className="ms-auto shrink">
-          <UnitLine code={code} />
-        </AppText>
+        <UnitLine code={code} testID={idOf('unit')} />
       </View>
       <View
         testID={idOf('handle')}

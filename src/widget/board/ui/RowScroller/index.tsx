@@ -16,6 +16,7 @@ function Content() {
   const isEmpty = useConverter(({ list }) => list.length === 0);
   return (
     <>
+      <View className="absolute inset-x-0 top-0 h-[1px] bg-ground" />
       <GestureDetector gesture={useRowGestures()} touchAction="pan-y">
         <View testID="rows" collapsable={false}>
           <Cells />

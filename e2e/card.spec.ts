@@ -1,0 +1,94 @@
+import { CURRENCY_CODES } from '../src/entity/currency';
+import { noAnswer } from '../src/mocks/answers';
+import { expect, test } from './support/test';
+
+const SMALLEST = { width: 320, height: 568 };
+
+const fontSize = (text) =>
+  text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+
+const lineCount = (text) =>
+  text.evaluate((element) =>
+    Math.round(element.clientHeight / parseFloat(getComputedStyle(element).lineHeight))
+  );
+
+test("a traveller's price is in riyals on the card after a relaunch, second only to the amount", async ({
+  app,
+}) => {
+  await app.launch();
+  await app.scrollList(400);
+  await app.id('row-TRY').tap();
+  await app.type('4850');
+  await app.relaunch();
+  await expect(app.id('home-amount')).toHaveText('360.32');
+  await expect(app.id('base')).toContainText('= 360.32 QAR');
+  const [base, home, row] = await Promise.all(
+    ['base-amount', 'home-amount', 'amount-AED'].map((id) => fontSize(app.id(id)))
+  );
+  expect(base).toBeGreaterThan(home);
+  expect(home).toBeGreaterThan(row);
+});
+
+for (const [viewport, scale] of [
+  [SMALLEST, 1],
+  [SMALLEST, 2],
+  [{ width: 390, height: 844 }, 1],
+  [{ width: 390, height: 844 }, 2],
+]) {
+  test(`a swap moves no row at ${viewport.width} points and ${scale * 100}% text`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.setTextScale(scale);
+    await app.launch({ list: ['QAR', 'EUR', 'JPY', 'KWD'] });
+    const slot = await app.id('row-JPY').boundingBox();
+    await app.id('row-JPY').tap();
+    await expect(app.id('home-amount')).toHaveText('99.99');
+    await app.pause();
+    expect(await app.id('row-QAR').boundingBox()).toEqual(slot);
+  });
+}
+
+test.describe('at 320 points', () => {
+  test.use({ viewport: SMALLEST });
+
+  test('the base amount is larger than the rows under it', async ({ app }) => {
+    await app.launch({ converter: { baseCode: 'QAR', amountText: '1234567.89' } });
+    expect(await fontSize(app.id('base-amount'))).toBeGreaterThan(
+      await fontSize(app.id('amount-KWD'))
+    );
+  });
+
+  test("no currency's name wraps on the card", async ({ app }) => {
+    await app.launch({ list: CURRENCY_CODES });
+    const wrapped = [];
+    for (const baseCode of CURRENCY_CODES) {
+      await app.storeElsewhere({ converter: { baseCode, amountText: '1' } });
+      await expect(app.id('base-code')).toHaveText(baseCode);
+      for (const name of await app.id('base-name').all())
+        if ((await lineCount(name)) > 1) wrapped.push(baseCode);
+    }
+    expect(wrapped).toEqual([]);
+  });
+
+  test('with 200% text, the warning takes two lines and two whole rows fit', async ({ app }) => {
+    app.standIn.answerWith(noAnswer);
+    await app.setTextScale(2);
+    await app.launch({ snapshot: null, converter: { baseCode: 'TRY', amountText: '4850' } });
+    expect(
+      await Promise.all((await app.id('freshness').locator('> *').all()).map(lineCount))
+    ).toEqual([1, 1]);
+    await expect(app.id('row-SAR')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('an edge shows under the card only while rows pass beneath it', async ({ app, page }) => {
+  await app.launch();
+  const { y } = await app.id('list').boundingBox();
+  const marginAt = (top) => page.screenshot({ clip: { x: 2, y: top, width: 4, height: 1 } });
+  const ground = await marginAt(y + 10);
+  expect(await marginAt(y)).toEqual(ground);
+  await app.scrollList(35);
+  await expect.poll(() => marginAt(y)).not.toEqual(ground);
+});

@@ -1,0 +1,63 @@
+import { screen } from 'expo-router/testing-library';
+import { snapshotAt } from '~/mocks/records';
+import { STAND_IN_RATES } from '~/mocks/standInRates';
+import { byId, launch, press, relaunch, toast } from '~/test-utils/app';
+import { NOW } from '~/test-utils/clock';
+import { stored } from '~/test-utils/disk';
+import { tapRow, type } from '~/test-utils/fingers';
+import { phone } from '~/test-utils/phone';
+
+const IN_DOLLARS = { converter: { baseCode: 'USD', amountText: '100' }, list: ['USD', 'EUR'] };
+
+test('a price in another base shows in riyals on the card, key by key and after a relaunch', async () => {
+  await launch();
+  expect(screen.queryByTestId('home-amount')).toBeNull();
+  await tapRow('TRY');
+  await type('485');
+  expect(byId('home-amount')).toHaveTextContent('36.03');
+  await type('0');
+  await relaunch();
+  expect(screen.getByText('= 360.32 QAR')).toBeOnTheScreen();
+  expect(byId('base')).toHaveAccessibleName('From Turkish lira, 4,850 lira, equals 360.32 QAR');
+});
+
+test('the line needs no row, but is absent without a rate', async () => {
+  await launch(IN_DOLLARS);
+  expect(byId('home-amount')).toHaveTextContent('364.00');
+  screen.unmount();
+  const snapshot = snapshotAt(NOW, { rates: { ...STAND_IN_RATES, OMR: undefined } });
+  await launch({ ...IN_DOLLARS, snapshot, preferences: { home: 'OMR' } });
+  expect(screen.queryByTestId('home-amount')).toBeNull();
+});
+
+test('Settings offers the six Gulf currencies as home, and a reset leaves the choice', async () => {
+  await launch(IN_DOLLARS, '/settings');
+  expect(screen.getAllByTestId(/^home-[A-Z]/)).toHaveLength(6);
+  await press('home-KWD');
+  await press('reset');
+  await press('reset-confirm');
+  await press('back');
+  expect(screen.getByText('= 8.434 KWD')).toBeOnTheScreen();
+  expect(stored('preferences').home).toBe('KWD');
+});
+
+test('a stored home that is no Gulf currency falls back to the riyal', async () => {
+  await launch({ ...IN_DOLLARS, preferences: { home: 'EUR' } });
+  expect(screen.getByText('= 364.00 QAR')).toBeOnTheScreen();
+});
+
+test.each([
+  ['en-QA', '1.250', 'For 1,250, leave out the point'],
+  ['en-QA', '125.000', 'For 125,000, leave out the point'],
+  ['de-DE', '1.250', 'For 1.250, leave out the comma'],
+  ['en-QA', '0.250', ''],
+  ['en-QA', '1250.250', ''],
+  ['en-QA', '1.25.', null],
+])('on a phone in %s, "%s" lira gives the hint "%s"', async (languageTag, keys, hint) => {
+  phone.languageTag = languageTag;
+  await launch({ converter: { baseCode: 'TRY', amountText: '1' } });
+  await type(keys);
+  const limit =
+    hint === null ? 'The amount already has a decimal sign' : `TRY has 2 decimals${hint}`;
+  expect(toast()).toHaveTextContent(new RegExp(`${limit}$`));
+});

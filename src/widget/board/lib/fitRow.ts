@@ -1,0 +1,40 @@
+import { FONT_SIZES } from '~/shared/consts/typography';
+import { fitNumber } from '~/shared/lib/fitNumber';
+import type { WindowLayout } from '~/shared/lib/windowLayout';
+
+export const HANDLE_WIDTH = 44;
+
+// The widths that a row's classes spend on its margin and its flag, and on its code with a gap.
+const ROW_MARGIN = 16;
+const ROW_FLAG_WIDTH = 46;
+const ROW_CODE_WIDTH = 48;
+
+/** In a window narrower than this, at normal text size, the flag gives its room to the number. */
+const LEAST_WIDTH_FOR_FLAG = 180;
+
+export const rowsHaveFlags = ({ listWidth, textScale }: WindowLayout) =>
+  listWidth / textScale >= LEAST_WIDTH_FOR_FLAG;
+
+const lineWidth = (layout: WindowLayout) =>
+  layout.listWidth - ROW_MARGIN - HANDLE_WIDTH - (rowsHaveFlags(layout) ? ROW_FLAG_WIDTH : 0);
+
+/** Under large text it always has a line of its own, so a swap changes no row's height. */
+export function fitUnitLine(text: string, layout: WindowLayout) {
+  const { textScale, isCrowded } = layout;
+  return {
+    width: isCrowded ? lineWidth(layout) : undefined,
+    fontSize: fitNumber(text, lineWidth(layout), FONT_SIZES.caption, textScale) * textScale,
+    lineSize: FONT_SIZES.caption * textScale,
+  };
+}
+
+/** A row's amount shrinks to stay beside its code. Once too small there, it wraps to its own line. */
+export function fitRowAmount(text: string, layout: WindowLayout) {
+  const { textScale } = layout;
+  const line = lineWidth(layout);
+  const sizeIn = (width: number) => fitNumber(text, width, FONT_SIZES.title, textScale);
+  const besideCode = Math.floor(line - ROW_CODE_WIDTH * textScale);
+  const size = sizeIn(besideCode);
+  if (size < FONT_SIZES.caption) return { width: line, fontSize: sizeIn(line) * textScale };
+  return { width: besideCode, fontSize: size * textScale, lineSize: FONT_SIZES.title * textScale };
+}
