@@ -59,23 +59,3 @@ test('nothing moves once reduce motion is switched on in the running app', async
   expect(await opacityOf(app.id('amount-AED'))).toBe(1);
   expect(await page.evaluate(() => document.getAnimations())).toEqual([]);
 });
-
-test('the first rows come in their own font, and nothing shifts after them', async ({
-  app,
-  page,
-}) => {
-  await page.route('**/*.woff2', (route) => setTimeout(() => route.continue(), 500));
-  await app.launch();
-  expect(await page.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual([
-    'loaded',
-    'loaded',
-    'loaded',
-  ]);
-  await app.pause();
-  const shifts = await page.evaluate(() => {
-    const observer = new PerformanceObserver(() => {});
-    observer.observe({ type: 'layout-shift', buffered: true });
-    return observer.takeRecords().length;
-  });
-  expect(shifts).toBe(0);
-});

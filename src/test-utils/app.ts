@@ -55,6 +55,17 @@ export async function press(testId) {
   await wait();
 }
 
+export async function search(query) {
+  fireEvent.changeText(byId('search'), query);
+  await wait();
+}
+
+export async function add(code) {
+  await press('open-add');
+  await search(code);
+  await press(`option-${code}`);
+}
+
 const pullControl = () => screen.UNSAFE_getByType(RefreshControl);
 
 export const isSpinning = () => pullControl().props.refreshing;

@@ -5,8 +5,8 @@ import { byId, cellOf, wait } from './app';
 import { ROW_HEIGHT, WINDOW } from './phone';
 import { recognise } from './recognisers';
 
-/** Where the rows and the keys start in the window. */
-export const TOPS = { rows: 150, keys: 1200 };
+/** Where the views with gestures start in the window. */
+export const TOPS = { rows: 150, keys: 1200, grabber: 600 };
 
 /** Long enough that a tap in the same spot is not half of a double tap. */
 export const PAUSE = 400;
@@ -15,7 +15,7 @@ let fingers = 0;
 
 const run = (step) => act(async () => void step());
 
-async function land(areaId, x, y) {
+export async function land(areaId, x, y) {
   let touch;
   const place = { id: fingers++, x, y, top: TOPS[areaId], width: WINDOW.width };
   await run(() => (touch = recognise(byId(areaId), place)));

@@ -40,6 +40,7 @@ export function recognise(view, { id, x, y, top, width }) {
     y: y + dy,
     absoluteX: x + dx,
     absoluteY: top + y + dy,
+    translationY: dy,
     velocityX: 0,
     pointerType: PointerType.TOUCH,
   });

@@ -13,7 +13,6 @@ export {
   addCurrency,
   clearPendingScroll,
   forgetRemoval,
-  isListed,
   moveCurrency,
   removeCurrency,
   resetList,

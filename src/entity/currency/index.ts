@@ -9,3 +9,4 @@ export {
   isCurrencyCode,
   type CurrencyCode,
 } from './model/catalogue';
+export { REGIONS, type Region } from './model/regions';

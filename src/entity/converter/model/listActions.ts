@@ -1,35 +1,43 @@
 import type { CurrencyCode } from '~/entity/currency';
-import { placeAt, without, type Lineup } from '../lib/list';
+import { placeAt, without } from '../lib/list';
 import { commit } from './persistence';
 import { STARTER_STATE, useConverter } from './useConverter';
 
-export const isListed = ({ baseCode, list }: Lineup, code: CurrencyCode) =>
-  code === baseCode || list.includes(code);
+// Each change resolves to whether it was made and stored, so that no success is claimed in vain.
 
-export function addCurrency(code: CurrencyCode) {
-  const state = useConverter.getState();
-  if (!isListed(state, code)) commit({ list: [...state.list, code], pendingScroll: 'end' });
+export async function addCurrency(code: CurrencyCode) {
+  const { baseCode, list, removal } = useConverter.getState();
+  if (code === baseCode || list.includes(code)) return false;
+  return commit({
+    list: [...list, code],
+    pendingScroll: 'end',
+    removal: removal?.code === code ? null : removal,
+  });
 }
 
 export const clearPendingScroll = () => useConverter.setState({ pendingScroll: null });
 
-export function moveCurrency(code: CurrencyCode, position: number) {
+export async function moveCurrency(code: CurrencyCode, position: number) {
   const { list } = useConverter.getState();
-  if (list.includes(code)) commit({ list: placeAt(list, code, position) });
+  return list.includes(code) && commit({ list: placeAt(list, code, position) });
 }
 
-export function removeCurrency(code: CurrencyCode) {
+export async function removeCurrency(code: CurrencyCode) {
   const { list } = useConverter.getState();
   const position = list.indexOf(code);
-  if (position >= 0) commit({ list: without(list, code), removal: { code, position } });
+  const removal = { code, position, followed: list[position - 1] };
+  return position >= 0 && commit({ list: without(list, code), removal });
 }
 
 export const forgetRemoval = () => useConverter.setState({ removal: null });
 
-export function undoRemoval() {
-  const { baseCode, list, removal } = useConverter.getState();
-  if (!removal || removal.code === baseCode) return forgetRemoval();
-  commit({ list: placeAt(list, removal.code, removal.position), removal: null });
+/** Puts the row back after the one that it followed, else at its old position. */
+export async function undoRemoval() {
+  const { list, removal } = useConverter.getState();
+  if (!removal) return false;
+  const { code, position, followed } = removal;
+  const place = followed && list.includes(followed) ? list.indexOf(followed) + 1 : position;
+  return commit({ list: placeAt(list, code, place), removal: null });
 }
 
 export const resetList = () => commit({ ...STARTER_STATE, pendingScroll: 'top' });

@@ -37,6 +37,7 @@ export async function loadConverter() {
       ? amountText
       : DEFAULT_AMOUNT,
     isSelected: true,
+    removal: null,
   });
 }
 

@@ -4,8 +4,8 @@ import { DEFAULT_AMOUNT, type Amount } from '../lib/amount';
 import { DEFAULT_BASE, STARTER_LIST, without, type Lineup } from '../lib/list';
 
 export interface ConverterState extends Amount, Lineup {
-  /** The removal that Undo would reverse. */
-  removal: { code: CurrencyCode; position: number } | null;
+  /** The removal that Undo would reverse. Its currency is never in the lineup. */
+  removal: { code: CurrencyCode; position: number; followed?: CurrencyCode } | null;
   /** The end of the list that an add or a reset changed, until the list has shown it. */
   pendingScroll: 'top' | 'end' | null;
 }

@@ -1,13 +1,9 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { CURRENCY_CODES } from '~/entity/currency';
-import { byId, launch, press, rows, STARTER_ROWS, wait } from '~/test-utils/app';
+import { CURRENCY_CODES, isCurrencyCode } from '~/entity/currency';
+import { byId, launch, press, rows, search, STARTER_ROWS } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
-
-async function search(query) {
-  fireEvent.changeText(byId('search'), query);
-  await wait();
-}
+import { browseItems } from '~/widget/currency-picker/lib/browseItems';
 
 test('a tapped result joins the end of the list and closes the modal', async () => {
   await launch();
@@ -22,9 +18,25 @@ test('a tapped result joins the end of the list and closes the modal', async () 
 
 test('the base and listed currencies are checked and cannot be tapped', async () => {
   await launch({}, '/add');
+  await search('riyal');
   expect(byId('option-QAR')).toBeDisabled();
-  expect(byId('option-AED')).toHaveAccessibleName('UAE dirham, AED, already on your list');
-  expect(byId('option-CHF')).toBeEnabled();
+  expect(byId('option-SAR')).toHaveAccessibleName('Saudi riyal, SAR, Already on your list');
+  expect(byId('option-YER')).toBeEnabled();
+});
+
+test('it opens on currencies that can be added, under a heading and by name', async () => {
+  await launch({}, '/add');
+  const shown = screen.getAllByTestId('cell').slice(0, 4);
+  ['Middle East and North Africa', /Algerian dinar/, /Iraqi dinar/, /Jordanian dinar/].forEach(
+    (text, index) => expect(shown[index]).toHaveTextContent(text)
+  );
+});
+
+test('all 60 are there to browse, with those already listed last', () => {
+  const items = browseItems(['QAR', 'INR', 'AED']);
+  expect(items.filter(isCurrencyCode)).toHaveLength(60);
+  expect(items.slice(0, 5)).toEqual(['gulf', 'BHD', 'KWD', 'OMR', 'SAR']);
+  expect(items.slice(-4)).toEqual(['taken', 'INR', 'QAR', 'AED']);
 });
 
 test('a search with no result says so', async () => {

@@ -79,11 +79,26 @@ describe('undo', () => {
     expect(firstRows()).toBe('AED SAR QAR BHD');
   });
 
-  test('after re-adding the same currency moves it back, with no duplicate', () => {
+  test('after a drag puts the row back after the one that it followed', () => {
+    removeCurrency('KWD');
+    converter.moveCurrency('OMR', 0);
+    undoRemoval();
+    expect(firstRows()).toBe('OMR AED SAR KWD');
+  });
+
+  test('puts the row at its old position when the one that it followed has become the base', () => {
+    removeCurrency('KWD');
+    swap('SAR');
+    undoRemoval();
+    expect(firstRows()).toBe('AED QAR KWD BHD');
+  });
+
+  test('ends when the same currency is added again', () => {
     removeCurrency('SAR');
     addCurrency('SAR');
+    expect(state().removal).toBeNull();
     undoRemoval();
-    expect(firstRows()).toBe('AED SAR KWD BHD');
+    expect(state().list.slice(-2)).toEqual(['THB', 'SAR']);
     expect(state().list).toHaveLength(14);
   });
 

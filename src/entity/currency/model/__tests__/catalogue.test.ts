@@ -1,6 +1,7 @@
 import { code as isoEntry } from 'currency-codes';
 import { SEED } from '~/entity/rates/model/seed';
 import { CURRENCIES, CURRENCY_CODES } from '../catalogue';
+import { REGIONS } from '../regions';
 
 const eachCode = (describe) =>
   Object.fromEntries(CURRENCY_CODES.map((code) => [code, describe(code)]));
@@ -30,4 +31,8 @@ test('the built-in rates cover all 60 and hold the Gulf pegs', () => {
   expect(CURRENCY_CODES.filter((code) => !(SEED.rates[code] > 0))).toEqual([]);
   expect(SEED.rates).toMatchObject({ USD: 1, QAR: 3.64, AED: 3.6725, SAR: 3.75 });
   expect(SEED.fetchedAt).toBe(SEED.providerUpdatedAt * 1000);
+});
+
+test('each currency is in one region', () => {
+  expect(Object.values(REGIONS).flat().sort()).toEqual([...CURRENCY_CODES].sort());
 });

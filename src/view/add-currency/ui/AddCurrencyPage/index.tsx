@@ -1,60 +1,31 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CURRENCY_CODES, searchCurrencies, type CurrencyCode } from '~/entity/currency';
+import { useState } from 'react';
+import { addCurrency, useConverter } from '~/entity/converter';
+import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
+import { backToConverter } from '~/shared/lib/backToConverter';
 import { announce } from '~/shared/lib/screenReader';
-import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
-import { CurrencyOption } from '../CurrencyOption';
-import { SearchField } from '../SearchField';
+import { CurrencyPicker } from '~/widget/currency-picker';
 
-const NO_MATCH = 'No currency matches';
+function listedCodes() {
+  const { baseCode, list } = useConverter.getState();
+  return [baseCode, ...list];
+}
 
-const renderOption = ({ item }: { item: CurrencyCode }) => <CurrencyOption code={item} />;
-
-function NoMatch() {
-  return (
-    <View className="gap-1 px-6 py-8">
-      <AppText isStrong className="text-center">
-        {NO_MATCH}
-      </AppText>
-      <AppText size="note" tone="muted" className="text-center">
-        Try a code such as PHP, or a name such as peso.
-      </AppText>
-    </View>
-  );
+async function add(code: CurrencyCode) {
+  const saving = addCurrency(code);
+  backToConverter();
+  if (await saving) announce(`${CURRENCIES[code].name} added`);
 }
 
 export function AddCurrencyPage() {
-  const [matches, setMatches] = useState(CURRENCY_CODES);
-  const listRef = useRef<FlashListRef<CurrencyCode>>(null);
-  const { bottom } = useSafeAreaInsets();
-
-  function search(query: string) {
-    const found = searchCurrencies(query);
-    if (found.length === 0 && matches.length > 0) announce(NO_MATCH);
-    setMatches(found);
-    listRef.current?.scrollToTop();
-  }
-
+  // As they were on opening, so that the pick does not jump to the end while the screen closes.
+  const [taken] = useState(listedCodes);
   return (
-    <Screen isSystemSheet={process.env.EXPO_OS === 'ios'}>
-      <TitleBar title="Add currency" />
-      <SearchField onSearch={search} />
-      <AboveKeyboard>
-        <List
-          ref={listRef}
-          testID="options"
-          data={matches}
-          renderItem={renderOption}
-          ListEmptyComponent={NoMatch}
-          contentContainerStyle={{ paddingBottom: bottom }}
-          keyboardShouldPersistTaps="handled"
-          // A browser counts the scroll to the top as a drag, and would drop the field's focus.
-          keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
-        />
-      </AboveKeyboard>
-      <ToastHost bottomInset={bottom} />
-    </Screen>
+    <CurrencyPicker
+      title="Add currency"
+      taken={taken}
+      takenAs="Already on your list"
+      onPick={add}
+      onClose={backToConverter}
+    />
   );
 }

@@ -1,12 +1,16 @@
 import { TextInput, View } from 'react-native';
 import { useScheme } from '~/entity/preferences';
-import { backToConverter } from '~/shared/lib/backToConverter';
 import { Icon, usePalette } from '~/shared/ui';
 
 /** Well past the longest name. */
 const MAX_QUERY_LENGTH = 60;
 
-export function SearchField({ onSearch }: { onSearch: (query: string) => void }) {
+interface SearchFieldProps {
+  onSearch: (query: string) => void;
+  onEscape: () => void;
+}
+
+export function SearchField({ onSearch, onEscape }: SearchFieldProps) {
   const palette = usePalette();
   const scheme = useScheme();
   return (
@@ -14,11 +18,11 @@ export function SearchField({ onSearch }: { onSearch: (query: string) => void })
       <TextInput
         testID="search"
         role="searchbox"
-        aria-label="Search by code or name"
-        placeholder="Code or name"
+        aria-label="Search by country, name or code"
+        placeholder="Country, name or code"
         placeholderTextColor={palette.muted}
         selectionColor={palette['accent-ink']}
-        className="min-h-13 rounded border border-outline pl-11 pr-4 font-regular text-body text-ink focus:border-accent-ink"
+        className="min-h-13 rounded border border-outline pe-4 ps-11 font-regular text-body text-ink focus:border-accent-ink"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -27,11 +31,11 @@ export function SearchField({ onSearch }: { onSearch: (query: string) => void })
         keyboardAppearance={scheme}
         // A phone's keyboard would cover the list before it was asked for.
         autoFocus={process.env.EXPO_OS === 'web'}
-        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && backToConverter()}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onEscape()}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={onSearch}
       />
-      <View pointerEvents="none" className="absolute left-4">
+      <View pointerEvents="none" className="absolute start-4">
         <Icon name="search" size="medium" tone="muted" />
       </View>
     </View>

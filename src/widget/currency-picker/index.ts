@@ -1,0 +1,1 @@
+export { CurrencyPicker } from './ui/CurrencyPicker';

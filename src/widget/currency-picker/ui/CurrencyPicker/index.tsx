@@ -1,0 +1,96 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isCurrencyCode, searchCurrencies, type CurrencyCode } from '~/entity/currency';
+import { announce } from '~/shared/lib/screenReader';
+import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
+import { browseItems, type Heading } from '../../lib/browseItems';
+import { CurrencyOption } from '../CurrencyOption';
+import { SearchField } from '../SearchField';
+
+const NO_MATCH = 'No currency matches';
+
+const REGION_NAMES = {
+  gulf: 'The Gulf',
+  middleEast: 'Middle East and North Africa',
+  asia: 'Asia and the Pacific',
+  europe: 'Europe and the Caucasus',
+  africa: 'Africa',
+  americas: 'The Americas',
+};
+
+function NoMatch() {
+  return (
+    <View className="gap-1 px-6 py-8">
+      <AppText isStrong className="text-center">
+        {NO_MATCH}
+      </AppText>
+      <AppText size="note" tone="muted" className="text-center">
+        Try a country such as India, or a code such as PHP.
+      </AppText>
+    </View>
+  );
+}
+
+type Item = Heading | CurrencyCode;
+
+interface CurrencyPickerProps {
+  title: string;
+  /** Those that cannot be picked, and the words that say why. */
+  taken: readonly CurrencyCode[];
+  takenAs: string;
+  onPick: (code: CurrencyCode) => void;
+  onClose: () => void;
+}
+
+/** A whole screen on which to find one of the 60. */
+export function CurrencyPicker({ title, taken, takenAs, onPick, onClose }: CurrencyPickerProps) {
+  const [matches, setMatches] = useState<Item[] | null>(null);
+  const everyItem = useMemo(() => browseItems(taken), [taken]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const { bottom } = useSafeAreaInsets();
+
+  function search(query: string) {
+    const found = query.trim() === '' ? null : searchCurrencies(query);
+    if (found?.length === 0 && matches?.length !== 0) announce(NO_MATCH);
+    setMatches(found);
+    listRef.current?.scrollToTop();
+  }
+
+  const renderItem = ({ item }: { item: Item }) =>
+    isCurrencyCode(item) ? (
+      <CurrencyOption code={item} takenAs={taken.includes(item) ? takenAs : null} onPick={onPick} />
+    ) : (
+      <AppText
+        role="heading"
+        aria-level={2}
+        size="note"
+        tone="accent-ink"
+        isStrong
+        className="px-4 pb-1 pt-4">
+        {item === 'taken' ? takenAs : REGION_NAMES[item]}
+      </AppText>
+    );
+
+  return (
+    <Screen isSystemSheet={process.env.EXPO_OS === 'ios'}>
+      <TitleBar title={title} onBack={onClose} />
+      <SearchField onSearch={search} onEscape={onClose} />
+      <AboveKeyboard>
+        <List
+          ref={listRef}
+          testID="options"
+          data={matches ?? everyItem}
+          renderItem={renderItem}
+          ListEmptyComponent={NoMatch}
+          contentContainerStyle={{ paddingBottom: bottom }}
+          keyboardShouldPersistTaps="handled"
+          // A browser counts the scroll to the top as a drag, and would drop the field's focus.
+          keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+        />
+      </AboveKeyboard>
+      <ToastHost bottomInset={bottom} />
+    </Screen>
+  );
+}
