@@ -42,7 +42,7 @@ for (const viewport of WINDOWS) {
         await expectSoundLayout();
 
         await app.id('open-add').tap();
-        await app.id('option-QAR').waitFor();
+        await app.id('option-AED').waitFor();
         await expectSoundLayout();
         await app.id('back').tap();
         await app.id('open-settings').tap();

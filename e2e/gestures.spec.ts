@@ -60,12 +60,23 @@ test('check 11: a long press copies the number, confirms it and swaps nothing', 
   expect(await clipboard(page)).toBe('12500');
 });
 
+test('when the browser refuses the clipboard, the toast says so', async ({ app, page }) => {
+  await app.launch();
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+    document.execCommand = () => false;
+  });
+  await app.finger.longPress(app.id('amount-AED'));
+  await expect(app.id('toast')).toContainText("Couldn't copy");
+});
+
 test('a row travels the whole of a 59-row list, and back', async ({ app }) => {
   await app.launch({ list: CURRENCY_CODES });
-  const end = await app.id('list').evaluate((list) => list.scrollHeight - list.clientHeight);
+  const end =
+    (await app.id('rows').boundingBox()).height - (await app.id('list').boundingBox()).height;
   await app.finger.down(app.id('handle-AED'));
   await app.finger.move(0, 480);
-  await expect.poll(() => app.scrollTop(), { timeout: 20_000 }).toBeGreaterThan(end - 46);
+  await expect.poll(() => app.scrollTop(), { timeout: 20_000 }).toBeGreaterThan(end - 2);
   await app.finger.up();
   await expect.poll(async () => (await app.stored('list')).at(-1)).toBe('AED');
 

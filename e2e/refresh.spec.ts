@@ -112,7 +112,7 @@ test('ten returns offline raise one toast, and the label says "Offline"', async 
   await app.returnAfter(2 * HOUR);
   await expect(app.id('toast')).toContainText('Offline');
   await app.pause();
-  await app.wait(3 * SECOND);
+  await app.wait(5 * SECOND);
   for (let hours = 4; hours <= 20; hours += 2) {
     await app.returnAfter(2 * HOUR);
     await expect(app.id('freshness')).toHaveText(`Updated ${hours} hours agoOffline`);
@@ -209,8 +209,7 @@ test('a whole visit contacts the rates API alone, and sends it nothing of ours',
   await app.launch({ snapshot: null });
   await expect(app.id('freshness')).toHaveText('Updated just now');
   await app.type('25');
-  await app.id('open-add').tap();
-  await app.id('option-CHF').tap();
+  await app.add('CHF');
   await expect(app.id('attribution')).toHaveAttribute('href', 'https://www.exchangerate-api.com');
   await app.id('open-settings').tap();
   await app.id('theme-dark').tap();

@@ -17,8 +17,7 @@ test('a double tap on Undo, a search result or Back acts once', async ({ app }) 
   await app.finger.slide(app.id('amount-SAR'), -200, 0);
   await app.doubleTap('undo');
   await app.id('open-add').tap();
-  await app.id('option-CHF').scrollIntoViewIfNeeded();
-  await app.doubleTap('option-CHF');
+  await app.doubleTap('option-JOD');
   await app.id('open-settings').tap();
   await app.doubleTap('back');
   await expect(app.id('base')).toHaveAccessibleName('From Qatari riyal, 100 riyals');
@@ -85,7 +84,11 @@ test('a tap on a row just after a flick of a handle always swaps', async ({ app,
 test('a tap that stops a coasting list swaps nothing', async ({ app, page }) => {
   await app.launch({ list: CURRENCY_CODES });
   const spot = await centreOf(app.id('row-USD'));
-  await page.evaluate((now) => (Date.now = () => now), Date.now());
+  // The page's clock moves a frame with each scroll event, and no further however slow the machine.
+  await page.evaluate((now) => {
+    Date.now = () => now;
+    addEventListener('scroll', () => (now += 17), true);
+  }, Date.now());
   // Stamped with their own times, so the flick is as fast on a slow machine.
   const start = Date.now() / 1000;
   const send = (type, step) =>

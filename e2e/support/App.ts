@@ -87,6 +87,12 @@ export class App {
     for (const id of keyIds(keys)) await this.id(id).tap();
   }
 
+  async add(code: string) {
+    await this.id('open-add').tap();
+    await this.id('search').fill(code);
+    await this.id(`option-${code}`).tap();
+  }
+
   setVisibility(state: 'hidden' | 'visible') {
     return this.page.evaluate((value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });

@@ -10,6 +10,5 @@ export {
 } from './lib/freshness';
 export { loadLastReturn, loadSnapshot, updateLastReturn } from './model/persistence';
 export { dropRequest, interruptRequest, isRefreshDue, refreshRates } from './model/refreshRates';
-export { SEED_SOURCE } from './model/seed';
 export { getRates, useRates } from './model/useRates';
 export { useRefresh, type Asker, type RefreshOutcome } from './model/useRefresh';

@@ -1,11 +1,12 @@
 export type Scheme = 'light' | 'dark';
 
-// Each is dark enough to carry white text; its other shades are mixed from it.
+// An accent's other shades are mixed from its fill, which carries white text. Darkened that far,
+// orange and gold would be brown, so they carry dark text and name a deep shade for their own.
 export const ACCENTS = {
   maroon: { name: 'Maroon', fill: '#8A1538' },
   red: { name: 'Red', fill: '#B8141C' },
-  orange: { name: 'Orange', fill: '#A33F00' },
-  gold: { name: 'Gold', fill: '#755600' },
+  orange: { name: 'Orange', fill: '#FF8A1F', deep: '#A83E00' },
+  gold: { name: 'Gold', fill: '#F5C21B', deep: '#7A5C00' },
   green: { name: 'Green', fill: '#14632F' },
   teal: { name: 'Teal', fill: '#07616A' },
   blue: { name: 'Blue', fill: '#1150B0' },
@@ -61,21 +62,27 @@ function mix(from: string, to: string, share: number) {
 
 export function paletteFor(scheme: Scheme, accentId: AccentId) {
   const neutrals = NEUTRALS[scheme];
-  const { fill } = ACCENTS[accentId];
+  const { fill, deep }: { fill: string; deep?: string } = ACCENTS[accentId];
   const isDark = scheme === 'dark';
-  const accent = isDark ? mix(fill, neutrals.ground, 0.12) : fill;
+  const accent = isDark ? mix(fill, neutrals.ground, deep ? 0.05 : 0.12) : fill;
+  const onAccent = deep ? NEUTRALS.light.ink : WHITE;
   return {
     ...neutrals,
     scrim: '#00000080',
     danger: '#C4262C',
+    'on-danger': WHITE,
     accent,
-    'accent-selected': mix(accent, WHITE, 0.16),
-    'accent-soft': mix(fill, isDark ? neutrals.surface : WHITE, isDark ? 0.72 : 0.87),
-    'accent-ink': isDark ? mix(fill, WHITE, 0.62) : fill,
+    'accent-selected': mix(accent, WHITE, deep ? 0.35 : 0.16),
+    'accent-soft': mix(
+      deep && isDark ? deep : fill,
+      isDark ? neutrals.surface : WHITE,
+      isDark ? 0.72 : 0.87
+    ),
+    'accent-ink': isDark ? mix(fill, WHITE, deep ? 0.25 : 0.62) : (deep ?? fill),
     // Apart from the accent and from white, both of which flags are made of.
     'flag-plate': mix(fill, WHITE, 0.68),
-    'on-accent': WHITE,
-    'on-accent-muted': mix(fill, WHITE, 0.88),
+    'on-accent': onAccent,
+    'on-accent-muted': mix(fill, onAccent, 0.88),
   };
 }
 

@@ -6,15 +6,28 @@ export interface ToastMessage {
   icon: IconName;
   title: string;
   detail?: string | null;
+  /** It stays for its whole time, and an ordinary message waits for it. */
+  isUrgent?: boolean;
 }
 
-/** The message waits here for the screen in front, so it can be raised at any time. */
-export const useToast = create<{ message: ToastMessage | null }>(() => ({ message: null }));
+interface ToastState {
+  message: ToastMessage | null;
+  waiting: ToastMessage | null;
+}
 
-/** Shows a message and speaks it. */
+/** The message is held here for the screen in front, so it can be raised at any time. */
+export const useToast = create<ToastState>(() => ({ message: null, waiting: null }));
+
+/** Shows a message in place of the last, and speaks it. */
 export function showToast(message: ToastMessage) {
+  if (useToast.getState().message?.isUrgent && !message.isUrgent)
+    return useToast.setState({ waiting: message });
   useToast.setState({ message });
   announce(message.detail ? `${message.title}. ${message.detail}` : message.title);
 }
 
-export const endToast = () => useToast.setState({ message: null });
+export function endToast() {
+  const { waiting } = useToast.getState();
+  useToast.setState({ message: null, waiting: null });
+  if (waiting) showToast(waiting);
+}

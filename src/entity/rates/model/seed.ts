@@ -4,8 +4,6 @@ import type { RateSnapshot } from './snapshot';
 
 const publishedAt = Date.parse(seedRates.date);
 
-export const SEED_SOURCE = seedRates.source;
-
 export const SEED: RateSnapshot = {
   base: 'USD',
   rates: seedRates.rates,

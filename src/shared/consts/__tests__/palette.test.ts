@@ -6,7 +6,8 @@ const TEXT_ON = {
   muted: ['ground', 'surface', 'accent-soft'],
   warning: ['ground'],
   'accent-ink': ['ground', 'accent-soft', 'pressed', 'raised'],
-  'on-accent': ['accent', 'accent-selected', 'danger'],
+  'on-accent': ['accent', 'accent-selected'],
+  'on-danger': ['danger'],
   'on-accent-muted': ['accent'],
   'on-inverse': ['inverse'],
 };
@@ -27,6 +28,10 @@ function contrast(first, second) {
 test('there are ten accents, and the default is the maroon of Qatar', () => {
   expect(ACCENT_IDS).toHaveLength(10);
   expect(paletteFor('light', 'maroon').accent).toBe('#8A1538');
+});
+
+test.each(['orange', 'gold'])('%s is bright, since a dark one is brown', (accent) => {
+  expect(luminance(paletteFor('dark', accent).accent)).toBeGreaterThan(0.3);
 });
 
 describe.each(['light', 'dark'])('in the %s theme', (scheme) => {

@@ -21,6 +21,7 @@ export const TONES = {
   'accent-ink': 'text-accent-ink',
   'on-accent': 'text-on-accent',
   'on-accent-muted': 'text-on-accent-muted',
+  'on-danger': 'text-on-danger',
   'on-inverse': 'text-on-inverse',
 };
 

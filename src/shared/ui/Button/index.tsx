@@ -8,7 +8,7 @@ import { Touchable } from '../Touchable';
 const VARIANTS = {
   primary: { fill: 'bg-accent', tone: 'on-accent' },
   neutral: { fill: 'bg-surface', tone: 'ink' },
-  danger: { fill: 'bg-danger', tone: 'on-accent' },
+  danger: { fill: 'bg-danger', tone: 'on-danger' },
 } as const;
 
 interface ButtonProps {

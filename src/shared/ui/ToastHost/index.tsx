@@ -46,7 +46,7 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }) {
     Toast.show({
       type: 'message',
       props: message,
-      visibilityTime: 3 * SECOND,
+      visibilityTime: (message.detail ? 5 : 3) * SECOND,
       animationConfig: { type: 'timing', duration: motionDuration(180) },
       onHide: endToast,
     });

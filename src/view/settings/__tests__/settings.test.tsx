@@ -1,10 +1,11 @@
 import { NavigationBar } from 'expo-navigation-bar';
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
-import { byId, launch, press, relaunch, rows, STARTER_ROWS } from '~/test-utils/app';
-import { swipe, tapRow, type } from '~/test-utils/fingers';
+import { byId, launch, press, pull, wait, relaunch, rows, STARTER_ROWS } from '~/test-utils/app';
+import { land, swipe, tapRow, type } from '~/test-utils/fingers';
 import { stored } from '~/test-utils/disk';
 import { ticks } from '~/test-utils/nativeMocks';
+import { SettingsPage } from '..';
 
 const barIcons = () =>
   [StatusBar, NavigationBar].map((bar) => screen.UNSAFE_getByType(bar).props.style);
@@ -46,4 +47,38 @@ test('reset asks first, then restores the list and leaves the preferences', asyn
   expect(byId('base')).toHaveAccessibleName('From Qatari riyal, 100 riyals');
   expect(rows()).toBe(STARTER_ROWS);
   expect(stored('preferences')).toEqual(preferences);
+});
+
+test("the question's grabber closes it when pulled far enough", async () => {
+  await launch({}, '/settings');
+  await press('reset');
+  for (const [distance, buttons] of [
+    [30, 1],
+    [100, 0],
+  ]) {
+    const finger = await land('grabber', 195, 10);
+    await finger.moveBy(0, distance);
+    await finger.lift();
+    expect(screen.queryAllByTestId('reset-confirm')).toHaveLength(buttons);
+  }
+});
+
+test('a message is drawn on the screen in front, whichever showed the last', async () => {
+  await launch();
+  await pull();
+  await press('open-settings');
+  await wait(4000);
+  await press('reset');
+  await press('reset-confirm');
+  expect(
+    within(screen.UNSAFE_getByType(SettingsPage)).getByTestId('toast', {
+      includeHiddenElements: true,
+    })
+  ).toHaveTextContent(/List restored/);
+});
+
+test("it explains the gestures, and credits the rates in a user's words", async () => {
+  await launch({}, '/settings');
+  expect(screen.getAllByText(/^(Tap|Hold|Swipe) a row/)).toHaveLength(3);
+  expect(screen.getByText(/Fawaz Ahmed/)).not.toHaveTextContent(/@|api\b/);
 });

@@ -1,13 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { useConverter } from '~/entity/converter';
 import { usePreferences } from '~/entity/preferences';
 import { useRates } from '~/entity/rates';
 import { storageKey } from '~/mocks/records';
-import { byId, launch, press, relaunch, rows, STARTER_ROWS, toast, wait } from '~/test-utils/app';
+import { SECOND } from '~/shared/consts/time';
+import {
+  add,
+  returnAfter,
+  byId,
+  launch,
+  press,
+  relaunch,
+  rows,
+  STARTER_ROWS,
+  toast,
+  wait,
+} from '~/test-utils/app';
 import { swipe, tapRow, type } from '~/test-utils/fingers';
-import { stored } from '~/test-utils/disk';
-import { phone, spoken } from '~/test-utils/phone';
+import { store, stored } from '~/test-utils/disk';
+import { phone, setAppState, spoken } from '~/test-utils/phone';
 
 // Format version 1, to the letter. Every later release has to open these.
 const VERSION_1 = {
@@ -91,15 +103,101 @@ test('a failed read is reported, and never leads to defaults over the data', asy
   expect(opened()).toEqual(WHOLE);
 });
 
-test('each failed save is reported, and the next good one catches up', async () => {
+describe('with storage full', () => {
+  const UNSAVED = expect.stringMatching(/^Couldn't save your changes/);
+
+  async function addWhileFull() {
+    await launch();
+    phone.isDiskFull = true;
+    await add('CHF');
+    await add('CAD');
+  }
+
+  test('each change to the list is told, and no success is claimed', async () => {
+    await addWhileFull();
+    await swipe('AED');
+    await press('undo');
+    await press('open-settings');
+    await press('reset');
+    await press('reset-confirm');
+    await wait(10 * SECOND);
+    expect(spoken()).toEqual(Array(5).fill(UNSAVED));
+  });
+
+  test('typing is told once', async () => {
+    await launch();
+    phone.isDiskFull = true;
+    await type('123');
+    expect(spoken().filter((words) => UNSAVED.asymmetricMatch(words))).toHaveLength(1);
+  });
+
+  test.each([
+    ['the next key', () => type('5')],
+    ['leaving', () => act(async () => setAppState('background'))],
+  ])('once there is room, %s stores what was missed', async (_, next) => {
+    await addWhileFull();
+    phone.isDiskFull = false;
+    await next();
+    await relaunch();
+    expect(rows()).toBe(`${STARTER_ROWS} CHF CAD`);
+  });
+
+  test('a return keeps the changes that wait, and stores them', async () => {
+    await addWhileFull();
+    await returnAfter(SECOND);
+    expect(rows()).toBe(`${STARTER_ROWS} CHF CAD`);
+    await act(async () => setAppState('background'));
+    phone.isDiskFull = false;
+    await act(async () => setAppState('active'));
+    expect(stored('list').slice(-2)).toEqual(['CHF', 'CAD']);
+  });
+});
+
+test.each(['list', 'converter'])(
+  'when the read of the %s record fails, a swap touches neither',
+  async (name) => {
+    phone.unreadableKeys.add(storageKey(name));
+    await launch({ ...VERSION_1, snapshot: null });
+    await tapRow('INR');
+    phone.unreadableKeys.clear();
+    await returnAfter(SECOND);
+    expect(opened()).toEqual({ ...WHOLE, source: 'seed' });
+    expect(phone.disk.get(storageKey('converter'))).toBe(VERSION_1.converter);
+    expect(phone.disk.get(storageKey('list'))).toBe(VERSION_1.list);
+  }
+);
+
+test('offline, the warning of a failed read stays for its whole time, and then the offline toast', async () => {
+  phone.unreadableKeys.add(storageKey('list'));
+  await launch({ ...VERSION_1, snapshot: null });
+  await wait(4 * SECOND);
+  expect(toast()).toHaveTextContent(/Couldn't read your saved data/);
+  await wait(SECOND);
+  expect(toast()).toHaveTextContent(/Offline/);
+});
+
+test('records of a newer format are left alone, and the user is told', async () => {
+  const newer = Object.fromEntries(
+    Object.keys(VERSION_1).map((name) => [name, '{"version":2,"data":{}}'])
+  );
+  phone.isConnected = true;
+  await launch(newer);
+  expect(toast()).toHaveTextContent(/from a newer version/);
+  await tapRow('AED');
+  await type('5');
+  await press('open-settings');
+  await press('accent-red');
+  await returnAfter(SECOND);
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});
+
+test('what another copy stored meanwhile is adopted on a return, and outlasts a change here', async () => {
   await launch();
-  phone.isDiskFull = true;
-  await swipe('AED');
-  await swipe('SAR');
-  expect(spoken().filter((words) => words.startsWith("Couldn't save"))).toHaveLength(2);
-  phone.isDiskFull = false;
-  await swipe('KWD');
-  expect(stored('list').slice(0, 2)).toEqual(['QAR', 'BHD']);
+  store({ list: ['QAR', 'AED', 'CHF'], preferences: { theme: 'dark' } });
+  await returnAfter(SECOND);
+  await tapRow('AED');
+  expect(stored('list')).toEqual(['AED', 'QAR', 'CHF']);
+  expect(usePreferences.getState().theme).toBe('dark');
 });
 
 test('nothing shows and nothing is written until the read ends', async () => {

@@ -18,7 +18,7 @@ const MESSAGES = {
 
 function report() {
   const { trouble } = storageTrouble.getState();
-  if (trouble) showToast({ icon: 'alert-circle-outline', ...MESSAGES[trouble] });
+  if (trouble) showToast({ icon: 'alert-circle-outline', isUrgent: true, ...MESSAGES[trouble] });
 }
 
 /** Tells the user of what the launch met, and of each change that cannot be stored. */

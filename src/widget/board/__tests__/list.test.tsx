@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { SECOND } from '~/shared/consts/time';
 import {
+  add,
   byId,
   launch,
   press,
@@ -69,6 +70,13 @@ test('Undo lasts four seconds from the latest removal, whatever toast comes by',
   expect(screen.queryByTestId('undo')).toBeNull();
 });
 
+test('the Undo bar goes when its currency is added again', async () => {
+  await launch();
+  await swipe('KWD');
+  await add('KWD');
+  expect(screen.queryByText('KWD removed')).toBeNull();
+});
+
 test('removing every row gives the prompt, also after a restart', async () => {
   await launch();
   for (const code of STARTER_ROWS.split(' ')) await swipe(code);
@@ -110,8 +118,7 @@ test("a screen reader's activation swaps a row", async () => {
 test('no change of focus can cut off "removed", "added" or the result of a refresh', async () => {
   await launch();
   await swipe('AED');
-  await press('open-add');
-  await press('option-AED');
+  await add('AED');
   await pull();
   expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual(
     ['UAE dirham removed. Undo is available', 'UAE dirham added', 'Rates updated'].map((words) => [

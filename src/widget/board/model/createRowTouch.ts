@@ -89,7 +89,7 @@ export function createRowTouch(getList: () => RowList | null, travel: SharedValu
       const swiped = useRowTouch.getState().lift;
       if (swiped?.kind !== 'swipe') return;
       if (isRemoved) {
-        removeRow(swiped.code);
+        void removeRow(swiped.code);
         return putDown();
       }
       travel.set(

@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { amountIn, moveCurrency, removeCurrency, swapBase, useConverter } from '~/entity/converter';
 import { CURRENCIES, formatForClipboard, type CurrencyCode } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { clamp } from '~/shared/lib/clamp';
+import { copyText } from '~/shared/lib/copyText';
 import { announce, type SpokenAction } from '~/shared/lib/screenReader';
 import { showToast } from '~/shared/lib/toasts';
 import { useRowTouch } from './useRowTouch';
@@ -23,25 +23,24 @@ export async function copyAmount(code: CurrencyCode) {
   if (amount === null) return reportFailure("Couldn't copy", `There is no rate for ${code}`);
 
   const text = formatForClipboard(amount, useNumberStyle.getState());
-  if (!(await setStringAsync(text).catch(() => false))) {
+  if (!(await copyText(text).catch(() => false))) {
     return reportFailure("Couldn't copy", 'The clipboard is not available');
   }
   hapticTick();
   showToast({ icon: 'copy-outline', title: `Copied ${text}` });
 }
 
-export function removeRow(code: CurrencyCode) {
-  removeCurrency(code);
+export async function removeRow(code: CurrencyCode) {
   hapticTick();
-  announce(`${CURRENCIES[code].name} removed. Undo is available`);
+  if (await removeCurrency(code)) announce(`${CURRENCIES[code].name} removed. Undo is available`);
 }
 
-function nudgeRow(code: CurrencyCode, step: number) {
+async function nudgeRow(code: CurrencyCode, step: number) {
   const { list } = useConverter.getState();
   const position = clamp(list.indexOf(code) + step, 0, list.length - 1);
-  moveCurrency(code, position);
+  const saving = moveCurrency(code, position);
   useRowTouch.setState({ focusCode: code });
-  announce(`${CURRENCIES[code].name} is ${position + 1} of ${list.length}`);
+  if (await saving) announce(`${CURRENCIES[code].name} is ${position + 1} of ${list.length}`);
 }
 
 export const baseActions = (code: CurrencyCode): SpokenAction[] => [

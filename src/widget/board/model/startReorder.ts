@@ -45,6 +45,6 @@ export function startReorder(lift: Lift, list: RowList) {
     cancelAnimationFrame(frame);
     if (!isDropped) return;
     aim(travel.get());
-    if (to !== from) moveCurrency(code, to);
+    if (to !== from) void moveCurrency(code, to);
   };
 }

@@ -26,9 +26,9 @@ export function HapticsSwitch() {
       <View
         className={clsx(
           'w-13 rounded-full p-1',
-          isOn ? 'items-end bg-accent-ink' : 'items-start bg-outline'
+          isOn ? 'items-end bg-accent' : 'items-start bg-outline'
         )}>
-        <View className="size-6 rounded-full bg-ground" />
+        <View className={clsx('size-6 rounded-full', isOn ? 'bg-on-accent' : 'bg-ground')} />
       </View>
     </Choice>
   );

@@ -7,10 +7,10 @@ export function ResetButton() {
   const [isAsking, setIsAsking] = useState(false);
   const close = () => setIsAsking(false);
 
-  function reset() {
-    resetList();
+  async function reset() {
     close();
-    showToast({ icon: 'checkmark-circle-outline', title: 'List restored to defaults' });
+    if (await resetList())
+      showToast({ icon: 'checkmark-circle-outline', title: 'List restored to defaults' });
   }
 
   return (

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GCC_CODES } from '~/entity/currency';
 import { THEMES } from '~/entity/preferences';
-import { SEED_SOURCE } from '~/entity/rates';
 import { AppText, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { RatesCredit } from '~/widget/refresh';
 import { AccentPicker } from '../AccentPicker';
@@ -12,6 +11,14 @@ import { ResetButton } from '../ResetButton';
 import { Segments } from '../Segments';
 
 const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
+
+const GESTURES = [
+  'Tap a row to convert from that currency.',
+  'Hold a row to copy its amount.',
+  'Swipe a row left to remove it.',
+  'Drag the handle to reorder.',
+  'Pull the list down to refresh the rates.',
+];
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
@@ -50,12 +57,21 @@ export function SettingsPage() {
           </Section>
           <HapticsSwitch />
           <ResetButton />
+          <Section title="How to use the list">
+            {GESTURES.map((gesture) => (
+              <AppText key={gesture} size="note" tone="muted">
+                {gesture}
+              </AppText>
+            ))}
+          </Section>
           <Section title="About">
             <AppText size="note" tone="muted">
               No data is collected. Your list and settings stay on this device.
             </AppText>
             <AppText size="note" tone="muted">
-              {`Rates are daily mid-market rates, which an exchange house will not match. They come from ExchangeRate-API, and the built-in ones from ${SEED_SOURCE} (CC0).`}
+              Rates are daily mid-market rates from ExchangeRate-API, which an exchange house will
+              not match. Until the first download the app uses built-in rates from the free currency
+              data of Fawaz Ahmed (CC0).
             </AppText>
             <RatesCredit />
           </Section>

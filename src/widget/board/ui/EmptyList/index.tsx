@@ -4,7 +4,7 @@ import { AppText, Button } from '~/shared/ui';
 
 export function EmptyList() {
   return (
-    <View className="items-center gap-3 px-6 pb-2 pt-6">
+    <View className="items-center gap-2 px-4 pt-3">
       <AppText tone="muted" className="text-center">
         Add currencies to compare
       </AppText>

@@ -18,7 +18,7 @@ function Following({ kind, code, top, height, windowHeight, travel }: Lift) {
     <View aria-hidden pointerEvents="none" className="absolute inset-x-0" style={{ top }}>
       {kind === 'swipe' && (
         <View className="absolute inset-0 items-end justify-center bg-danger pe-6">
-          <Icon name="trash-outline" tone="on-accent" />
+          <Icon name="trash-outline" tone="on-danger" />
         </View>
       )}
       <Animated.View testID="lifted-row" style={follow}>

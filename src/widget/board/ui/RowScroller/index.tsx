@@ -34,7 +34,7 @@ const CONTENT = <Content />;
 export function RowScroller({ children, ...props }: ScrollViewProps) {
   return (
     <CellsContext value={children}>
-      <ScrollView scrollEventThrottle={16} {...props}>
+      <ScrollView scrollEventThrottle={1} {...props}>
         {CONTENT}
       </ScrollView>
     </CellsContext>

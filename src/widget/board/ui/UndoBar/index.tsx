@@ -26,9 +26,8 @@ export function UndoBar() {
 
   if (!removal) return null;
 
-  const undo = () => {
-    undoRemoval();
-    announce(`${CURRENCIES[removal.code].name} restored`);
+  const undo = async () => {
+    if (await undoRemoval()) announce(`${CURRENCIES[removal.code].name} restored`);
   };
 
   return (
