@@ -1,11 +1,21 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
+const i18next = require('eslint-plugin-i18next');
 const security = require('eslint-plugin-security');
 const globals = require('globals');
 const layerZones = require('./scripts/layerZones');
 
 const TESTS = ['**/__tests__/**', 'src/test-utils/**', 'src/mocks/**', 'e2e/**'];
+const WORDY_PROPS = [
+  'aria-label',
+  'accessibilityHint',
+  'label',
+  'title',
+  'detail',
+  'placeholder',
+  'takenAs',
+];
 const TOOLING = ['*.js', 'scripts/**', 'bench/**'];
 
 module.exports = defineConfig([
@@ -27,6 +37,35 @@ module.exports = defineConfig([
         'error',
         { name: 'react-native', importNames: ['StyleSheet'], message: 'Use className.' },
         { name: 'react-native', importNames: ['Pressable'], message: 'Use Touchable.' },
+      ],
+    },
+  },
+  {
+    // Every word that is shown or spoken comes from the message tables.
+    files: ['src/**'],
+    ignores: [...TESTS, 'src/shared/i18n/**'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: WORDY_PROPS },
+          'should-validate-template': true,
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `Property[key.name=/^(${WORDY_PROPS.join('|')})$/]`,
+          'CallExpression[callee.name="announce"]',
+        ].flatMap((holder) => [
+          { selector: `${holder} > Literal[value=/[A-Z]/]`, message: 'Use a message.' },
+          {
+            selector: `${holder} > TemplateLiteral > [value.raw=/[a-z]/]`,
+            message: 'Use a message.',
+          },
+        ]),
       ],
     },
   },

@@ -10,12 +10,16 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: [['dot'], ['json', { outputFile: '.build/playwright.json' }]],
+  // The acceptance checks, and the tests tagged @both, run on an Arabic phone too.
+  projects: [
+    { name: 'en', use: { locale: 'en-QA' } },
+    { name: 'ar', use: { locale: 'ar-QA' }, grep: /check \d+:|@both/ },
+  ],
   use: {
     launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
-    locale: 'en-QA',
     timezoneId: 'Asia/Qatar',
     permissions: ['clipboard-read', 'clipboard-write'],
   },

@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss';
 import { COLUMN_WIDTH } from './src/shared/consts/layout';
 import { DEFAULT_ACCENT, paletteFor } from './src/shared/consts/palette';
-import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHT } from './src/shared/consts/typography';
+import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHTS } from './src/shared/consts/typography';
 
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16];
 
@@ -21,7 +21,7 @@ export default {
     fontSize: Object.fromEntries(
       Object.entries(FONT_SIZES).map(([name, size]) => [
         name,
-        [rem(size), rem(Math.round(size * LINE_HEIGHT))],
+        [rem(size), rem(Math.round(size * LINE_HEIGHTS.en))],
       ])
     ),
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
@@ -32,6 +32,7 @@ export default {
         strong: [FONT_FAMILIES.semibold],
         icons: [FONT_FAMILIES.icons],
       },
+      lineHeight: { arabic: `${LINE_HEIGHTS.ar}` },
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },
   },

@@ -35,7 +35,7 @@ for (const [viewport, scale] of [
   [{ width: 390, height: 844 }, 1],
   [{ width: 390, height: 844 }, 2],
 ]) {
-  test(`a swap moves no row at ${viewport.width} points and ${scale * 100}% text`, async ({
+  test(`a swap moves no row at ${viewport.width} points and ${scale * 100}% text @both`, async ({
     app,
     page,
   }) => {
@@ -53,14 +53,14 @@ for (const [viewport, scale] of [
 test.describe('at 320 points', () => {
   test.use({ viewport: SMALLEST });
 
-  test('the base amount is larger than the rows under it', async ({ app }) => {
+  test('the base amount is larger than the rows under it @both', async ({ app }) => {
     await app.launch({ converter: { baseCode: 'QAR', amountText: '1234567.89' } });
     expect(await fontSize(app.id('base-amount'))).toBeGreaterThan(
       await fontSize(app.id('amount-KWD'))
     );
   });
 
-  test("no currency's name wraps on the card", async ({ app }) => {
+  test("no currency's name wraps on the card @both", async ({ app }) => {
     await app.launch({ list: CURRENCY_CODES });
     const wrapped = [];
     for (const baseCode of CURRENCY_CODES) {
@@ -72,7 +72,9 @@ test.describe('at 320 points', () => {
     expect(wrapped).toEqual([]);
   });
 
-  test('with 200% text, the warning takes two lines and two whole rows fit', async ({ app }) => {
+  test('with 200% text, the warning takes two lines and two whole rows fit @both', async ({
+    app,
+  }) => {
     app.standIn.answerWith(noAnswer);
     await app.setTextScale(2);
     await app.launch({ snapshot: null, converter: { baseCode: 'TRY', amountText: '4850' } });

@@ -5,6 +5,7 @@ import { centreOf } from './support/Finger';
 import { expect, test } from './support/test';
 
 test('check 1: a fresh install offline opens on QAR 100 and built-in rates', async ({
+  say,
   app,
   page,
 }) => {
@@ -14,7 +15,7 @@ test('check 1: a fresh install offline opens on QAR 100 and built-in rates', asy
   await expect(app.id('base-amount')).toHaveText('100');
   expect(await app.firstRows(7)).toBe('AED SAR KWD BHD OMR USD EUR');
   await expect(app.id('amount-KWD')).toHaveText(convert('100', 'QAR', 'KWD', seed.rates));
-  await expect(app.id('freshness')).toContainText('Built-in rates from');
+  await expect(app.id('freshness')).toContainText(say('Built-in rates from', 'أسعار مدمجة من'));
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await app.type('364');
   await expect(app.id('amount-USD')).toHaveText('100.00');
@@ -46,14 +47,17 @@ test('check 3: the yen has no decimals or decimal key, tapped in a scrolled list
   await expect(app.id('base-amount')).toHaveText('1.5');
 });
 
-test('check 4: 10 QAR is 10.09 AED', async ({ app, page }) => {
+test('check 4: 10 QAR is 10.09 AED', async ({ say, app, page }) => {
   await app.launch();
   await app.type('10');
   await expect(app.id('amount-AED')).toHaveText('10.09');
   await expect(app.id('row-AED')).toHaveAccessibleName(
-    'UAE dirham, 10.09 dirhams, 1 Qatari riyal equals 1.01'
+    say(
+      'UAE dirham, 10.09 dirhams, 1 Qatari riyal equals 1.01',
+      'درهم إماراتي، 10.09 درهم إماراتي، 1 ريال قطري يعادل 1.01'
+    )
   );
-  await expect(page.getByRole('status')).toHaveText('10 riyals');
+  await expect(page.getByRole('status')).toHaveText(say('10 riyals', '10 ريال قطري'));
 });
 
 test('check 5: a tapped row becomes the base, and the old base takes its slot', async ({ app }) => {

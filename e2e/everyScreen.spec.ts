@@ -23,12 +23,14 @@ for (const viewport of WINDOWS) {
       // Indian grouping writes the longest numbers.
       test.use({ viewport, locale: 'en-IN' });
 
-      test('nothing is cut, overlaps or is too small to tap', async ({ app, page }) => {
+      test('nothing is cut, overlaps or is too small to tap @both', async ({ app, page }, {
+        project,
+      }) => {
         const expectSoundLayout = () =>
           expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
         app.standIn.answerWith(noAnswer);
         await app.setTextScale(scale);
-        await app.launch(LONGEST);
+        await app.launch({ ...LONGEST, preferences: { language: project.name } });
         await expect(app.id('row-LBP').getByText('LBP', { exact: true })).toHaveCSS(
           'font-size',
           `${16 * scale}px`
@@ -53,7 +55,7 @@ for (const viewport of WINDOWS) {
   }
 }
 
-test('every length of amount fits a 320-point screen', async ({ app, page }) => {
+test('every length of amount fits a 320-point screen @both', async ({ app, page }) => {
   await page.setViewportSize(WINDOWS[0]);
   await app.launch({
     converter: { baseCode: 'UZS', amountText: '' },
@@ -66,7 +68,7 @@ test('every length of amount fits a 320-point screen', async ({ app, page }) => 
 });
 
 for (const theme of ['light', 'dark']) {
-  test(`axe finds nothing on any screen in ${theme}`, async ({ app, page }) => {
+  test(`axe finds nothing on any screen in ${theme} @both`, async ({ say, app, page }) => {
     async function expectAccessible() {
       await page.waitForTimeout(400);
       const { violations } = await new AxeBuilder({ page }).analyze();
@@ -78,9 +80,11 @@ for (const theme of ['light', 'dark']) {
     app.standIn.answerWith(noAnswer);
     await app.launch({ snapshot: null, preferences: { theme }, list: ['QAR', 'AED'] });
     await expectAccessible();
-    await page.getByRole('button', { name: 'Actions for UAE dirham' }).press('Enter');
+    await page
+      .getByRole('button', { name: say('Actions for UAE dirham', 'خيارات درهم إماراتي') })
+      .press('Enter');
     await expectAccessible();
-    await page.getByRole('button', { name: 'Remove' }).tap();
+    await page.getByRole('button', { name: say('Remove', 'إزالة') }).tap();
     await expectAccessible();
     await app.id('open-add').tap();
     await expectAccessible();

@@ -21,9 +21,9 @@ async function expectNoEffect(app) {
   expect(app.standIn.calls).toBe(0);
 }
 
-test('check 9: a swiped row goes, and Undo puts it back where it was', async ({ app }) => {
+test('check 9: a swiped row goes, and Undo puts it back where it was', async ({ say, app }) => {
   await app.launch();
-  await app.finger.slide(app.id('amount-EUR'), -200, 0);
+  await app.finger.slide(app.id('row-EUR'), say(-180, 180), 0);
   await expect(app.id('row-EUR')).toHaveCount(0);
   expect(await app.firstRows(8)).toBe('AED SAR KWD BHD OMR USD GBP INR');
   await app.id('undo').tap();
@@ -47,13 +47,14 @@ test('check 10: a row dragged to the top is still there after a restart', async 
 });
 
 test('check 11: a long press copies the number, confirms it and swaps nothing', async ({
+  say,
   app,
   page,
 }) => {
   await app.launch();
   await app.type('12500');
   await app.finger.longPress(app.id('amount-AED'));
-  await expect(app.id('toast')).toContainText('Copied 12611.61');
+  await expect(app.id('toast')).toContainText(say('Copied 12611.61', 'تم نسخ 12611.61'));
   expect(await clipboard(page)).toBe('12611.61');
   await expect(app.id('base-code')).toHaveText('QAR');
   await app.finger.longPress(app.id('base-amount'));

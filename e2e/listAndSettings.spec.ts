@@ -164,14 +164,15 @@ test('a removal after the window has shrunk doubles no row', async ({ app, page 
   expect(read).toEqual([...new Set(read)]);
 });
 
-test("Undo leaves the empty list's button clear at 320 points and 200% text", async ({
+test("Undo leaves the empty list's button clear at 320 points and 200% text @both", async ({
+  say,
   app,
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.setTextScale(2);
   await app.launch({ list: ['QAR', 'EUR'] });
-  await app.finger.slide(app.id('handle-EUR'), -200, 0);
+  await app.finger.slide(app.id('handle-EUR'), say(-200, 200), 0);
   const [button, undo] = [
     await app.id('empty-add').boundingBox(),
     await app.id('undo').boundingBox(),

@@ -7,27 +7,33 @@ import { expect, test } from './support/test';
 const [OLD_EUROS, NEW_EUROS] = ['25.00', '24.18'];
 
 test('check 6: a return after two hours makes one request; one after 59 minutes, none', async ({
+  say,
   app,
   page,
 }) => {
   await app.launch();
   await app.returnAfter(59 * MINUTE);
-  await expect(app.id('freshness')).toHaveText('Updated 59 minutes ago');
+  await expect(app.id('freshness')).toHaveText(
+    say('Updated 59 minutes ago', 'تم التحديث قبل 59 دقيقة')
+  );
   await app.returnAfter(61 * MINUTE);
-  await expect(app.id('freshness')).toHaveText('Updated just now');
+  await expect(app.id('freshness')).toHaveText(say('Updated just now', 'تم التحديث الآن'));
   await expect(app.id('amount-EUR')).toHaveText(NEW_EUROS);
-  await expect(page.getByRole('status')).toHaveText('Rates updated');
+  await expect(page.getByRole('status')).toHaveText(say('Rates updated', 'تم تحديث الأسعار'));
   await expect(app.id('toast')).toHaveCount(0);
   expect(app.standIn.calls).toBe(1);
 });
 
 test('check 7: a pull with the provider unreachable says so and changes no number', async ({
+  say,
   app,
 }) => {
   app.standIn.answerWith(noAnswer);
   await app.launch();
   await app.pull();
-  await expect(app.id('toast')).toContainText('Offline — showing saved rates');
+  await expect(app.id('toast')).toContainText(
+    say('Offline — showing saved rates', 'لا يوجد اتصال')
+  );
   await expect(app.id('amount-EUR')).toHaveText(OLD_EUROS);
   await expect(app.id('base-code')).toHaveText('QAR');
 
@@ -40,11 +46,14 @@ test('check 7: a pull with the provider unreachable says so and changes no numbe
   expect(toast.y).toBeGreaterThan(base.y + base.height);
 });
 
-test('check 8: rates from 30 hours ago show the warning offline', async ({ app, page }) => {
+test('check 8: rates from 30 hours ago show the warning offline', async ({ say, app, page }) => {
   app.standIn.answerWith(noAnswer);
   await app.launch({ snapshot: snapshotAt(app.now() - 30 * HOUR) });
-  await expect(page.getByText('Rates may be out of date')).toHaveCSS('color', 'rgb(138, 90, 0)');
-  await expect(app.id('freshness')).toContainText('Rates from 30 hours ago');
+  await expect(page.getByText(say('Rates may be out of date', 'قد تكون الأسعار قديمة'))).toHaveCSS(
+    'color',
+    'rgb(138, 90, 0)'
+  );
+  await expect(app.id('freshness')).toContainText(say('Rates from 30 hours ago', 'قبل 30 ساعة'));
 });
 
 test('back offline, the rates freshen with no touch when the connection returns', async ({

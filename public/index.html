@@ -18,6 +18,11 @@
         display: flex;
         height: 100%;
       }
+      /* As on a phone: a text's box follows the layout, and its words their own first letter. */
+      [dir='auto'] {
+        direction: inherit;
+        unicode-bidi: plaintext;
+      }
       #announcements {
         position: fixed;
         top: 0;
@@ -31,7 +36,7 @@
     </style>
   </head>
   <body>
-    <noscript>The converter needs JavaScript.</noscript>
+    <noscript>The converter needs JavaScript. يحتاج المحوّل إلى JavaScript.</noscript>
     <main id="root"></main>
     <div id="announcements" role="status" aria-live="polite"></div>
     <script>

@@ -1,7 +1,7 @@
 // Rewrites what the app knows from Unicode's CLDR: each currency's names, symbols and countries.
 import { writeFileSync } from 'node:fs';
 import { z } from 'zod/v3';
-import { CURRENCY_CODES, type CurrencyCode } from '../src/entity/currency';
+import { CURRENCY_CODES, type CurrencyCode } from '../src/entity/currency/model/catalogue';
 import { installData } from './installData';
 
 const VERSION = '48.2.0';
@@ -72,4 +72,7 @@ function write(name: string, valueOf: (code: CurrencyCode) => unknown) {
   console.log(`Wrote ${name} from CLDR ${VERSION}`);
 }
 
+const arabic = currenciesIn('ar');
+
 write('cldrTerms.json', termsOf);
+write('cldrArabicNames.json', (code) => z.string().parse(arabic[code]?.displayName));

@@ -1,7 +1,7 @@
 // Rewrites the built-in rates from the newest table in a CC0 package, or from a named version.
 import { writeFileSync } from 'node:fs';
 import { z } from 'zod/v3';
-import { CURRENCY_CODES } from '../src/entity/currency';
+import { CURRENCY_CODES } from '../src/entity/currency/model/catalogue';
 import { installData } from './installData';
 
 const PACKAGE = '@fawazahmed0/currency-api';

@@ -37,7 +37,8 @@ export function findLayoutFaults() {
 
   texts.forEach((text, index) => {
     const { element } = text;
-    const isAmount = /amount/.test(element.dataset.testid ?? '');
+    const isAmount =
+      /amount|unit/.test(element.dataset.testid ?? '') || element.querySelector('[data-testid]');
     const frame = (
       isAmount ? element.parentElement.parentElement : element
     ).getBoundingClientRect();
@@ -47,6 +48,10 @@ export function findLayoutFaults() {
     if (isOutside || element.scrollWidth > element.clientWidth + 1) {
       faults.push(`cut: ${element.textContent}`);
     }
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const isTooLow = parseFloat(lineHeight) < 1.5 * parseFloat(fontSize) - 0.1;
+    if (/[ء-ي]/.test(element.textContent) && isTooLow)
+      faults.push(`clipped: ${element.textContent}`);
     if (isAmount && text.lines > 1) faults.push(`wrapped: ${element.textContent}`);
 
     for (const other of texts.slice(index + 1)) {

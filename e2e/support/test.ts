@@ -4,7 +4,10 @@ import { App } from './App';
 
 export { expect };
 
-export const test = base.extend<{ app: App }, { siteUrl: string }>({
+export const test = base.extend<
+  { app: App; say: <Value>(english: Value, arabic: Value) => Value },
+  { siteUrl: string }
+>({
   siteUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from this pattern
     async ({}, provide) => {
@@ -14,6 +17,10 @@ export const test = base.extend<{ app: App }, { siteUrl: string }>({
     },
     { scope: 'worker' },
   ],
+
+  /** Picks what to expect, or which way to move, by the phone's language. */
+  say: ({ locale }, provide) =>
+    provide((english, arabic) => (locale?.startsWith('ar') ? arabic : english)),
 
   app: async ({ page, siteUrl }, provide) => {
     const complaints: string[] = [];

@@ -51,10 +51,9 @@ test('iOS asks for background fetch and no permission or entitlement', () => {
   expect(entitlements).toEqual({});
 });
 
-test('phones stay upright and left to right, and an iPad turns', () => {
+test('phones stay upright, and an iPad turns', () => {
   expect(infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
   expect(infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
-  expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
 });
 
 test('iOS has a scene, without which version 27 stops the app at launch', () => {
@@ -82,4 +81,22 @@ test('both phones carry every font under the name that the app asks for', () => 
   expect(android.fonts.map((font) => font.fontFamily ?? font.match(/(\w+)\.ttf$/)[1])).toEqual(
     families
   );
+});
+
+test("both phones declare English and Arabic, and leave direction to the app's own language", () => {
+  const strings = config._internal.modResults.android.strings.resources.string;
+  expect(infoPlist).toMatchObject({
+    CFBundleLocalizations: ['en', 'ar'],
+    ExpoLocalization_supportsRTL: false,
+  });
+  expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
+  expect(manifest.application[0].$).toMatchObject({
+    'android:localeConfig': '@xml/locales_config',
+    // Without it Android's views ignore the direction that the app gives them.
+    'android:supportsRtl': 'true',
+  });
+  expect(config.locales.ar).toEqual({
+    ios: { CFBundleDisplayName: 'محوّل الخليج' },
+    android: { app_name: 'محوّل الخليج' },
+  });
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { keyIds } from '~/mocks/keyIds';
 import { byId, cellOf, wait } from './app';
-import { ROW_HEIGHT, WINDOW } from './phone';
+import { phone, ROW_HEIGHT, WINDOW } from './phone';
 import { recognise } from './recognisers';
 
 /** Where the views with gestures start in the window. */
@@ -10,6 +10,8 @@ export const TOPS = { rows: 150, keys: 1200, grabber: 600 };
 
 /** Long enough that a tap in the same spot is not half of a double tap. */
 export const PAUSE = 400;
+
+const isMirrored = () => phone.languageTag.startsWith('ar');
 
 let fingers = 0;
 
@@ -37,7 +39,7 @@ export function landOnKey(testId) {
 export const landOnRow = (code, x = WINDOW.width / 2) =>
   land('rows', x, cellOf(byId(`row-${code}`)).top + ROW_HEIGHT / 2);
 
-export const landOnHandle = (code) => landOnRow(code, WINDOW.width - 22);
+export const landOnHandle = (code) => landOnRow(code, isMirrored() ? 22 : WINDOW.width - 22);
 
 export async function type(keys) {
   for (const id of keyIds(keys)) await (await landOnKey(id)).lift();
@@ -62,7 +64,8 @@ async function slide(landing, across, down) {
   await wait();
 }
 
-export const swipe = (code, across = -200) => slide(landOnRow(code), across, 0);
+export const swipe = (code, across = isMirrored() ? 200 : -200) =>
+  slide(landOnRow(code), across, 0);
 
 export const drag = (code, down) => slide(landOnHandle(code), 0, down);
 

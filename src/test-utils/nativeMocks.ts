@@ -23,7 +23,9 @@ export const netInfo = {
   },
 };
 
-export const localization = { getLocales: () => [{ languageTag: phone.languageTag }] };
+export const localization = {
+  getLocales: () => phone.languageTag.split(',').map((languageTag) => ({ languageTag })),
+};
 
 export const haptics = {
   AndroidHaptics: { Keyboard_Tap: 'keyboard-tap' },

@@ -1,5 +1,5 @@
 export { convert, unitRate, type Rates } from './lib/convert';
-export { formatAmount, formatForClipboard, speakAmount } from './lib/format';
+export { currencyName, formatAmount, formatForClipboard, speakAmount } from './lib/format';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
 export { searchCurrencies } from './lib/search';
 export {

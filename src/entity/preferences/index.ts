@@ -3,6 +3,7 @@ export { followNumberStyle, useNumberStyle } from './model/useNumberStyle';
 export { useScheme } from './model/useScheme';
 export {
   changePreferences,
+  LANGUAGE_CHOICES,
   loadPreferences,
   THEMES,
   usePreferences,

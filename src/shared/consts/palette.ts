@@ -3,16 +3,16 @@ export type Scheme = 'light' | 'dark';
 // An accent's other shades are mixed from its fill, which carries white text. Darkened that far,
 // orange and gold would be brown, so they carry dark text and name a deep shade for their own.
 export const ACCENTS = {
-  maroon: { name: 'Maroon', fill: '#8A1538' },
-  red: { name: 'Red', fill: '#B8141C' },
-  orange: { name: 'Orange', fill: '#FF8A1F', deep: '#A83E00' },
-  gold: { name: 'Gold', fill: '#F5C21B', deep: '#7A5C00' },
-  green: { name: 'Green', fill: '#14632F' },
-  teal: { name: 'Teal', fill: '#07616A' },
-  blue: { name: 'Blue', fill: '#1150B0' },
-  indigo: { name: 'Indigo', fill: '#3F36A8' },
-  purple: { name: 'Purple', fill: '#7523A0' },
-  slate: { name: 'Slate', fill: '#3F4957' },
+  maroon: { fill: '#8A1538' },
+  red: { fill: '#B8141C' },
+  orange: { fill: '#FF8A1F', deep: '#A83E00' },
+  gold: { fill: '#F5C21B', deep: '#7A5C00' },
+  green: { fill: '#14632F' },
+  teal: { fill: '#07616A' },
+  blue: { fill: '#1150B0' },
+  indigo: { fill: '#3F36A8' },
+  purple: { fill: '#7523A0' },
+  slate: { fill: '#3F4957' },
 } as const;
 
 export type AccentId = keyof typeof ACCENTS;

@@ -19,7 +19,8 @@ export const FONT_SIZES = {
 
 export type FontSize = keyof typeof FONT_SIZES;
 
-export const LINE_HEIGHT = 1.35;
+/** Arabic letters reach further above and below the line. */
+export const LINE_HEIGHTS = { en: 1.35, ar: 1.5 };
 
 /** Digits and codes have no tails or accents, so their lines can be lower. */
 export const NUMBER_LINE_HEIGHT = 1.2;

@@ -11,3 +11,6 @@ export const loadFonts = (): Promise<unknown> =>
     [FONT_FAMILIES.semibold]: IBMPlexSansArabic_600SemiBold,
     [FONT_FAMILIES.icons]: Ionicons.font.ionicons,
   });
+
+/** A phone's fonts hold both scripts. */
+export const loadArabicFonts = (): Promise<unknown> => Promise.resolve();

@@ -1,4 +1,6 @@
 import { BigNumber } from 'bignumber.js';
+import type { Language } from '~/shared/i18n';
+import { ARABIC_NAMES } from '../model/arabicNames';
 import { CURRENCIES, type CurrencyCode } from '../model/catalogue';
 import type { NumberStyle } from './numberStyle';
 
@@ -17,7 +19,11 @@ export function formatAmount(amount: string, style: NumberStyle) {
 export const formatForClipboard = (amount: string, style: NumberStyle) =>
   (amount || '0').replace(/\.$/, '').replace('.', style.decimalSeparator);
 
-export function speakAmount(formatted: string, code: CurrencyCode) {
-  const { name, plural } = CURRENCIES[code];
-  return `${formatted} ${formatted === '1' ? name : plural}`;
+export const currencyName = (code: CurrencyCode, language: Language) =>
+  language === 'ar' ? ARABIC_NAMES[code] : CURRENCIES[code].name;
+
+/** Arabic puts the name after any number, as banks write it. */
+export function speakAmount(formatted: string, code: CurrencyCode, language: Language) {
+  const isPlural = language === 'en' && formatted !== '1';
+  return `${formatted} ${isPlural ? CURRENCIES[code].plural : currencyName(code, language)}`;
 }

@@ -1,32 +1,35 @@
+import { ARABIC_NAMES } from '../model/arabicNames';
 import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '../model/catalogue';
 import cldrTerms from '../model/cldrTerms.json';
 import { EVERYDAY_TERMS } from '../model/everydayTerms';
 
-// The stroked and dotless letters of złoty, đồng and Turkish keyboards carry no separable accent.
-const PLAIN_LETTERS: Record<string, string> = { ł: 'l', đ: 'd', ı: 'i' };
+// Letters that people type for one another. The hamza's seats come apart by themselves, as accents do.
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l', đ: 'd', ı: 'i', 'ة': 'ه', 'ى': 'ي', 'ی': 'ي', 'ک': 'ك', 'ٱ': 'ا',
+};
 
-/** Accents, invisible marks, and the dots and apostrophes inside a word. */
-const IGNORED = /[\u0300-\u036f\u200b-\u200f\u202a-\u202e\u2066-\u2069.'’]/g;
+/** Accents, vowel marks, tatweel, invisible marks, and the dots and apostrophes inside a word. */
+const IGNORED =
+  /[\u0300-\u036f\u064b-\u065f\u0670\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069.'’]/g;
 
 const wordsOf = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(IGNORED, '')
-    .replace(/[łđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+  [...text.normalize('NFKD').toLowerCase().replace(IGNORED, '')]
+    .map((letter) => PLAIN_LETTERS[letter] ?? letter)
+    .join('')
     .replace(/&/g, ' and ')
-    .split(/[\s,()/-]+/)
+    .split(/[\s,،()/-]+/)
     .filter(Boolean);
+
+const withoutArticle = (word: string) => word.replace(/^ال(?=.)/, '');
 
 function entryFor(code: CurrencyCode) {
   const { name, plural } = CURRENCIES[code];
-  const terms = [
-    code,
-    name,
-    `${name} ${plural}`,
-    ...cldrTerms[code],
-    ...(EVERYDAY_TERMS[code] ?? []),
-  ].map(wordsOf);
+  const names = [code, name, `${name} ${plural}`, ARABIC_NAMES[code]];
+  const terms = [...names, ...cldrTerms[code], ...(EVERYDAY_TERMS[code] ?? [])]
+    .map(wordsOf)
+    // With the article too, for a query that is typed no further or has no spaces.
+    .flatMap((words) => [words.map(withoutArticle), words]);
   return {
     code,
     wholeTerms: terms.map((words) => words.join('')),
@@ -41,7 +44,7 @@ const INDEX = CURRENCY_CODES.map(entryFor);
 
 /** The currencies that people call by these words: a code first, then a whole name, then whole words. */
 export function searchCurrencies(query: string): CurrencyCode[] {
-  const wanted = wordsOf(query);
+  const wanted = wordsOf(query).map(withoutArticle);
   const runTogether = wanted.join('');
   if (runTogether === '') return [];
 

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { Text, type TextProps } from 'react-native';
 import type { FontSize } from '../../consts/typography';
+import { useWords } from '../../i18n';
 
 const SIZES: Record<FontSize, string> = {
   display: 'text-display',
@@ -27,19 +28,34 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
+// On a phone, left and right already mean start and end.
+const ALIGNMENTS = {
+  start: 'text-left web:rtl:text-right',
+  center: 'text-center',
+  end: 'text-right web:rtl:text-left',
+};
+
 export interface AppTextProps extends TextProps {
   size?: FontSize;
   tone?: Tone;
+  align?: keyof typeof ALIGNMENTS;
   isStrong?: boolean;
 }
 
 export function AppText({
   size = 'body',
   tone = 'ink',
+  align = 'start',
   isStrong,
   className,
   ...props
 }: AppTextProps) {
+  const leading = useWords(({ language }) => language === 'ar' && 'leading-arabic');
   const font = isStrong ? 'font-strong' : 'font-regular';
-  return <Text className={clsx(SIZES[size], TONES[tone], font, className)} {...props} />;
+  return (
+    <Text
+      className={clsx(SIZES[size], leading, TONES[tone], ALIGNMENTS[align], font, className)}
+      {...props}
+    />
+  );
 }

@@ -31,7 +31,7 @@ export function Button({ label, variant = 'primary', ...props }: ButtonProps) {
       {...props}>
       <Animated.View style={shrink}>
         <View className={clsx('min-h-13 justify-center rounded px-6 py-2', fill)}>
-          <AppText tone={tone} isStrong className="text-center">
+          <AppText tone={tone} isStrong align="center">
             {label}
           </AppText>
         </View>

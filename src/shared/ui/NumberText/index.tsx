@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { createContext, memo, use } from 'react';
 import { Text } from 'react-native';
 import { NUMBER_LINE_HEIGHT } from '../../consts/typography';
+import { useWords } from '../../i18n';
 import { TONES, type Tone } from '../AppText';
 
 interface FrameProps {
@@ -20,6 +21,9 @@ interface FrameProps {
   suffix?: string;
 }
 
+// Android takes a text's order from the first of these, and iOS and the browser from the second.
+const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
 const DigitsContext = createContext('');
 
 const Digits = () => use(DigitsContext);
@@ -37,18 +41,19 @@ const Frame = memo(function Frame(props: FrameProps) {
     suffix,
   } = props;
   const hasWords = prefix !== undefined || suffix !== undefined;
+  const isRtl = useWords((words) => words.isRtl);
   const height = Math.round(lineSize * NUMBER_LINE_HEIGHT);
   return (
     <Text
       testID={hasWords ? undefined : testID}
       allowFontScaling={false}
       className={clsx(
-        'text-right',
+        isRtl ? 'text-left' : 'text-right',
         isStrong ? 'font-strong' : 'font-regular',
         TONES[tone],
         className
       )}
-      style={{ fontSize, lineHeight: height, height, width }}>
+      style={{ fontSize, lineHeight: height, height, width, ...LEFT_TO_RIGHT }}>
       {prefix}
       {hasWords ? (
         <Text testID={testID}>
@@ -62,7 +67,10 @@ const Frame = memo(function Frame(props: FrameProps) {
   );
 });
 
-/** A number at the size that fitNumber found for it. Most keys redraw its bare digits alone. */
+/**
+ * A number at the size that fitNumber found for it, left to right in either language, so it takes
+ * no start or end margin. Most keys redraw its bare digits alone.
+ */
 export function NumberText({ children, ...frame }: FrameProps & { children: string }) {
   return (
     <DigitsContext value={children}>

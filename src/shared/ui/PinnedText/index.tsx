@@ -1,4 +1,5 @@
-import { FONT_SIZES, LINE_HEIGHT } from '../../consts/typography';
+import { FONT_SIZES, LINE_HEIGHTS } from '../../consts/typography';
+import { useWords } from '../../i18n';
 import { useWindowLayout } from '../../lib/windowLayout';
 import { AppText, type AppTextProps } from '../AppText';
 
@@ -11,6 +12,6 @@ interface PinnedTextProps extends AppTextProps {
 export function PinnedText({ size = 'body', scale, ...props }: PinnedTextProps) {
   const { pinnedScale } = useWindowLayout();
   const fontSize = FONT_SIZES[size] * (scale ?? pinnedScale);
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT);
+  const lineHeight = Math.ceil(fontSize * useWords(({ language }) => LINE_HEIGHTS[language]));
   return <AppText allowFontScaling={false} style={{ fontSize, lineHeight }} {...props} />;
 }

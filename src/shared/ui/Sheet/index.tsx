@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useWords } from '../../i18n';
 import { easeOut, useReduceMotion } from '../../lib/motion';
 import { TAP_SLOP } from '../../lib/strayTouch';
 import { AppText } from '../AppText';
@@ -34,6 +35,7 @@ interface SheetProps extends PropsWithChildren {
 }
 
 export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReduceMotion() ? 'none' : 'fade';
   const { gesture, follow } = useGrabber(onClose);
@@ -49,7 +51,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       <GestureHandlerRootView>
         <ThemeScope>
           <View className="flex-1 bg-scrim" style={{ paddingTop: top }}>
-            <Touchable aria-label="Close" className="min-h-11 flex-1" onPress={onClose} />
+            <Touchable aria-label={t('app.close')} className="min-h-11 flex-1" onPress={onClose} />
             <Animated.View style={[PANEL, follow]}>
               <View
                 className="w-full max-w-column shrink rounded-t-lg bg-ground"
@@ -60,7 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                     collapsable={false}
                     className="items-center gap-4 px-4 pt-2 web:cursor-grab">
                     <View className="h-1 w-10 rounded-full bg-pressed" />
-                    <AppText role="heading" size="heading" isStrong className="text-center">
+                    <AppText role="heading" size="heading" isStrong align="center">
                       {title}
                     </AppText>
                   </View>

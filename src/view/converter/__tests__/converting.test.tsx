@@ -5,62 +5,80 @@ import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { MINUTE } from '~/shared/consts/time';
 import { byId, isSpinning, launch, returnAfter, rows, STARTER_ROWS, toast } from '~/test-utils/app';
 import { tapRow, type } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
 import { NOW } from '~/test-utils/clock';
 import { phone, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 
-test('check 1: a fresh install offline opens on QAR 100 and built-in rates, and its keys work', async () => {
-  phone.isConnected = false;
-  await launch({ snapshot: null });
-  expect(byId('base-code')).toHaveTextContent('QAR');
-  expect(byId('base-amount')).toHaveTextContent('100');
-  expect(rows()).toBe(STARTER_ROWS);
-  expect(byId('amount-EUR')).toHaveTextContent(convert('100', 'QAR', 'EUR', SEED.rates));
-  expect(byId('freshness')).toHaveTextContent(/Built-in rates from \d+ \w+ 20\d\d/);
-  expect(isSpinning()).toBe(false);
-  expect(standIn.calls).toBe(0);
+testInBothLanguages(
+  'check 1: a fresh install offline opens on QAR 100 and built-in rates, and its keys work',
+  async (say) => {
+    phone.isConnected = false;
+    await launch({ snapshot: null });
+    expect(byId('base-code')).toHaveTextContent('QAR');
+    expect(byId('base-amount')).toHaveTextContent('100');
+    expect(rows()).toBe(STARTER_ROWS);
+    expect(byId('amount-EUR')).toHaveTextContent(convert('100', 'QAR', 'EUR', SEED.rates));
+    expect(byId('freshness')).toHaveTextContent(
+      say(/Built-in rates from \d+ \w+ 20\d\d/, /أسعار مدمجة من \d+ [ء-ي]+ 20\d\d/)
+    );
+    expect(isSpinning()).toBe(false);
+    expect(standIn.calls).toBe(0);
 
-  await type('364');
-  expect(byId('amount-USD')).toHaveTextContent('100.00');
-});
+    await type('364');
+    expect(byId('amount-USD')).toHaveTextContent('100.00');
+  }
+);
 
-test('check 2: the Kuwaiti dinar has three decimals, in its row and in its one label', async () => {
-  await launch();
-  expect(byId('amount-KWD')).toHaveTextContent('8.434');
-  expect(byId('unit-KWD')).toHaveTextContent('1 QAR = 0.084 KWD');
-  expect(byId('row-KWD')).toHaveAccessibleName(
-    'Kuwaiti dinar, 8.434 dinars, 1 Qatari riyal equals 0.084'
-  );
-});
+testInBothLanguages(
+  'check 2: the Kuwaiti dinar has three decimals, in its row and in its one label',
+  async (say) => {
+    await launch();
+    expect(byId('amount-KWD')).toHaveTextContent('8.434');
+    expect(byId('unit-KWD')).toHaveTextContent('1 QAR = 0.084 KWD');
+    expect(byId('row-KWD')).toHaveAccessibleName(
+      say(
+        'Kuwaiti dinar, 8.434 dinars, 1 Qatari riyal equals 0.084',
+        'دينار كويتي، 8.434 دينار كويتي، 1 ريال قطري يعادل 0.084'
+      )
+    );
+  }
+);
 
-test('check 3: the yen has no decimals or decimal key, which works again after it', async () => {
-  await launch();
-  expect(byId('amount-JPY')).toHaveTextContent('4,326');
-  await tapRow('JPY');
-  expect(byId('key-decimal')).toBeDisabled();
+testInBothLanguages(
+  'check 3: the yen has no decimals or decimal key, which works again after it',
+  async () => {
+    await launch();
+    expect(byId('amount-JPY')).toHaveTextContent('4,326');
+    await tapRow('JPY');
+    expect(byId('key-decimal')).toBeDisabled();
 
-  await tapRow('KWD');
-  await type('.001');
-  expect(byId('base-amount')).toHaveTextContent('0.001');
-});
+    await tapRow('KWD');
+    await type('.001');
+    expect(byId('base-amount')).toHaveTextContent('0.001');
+  }
+);
 
-test('check 4: 10 QAR is 10.09 AED', async () => {
+testInBothLanguages('check 4: 10 QAR is 10.09 AED', async (say) => {
   await launch();
   await type('10');
   expect(byId('amount-AED')).toHaveTextContent('10.09');
-  expect(byId('row-AED')).toHaveAccessibleName(/10\.09 dirhams/);
-  expect(spoken()).toEqual(['1 Qatari riyal', '10 riyals']);
+  expect(byId('row-AED')).toHaveAccessibleName(say(/10\.09 dirhams/, /10\.09 درهم/));
+  expect(spoken()).toEqual(say(['1 Qatari riyal', '10 riyals'], ['1 ريال قطري', '10 ريال قطري']));
 });
 
-test('check 5: a tapped row becomes the base, and the old base takes its slot', async () => {
-  await launch();
-  await tapRow('AED');
-  expect(byId('base-code')).toHaveTextContent('AED');
-  expect(byId('base-amount')).toHaveTextContent('100.89');
-  expect(rows()).toBe(STARTER_ROWS.replace('AED', 'QAR'));
-  expect(byId('amount-QAR')).toHaveTextContent('100.00');
-  expect(byId('unit-SAR')).toHaveTextContent('1 AED = 1.02 SAR');
-});
+testInBothLanguages(
+  'check 5: a tapped row becomes the base, and the old base takes its slot',
+  async () => {
+    await launch();
+    await tapRow('AED');
+    expect(byId('base-code')).toHaveTextContent('AED');
+    expect(byId('base-amount')).toHaveTextContent('100.89');
+    expect(rows()).toBe(STARTER_ROWS.replace('AED', 'QAR'));
+    expect(byId('amount-QAR')).toHaveTextContent('100.00');
+    expect(byId('unit-SAR')).toHaveTextContent('1 AED = 1.02 SAR');
+  }
+);
 
 test('a currency without a rate says so and cannot be the base', async () => {
   await launch({ snapshot: snapshotAt(NOW, { rates: { ...STAND_IN_RATES, GBP: undefined } }) });
@@ -116,7 +134,7 @@ test.each([
   await launch({ preferences: { theme } });
   await type('1');
   expect(byId('amount-AED')).toHaveStyle({ color: ink, fontFamily: 'IBMPlexSansArabic-SemiBold' });
-  expect(byId('unit-AED')).toHaveStyle({ fontSize: 12, marginStart: 'auto' });
+  expect(byId('unit-AED')).toHaveStyle({ fontSize: 12, flexGrow: 1 });
   expect(byId('base-amount')).toHaveStyle({ backgroundColor: accent, fontSize: 36 });
   expect(byId('key-5')).toHaveStyle({ backgroundColor: key, borderRadius: 12 });
   expect(byId('row-AED')).toHaveStyle({ marginStart: 16, paddingStart: 46, paddingEnd: 44 });

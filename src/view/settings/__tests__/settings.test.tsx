@@ -3,6 +3,7 @@ import { screen, within } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
 import { byId, launch, press, pull, wait, relaunch, rows, STARTER_ROWS } from '~/test-utils/app';
 import { land, swipe, tapRow, type } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
 import { stored } from '~/test-utils/disk';
 import { ticks } from '~/test-utils/nativeMocks';
 import { SettingsPage } from '..';
@@ -10,18 +11,21 @@ import { SettingsPage } from '..';
 const barIcons = () =>
   [StatusBar, NavigationBar].map((bar) => screen.UNSAFE_getByType(bar).props.style);
 
-test("check 12: Dark and red outlast a relaunch, and the system's bars follow", async () => {
-  await launch({}, '/settings');
-  expect(barIcons()).toEqual(['dark', 'dark']);
-  await press('theme-dark');
-  await press('accent-red');
-  await relaunch();
-  expect(barIcons()).toEqual(['light', 'light']);
-  await press('open-settings');
-  expect(byId('theme-dark')).toBeChecked();
-  expect(byId('accent-red')).toBeChecked();
-  expect(byId('accent-maroon')).not.toBeChecked();
-});
+testInBothLanguages(
+  "check 12: Dark and red outlast a relaunch, and the system's bars follow",
+  async () => {
+    await launch({}, '/settings');
+    expect(barIcons()).toEqual(['dark', 'dark']);
+    await press('theme-dark');
+    await press('accent-red');
+    await relaunch();
+    expect(barIcons()).toEqual(['light', 'light']);
+    await press('open-settings');
+    expect(byId('theme-dark')).toBeChecked();
+    expect(byId('accent-red')).toBeChecked();
+    expect(byId('accent-maroon')).not.toBeChecked();
+  }
+);
 
 test('with haptics off, nothing makes a haptic call', async () => {
   await launch({}, '/settings');

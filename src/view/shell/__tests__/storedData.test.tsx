@@ -49,6 +49,7 @@ test('records in format version 1 open whole', async () => {
     accent: 'teal',
     haptics: false,
     home: 'QAR',
+    language: 'system',
   });
   expect(byId('amount-INR')).toHaveTextContent('3,908.79');
   expect(byId('freshness')).toHaveTextContent('Updated 10 minutes ago');

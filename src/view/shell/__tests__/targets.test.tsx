@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
 import { launch } from '~/test-utils/app';
 import { swipe } from '~/test-utils/fingers';
-import { WINDOW } from '~/test-utils/phone';
+import { phone, WINDOW } from '~/test-utils/phone';
 
 const TARGET_ROLES = /^(button|link|radio|switch|searchbox)$/;
 
@@ -14,10 +14,15 @@ function leastHeight(view) {
 
 const isSmall = (view) => leastHeight(view) < 44 || StyleSheet.flatten(view.props.style).width < 44;
 
-describe.each([844, 568])('in a window %d points tall', (height) => {
+describe.each([
+  [844, 'en-QA'],
+  [568, 'en-QA'],
+  [568, 'ar-QA'],
+])('in a window %d points tall, in %s', (height, languageTag) => {
   test.each(['/', '/add', '/settings'])(
     "every target on %s is at least 44 of the phone's points",
     async (path) => {
+      phone.languageTag = languageTag;
       Dimensions.set({ window: { ...WINDOW, height } });
       await launch({}, path);
       if (path === '/') await swipe('AED');

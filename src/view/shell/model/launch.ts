@@ -3,8 +3,9 @@ import { useEffect, useState } from 'react';
 import { selectAfterAbsence } from '~/entity/converter';
 import { followNumberStyle } from '~/entity/preferences';
 import { loadLastReturn, loadSnapshot } from '~/entity/rates';
+import { getWords } from '~/shared/i18n';
 import { afterPaint } from '~/shared/lib/afterPaint';
-import { loadFonts } from '~/shared/lib/loadFonts';
+import { loadArabicFonts, loadFonts } from '~/shared/lib/loadFonts';
 import { followReduceMotion } from '~/shared/lib/motion';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
 import { startAutoRefresh } from '~/widget/refresh';
@@ -21,7 +22,12 @@ let reading: Promise<unknown> | undefined;
 /** Step 1. Whatever fails here has a default, and must not keep the numbers away. */
 export function beginLaunch() {
   void preventAutoHideAsync();
-  reading = Promise.allSettled([loadFonts(), loadUsersRecords(), loadSnapshot(), loadLastReturn()]);
+  reading = Promise.allSettled([
+    loadFonts(),
+    loadUsersRecords().then(() => getWords().language === 'ar' && loadArabicFonts()),
+    loadSnapshot(),
+    loadLastReturn(),
+  ]);
 }
 
 /** Step 3. No service depends on a screen or on another. Each returns the function that stops it. */

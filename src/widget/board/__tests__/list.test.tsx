@@ -15,6 +15,7 @@ import {
   wait,
 } from '~/test-utils/app';
 import { drag, holdRow, swipe } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken } from '~/test-utils/phone';
 
 async function runAction(testId, actionName) {
@@ -22,7 +23,7 @@ async function runAction(testId, actionName) {
   await wait();
 }
 
-test('check 9: a swiped row goes, and Undo puts it back where it was', async () => {
+testInBothLanguages('check 9: a swiped row goes, and Undo puts it back where it was', async () => {
   await launch();
   await swipe('EUR');
   expect(rows()).toBe(STARTER_ROWS.replace('EUR ', ''));
@@ -30,23 +31,29 @@ test('check 9: a swiped row goes, and Undo puts it back where it was', async () 
   expect(rows()).toBe(STARTER_ROWS);
 });
 
-test('check 10: a row dragged to the top is still there after a restart', async () => {
-  await launch();
-  await drag('GBP', -7 * 60);
-  await relaunch();
-  expect(rows()).toBe(`GBP ${STARTER_ROWS.replace('GBP ', '')}`);
-});
+testInBothLanguages(
+  'check 10: a row dragged to the top is still there after a restart',
+  async () => {
+    await launch();
+    await drag('GBP', -7 * 60);
+    await relaunch();
+    expect(rows()).toBe(`GBP ${STARTER_ROWS.replace('GBP ', '')}`);
+  }
+);
 
-test('check 11: a long press copies the number without grouping, and a toast confirms', async () => {
-  await launch();
-  await holdRow('INR');
-  expect(setStringAsync).toHaveBeenCalledWith('2639.71');
-  expect(toast()).toHaveTextContent(/Copied 2639.71/);
-  expect(byId('base-code')).toHaveTextContent('QAR');
-  fireEvent(byId('base'), 'longPress');
-  await wait();
-  expect(setStringAsync).toHaveBeenLastCalledWith('100');
-});
+testInBothLanguages(
+  'check 11: a long press copies the number without grouping, and a toast confirms',
+  async (say) => {
+    await launch();
+    await holdRow('INR');
+    expect(setStringAsync).toHaveBeenCalledWith('2639.71');
+    expect(toast()).toHaveTextContent(say(/Copied 2639.71/, /تم نسخ 2639.71/));
+    expect(byId('base-code')).toHaveTextContent('QAR');
+    fireEvent(byId('base'), 'longPress');
+    await wait();
+    expect(setStringAsync).toHaveBeenLastCalledWith('100');
+  }
+);
 
 test.each([
   ['declines', async () => false],

@@ -1,7 +1,15 @@
-import { amountIn, moveCurrency, removeCurrency, swapBase, useConverter } from '~/entity/converter';
-import { CURRENCIES, formatForClipboard, type CurrencyCode } from '~/entity/currency';
+import {
+  amountIn,
+  moveCurrency,
+  removeCurrency,
+  swapBase,
+  undoRemoval,
+  useConverter,
+} from '~/entity/converter';
+import { currencyName, formatForClipboard, type CurrencyCode } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
+import { getWords, type Translate } from '~/shared/i18n';
 import { clamp } from '~/shared/lib/clamp';
 import { copyText } from '~/shared/lib/copyText';
 import { announce, type SpokenAction } from '~/shared/lib/screenReader';
@@ -11,28 +19,36 @@ import { useRowTouch } from './useRowTouch';
 const reportFailure = (title: string, detail?: string) =>
   showToast({ icon: 'alert-circle-outline', title, detail });
 
+const nameOf = (code: CurrencyCode) => currencyName(code, getWords().language);
+
 export function swapRow(code: CurrencyCode) {
-  if (!getRates()[code]) return reportFailure(`There is no rate for ${code}`);
+  const { t } = getWords();
+  if (!getRates()[code]) return reportFailure(t('row.noRate', { code }));
   if (!swapBase(code, getRates())) return;
   hapticTick();
-  announce(`Converting from ${CURRENCIES[code].name}`);
+  announce(t('row.swapped', { name: nameOf(code) }));
 }
 
 export async function copyAmount(code: CurrencyCode) {
-  const amount = amountIn(code, useConverter.getState(), getRates());
-  if (amount === null) return reportFailure("Couldn't copy", `There is no rate for ${code}`);
+  const { t } = getWords();
+  const digits = amountIn(code, useConverter.getState(), getRates());
+  if (digits === null) return reportFailure(t('row.copyFailed'), t('row.noRate', { code }));
 
-  const text = formatForClipboard(amount, useNumberStyle.getState());
-  if (!(await copyText(text).catch(() => false))) {
-    return reportFailure("Couldn't copy", 'The clipboard is not available');
-  }
+  const amount = formatForClipboard(digits, useNumberStyle.getState());
+  if (!(await copyText(amount).catch(() => false)))
+    return reportFailure(t('row.copyFailed'), t('row.noClipboard'));
   hapticTick();
-  showToast({ icon: 'copy-outline', title: `Copied ${text}` });
+  showToast({ icon: 'copy-outline', title: t('row.copied', { amount }) });
 }
 
 export async function removeRow(code: CurrencyCode) {
   hapticTick();
-  if (await removeCurrency(code)) announce(`${CURRENCIES[code].name} removed. Undo is available`);
+  if (await removeCurrency(code))
+    announce(getWords().t('row.removedSpoken', { name: nameOf(code) }));
+}
+
+export async function restoreRow(code: CurrencyCode) {
+  if (await undoRemoval()) announce(getWords().t('row.restored', { name: nameOf(code) }));
 }
 
 async function nudgeRow(code: CurrencyCode, step: number) {
@@ -40,17 +56,18 @@ async function nudgeRow(code: CurrencyCode, step: number) {
   const position = clamp(list.indexOf(code) + step, 0, list.length - 1);
   const saving = moveCurrency(code, position);
   useRowTouch.setState({ focusCode: code });
-  if (await saving) announce(`${CURRENCIES[code].name} is ${position + 1} of ${list.length}`);
+  const place = { name: nameOf(code), position: position + 1, total: list.length };
+  if (await saving) announce(getWords().t('row.moved', place));
 }
 
-export const baseActions = (code: CurrencyCode): SpokenAction[] => [
-  { name: 'copy', label: 'Copy', run: () => copyAmount(code) },
+export const baseActions = (code: CurrencyCode, t: Translate): SpokenAction[] => [
+  { name: 'copy', label: t('row.copy'), run: () => copyAmount(code) },
 ];
 
 /** What the gestures do, for those who cannot make them. */
-export const rowActions = (code: CurrencyCode): SpokenAction[] => [
-  { name: 'remove', label: 'Remove', run: () => removeRow(code) },
-  { name: 'moveUp', label: 'Move up', run: () => nudgeRow(code, -1) },
-  { name: 'moveDown', label: 'Move down', run: () => nudgeRow(code, 1) },
-  ...baseActions(code),
+export const rowActions = (code: CurrencyCode, t: Translate): SpokenAction[] => [
+  { name: 'remove', label: t('row.remove'), run: () => removeRow(code) },
+  { name: 'moveUp', label: t('row.moveUp'), run: () => nudgeRow(code, -1) },
+  { name: 'moveDown', label: t('row.moveDown'), run: () => nudgeRow(code, 1) },
+  ...baseActions(code, t),
 ];

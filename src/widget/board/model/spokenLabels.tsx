@@ -1,5 +1,6 @@
 import { createContext, use, useDeferredValue, type PropsWithChildren } from 'react';
-import { CURRENCIES, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { currencyName, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import {
   showAmount,
   showHomeAmount,
@@ -17,18 +18,33 @@ export function SpokenLabels({ children }: PropsWithChildren) {
 
 export function useRowLabel(code: CurrencyCode) {
   const conversion = use(SpokenContext);
-  const { name } = CURRENCIES[code];
+  const { t, language } = useWords();
+  const name = currencyName(code, language);
   const amount = conversion && showAmount(code, conversion);
-  if (!conversion || amount === null) return `${name}, Rate unavailable`;
-  const unit = `1 ${CURRENCIES[conversion.baseCode].name} equals ${showUnitRate(code, conversion)}`;
-  return `${name}, ${speakAmount(amount, code)}, ${unit}`;
+  if (!conversion || amount === null) return name + t('app.comma') + t('row.unavailable');
+  return t('row.spoken', {
+    name,
+    amount: speakAmount(amount, code, language),
+    base: currencyName(conversion.baseCode, language),
+    rate: showUnitRate(code, conversion) ?? '',
+  });
 }
 
 export function useCardLabel() {
   const conversion = use(SpokenContext);
+  const { t, language } = useWords();
   if (!conversion) return undefined;
   const { baseCode, homeCode } = conversion;
-  const from = `From ${CURRENCIES[baseCode].name}, ${speakAmount(showAmount(baseCode, conversion) ?? '', baseCode)}`;
-  const homeAmount = showHomeAmount(conversion);
-  return homeAmount === null ? from : `${from}, equals ${homeAmount} ${homeCode}`;
+  const from = t('card.spoken', {
+    name: currencyName(baseCode, language),
+    amount: speakAmount(showAmount(baseCode, conversion) ?? '', baseCode, language),
+  });
+  const amount = showHomeAmount(conversion);
+  if (amount === null) return from;
+  return t('card.spokenHome', {
+    from,
+    amount,
+    code: homeCode,
+    name: currencyName(homeCode, language),
+  });
 }

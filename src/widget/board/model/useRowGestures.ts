@@ -4,6 +4,7 @@ import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MINUTE } from '~/shared/consts/time';
+import { useWords } from '~/shared/i18n';
 import { onPresenceChange } from '~/shared/lib/appState';
 import { TAP_SLOP } from '~/shared/lib/strayTouch';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
@@ -26,6 +27,7 @@ const KEYBOARD = PointerType.KEY;
 export function useRowGestures() {
   const flashList = useFlashListContext<number>();
   const { listWidth } = useWindowLayout();
+  const isRtl = useWords((words) => words.isRtl);
   const landedAt = useSharedValue({ x: 0, y: 0 });
   const travel = useSharedValue(0);
   const touch = useMemo(
@@ -44,6 +46,10 @@ export function useRowGestures() {
   return useMemo(() => {
     const { land, ignore, unpress, tap, hold, lift, endSwipe, endDrag } = touch;
 
+    // The handle is at a row's end, and a swipe removes towards its start.
+    const towardsStart = isRtl ? 1 : -1;
+    const handleLeft = isRtl ? 0 : listWidth - HANDLE_WIDTH;
+
     const tapping = Gesture.Tap()
       .withTestId('row-tap')
       .maxDistance(TAP_SLOP)
@@ -54,7 +60,12 @@ export function useRowGestures() {
         travel.set(0);
         // Enter presses the row that has the focus, which may not be the one at this point.
         if (pointerType === KEYBOARD) scheduleOnRN(ignore);
-        else scheduleOnRN(land, { spot, depth: y, isOnHandle: x >= listWidth - HANDLE_WIDTH });
+        else
+          scheduleOnRN(land, {
+            spot,
+            depth: y,
+            isOnHandle: x >= handleLeft && x <= handleLeft + HANDLE_WIDTH,
+          });
       })
       .onEnd((_, isTap) => {
         if (isTap) scheduleOnRN(tap);
@@ -69,14 +80,16 @@ export function useRowGestures() {
     const swiping = Gesture.Pan()
       .withTestId('row-swipe')
       .maxPointers(1)
-      .activeOffsetX(-TAP_SLOP)
-      .failOffsetX(TAP_SLOP)
+      .activeOffsetX(towardsStart * TAP_SLOP)
+      .failOffsetX(-towardsStart * TAP_SLOP)
       .failOffsetY([-TAP_SLOP, TAP_SLOP])
       .onStart(() => scheduleOnRN(lift, 'swipe'))
-      .onUpdate(({ absoluteX }) => travel.set(Math.min(absoluteX - landedAt.get().x, 0)))
+      .onUpdate(({ absoluteX }) =>
+        travel.set(towardsStart * Math.max(towardsStart * (absoluteX - landedAt.get().x), 0))
+      )
       .onFinalize(({ absoluteX, velocityX }, isReleased) => {
-        const distance = landedAt.get().x - absoluteX;
-        const reach = distance + Math.min(-velocityX * COAST, distance);
+        const distance = towardsStart * (absoluteX - landedAt.get().x);
+        const reach = distance + Math.min(towardsStart * velocityX * COAST, distance);
         scheduleOnRN(endSwipe, isReleased && reach > REMOVE_DISTANCE);
       });
 
@@ -84,7 +97,7 @@ export function useRowGestures() {
     const dragging = Gesture.Pan()
       .withTestId('row-drag')
       .maxPointers(1)
-      .hitSlop({ right: 0, width: HANDLE_WIDTH })
+      .hitSlop(isRtl ? { left: 0, width: HANDLE_WIDTH } : { right: 0, width: HANDLE_WIDTH })
       .activeOffsetY([-LIFT_DISTANCE, LIFT_DISTANCE])
       .failOffsetX([-TAP_SLOP, TAP_SLOP])
       .onStart(() => scheduleOnRN(lift, 'drag'))
@@ -92,5 +105,5 @@ export function useRowGestures() {
       .onFinalize((_, isDropped) => scheduleOnRN(endDrag, isDropped));
 
     return Gesture.Race(tapping, holding, swiping, dragging);
-  }, [touch, landedAt, travel, listWidth]);
+  }, [touch, landedAt, travel, listWidth, isRtl]);
 }

@@ -1,10 +1,11 @@
 import {
-  CURRENCIES,
+  currencyName,
   CURRENCY_CODES,
   REGIONS,
   type CurrencyCode,
   type Region,
 } from '~/entity/currency';
+import type { Language } from '~/shared/i18n';
 
 export type Heading = Region | 'taken';
 
@@ -12,10 +13,13 @@ const regions = Object.keys(REGIONS) as Region[];
 const inRegion = (region: Region): readonly CurrencyCode[] => REGIONS[region];
 
 /** All 60 under their regions and by name, with those that cannot be picked last. */
-export function browseItems(taken: readonly CurrencyCode[]): (Heading | CurrencyCode)[] {
-  const { compare } = new Intl.Collator('en');
+export function browseItems(
+  taken: readonly CurrencyCode[],
+  language: Language
+): (Heading | CurrencyCode)[] {
+  const { compare } = new Intl.Collator(language);
   const byName = [...CURRENCY_CODES].sort((first, second) =>
-    compare(CURRENCIES[first].name, CURRENCIES[second].name)
+    compare(currencyName(first, language), currencyName(second, language))
   );
   const headingOf = (code: CurrencyCode) =>
     taken.includes(code) ? 'taken' : regions.find((region) => inRegion(region).includes(code));

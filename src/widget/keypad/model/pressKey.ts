@@ -8,6 +8,7 @@ import {
 } from '~/entity/converter';
 import { formatAmount } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
+import { getWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/screenReader';
 import { showToast } from '~/shared/lib/toasts';
 
@@ -22,15 +23,21 @@ export interface AmountField {
   speak: (text: string) => string;
 }
 
-const LIMITS: Record<Refusal, (field: AmountField) => string> = {
-  wholeDigits: () => `An amount takes up to ${MAX_WHOLE_DIGITS} digits`,
-  decimals: ({ name, decimals }) => `${name} has ${decimals || 'no'} decimals`,
-  secondDecimalSign: () => 'The amount already has a decimal sign',
-};
+function limitOf(refusal: Refusal, { name, decimals }: AmountField) {
+  const { t } = getWords();
+  if (refusal === 'wholeDigits') return t('key.wholeDigits', { limit: MAX_WHOLE_DIGITS });
+  if (refusal === 'secondDecimalSign') return t('key.secondSign');
+  return decimals === 0
+    ? t('key.noDecimals', { name })
+    : t('key.decimals', { name, count: decimals });
+}
 
-function priceHint(price: string) {
+function priceHint(digits: string) {
   const style = useNumberStyle.getState();
-  return `For ${formatAmount(price, style)}, leave out the ${style.decimalSeparator === ',' ? 'comma' : 'point'}`;
+  const price = formatAmount(digits, style);
+  return getWords().t(style.decimalSeparator === ',' ? 'key.leaveOutComma' : 'key.leaveOutPoint', {
+    price,
+  });
 }
 
 /** Returns the function that takes the key back, unless a limit refused it. */
@@ -42,7 +49,7 @@ export function pressKey(key: AmountKey, field: AmountField) {
     const price = edit.refusal === 'decimals' ? groupedPrice(amountText, key) : null;
     showToast({
       icon: 'information-circle-outline',
-      title: LIMITS[edit.refusal](field),
+      title: limitOf(edit.refusal, field),
       detail: price && priceHint(price),
     });
     return undefined;

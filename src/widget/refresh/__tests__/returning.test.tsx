@@ -16,6 +16,7 @@ import {
   wait,
 } from '~/test-utils/app';
 import { type } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
 import { NOW, shiftClock } from '~/test-utils/clock';
 import { stored } from '~/test-utils/disk';
 import { runBackgroundTask } from '~/test-utils/nativeMocks';
@@ -25,24 +26,31 @@ import { standIn } from '~/test-utils/provider';
 const [OLD_EUROS, NEW_EUROS] = ['25.00', '24.18'];
 const OFFLINE = 'Offline — showing saved rates';
 
-test('check 6: a return after two hours makes one request, and the label reads "just now"', async () => {
-  await launch();
-  await returnAfter(2 * HOUR);
-  expect(standIn.calls).toBe(1);
-  expect(byId('freshness')).toHaveTextContent('Updated just now');
-  expect(byId('amount-EUR')).toHaveTextContent(NEW_EUROS);
-  expect(toast()).toBeNull();
-  expect(spoken()).toEqual(['Rates updated']);
-});
+testInBothLanguages(
+  'check 6: a return after two hours makes one request, and the label reads "just now"',
+  async (say) => {
+    await launch();
+    await returnAfter(2 * HOUR);
+    expect(standIn.calls).toBe(1);
+    expect(byId('freshness')).toHaveTextContent(say('Updated just now', 'تم التحديث الآن'));
+    expect(byId('amount-EUR')).toHaveTextContent(NEW_EUROS);
+    expect(toast()).toBeNull();
+    expect(spoken()).toEqual([say('Rates updated', 'تم تحديث الأسعار')]);
+  }
+);
 
-test('check 7: a pull with the provider unreachable says so and changes no number', async () => {
-  await launch();
-  standIn.answerWith(noAnswer);
-  await pull();
-  expect(toast()).toHaveTextContent(new RegExp(OFFLINE));
-  expect(spoken()).toEqual([OFFLINE]);
-  expect(byId('amount-EUR')).toHaveTextContent(OLD_EUROS);
-});
+testInBothLanguages(
+  'check 7: a pull with the provider unreachable says so and changes no number',
+  async (say) => {
+    await launch();
+    standIn.answerWith(noAnswer);
+    await pull();
+    const offline = say(OFFLINE, 'لا يوجد اتصال — تُعرض الأسعار المحفوظة');
+    expect(toast()).toHaveTextContent(new RegExp(offline));
+    expect(spoken()).toEqual([offline]);
+    expect(byId('amount-EUR')).toHaveTextContent(OLD_EUROS);
+  }
+);
 
 test('a pull shows its spinner until the answer lands, over the rows', async () => {
   await launch();
@@ -55,11 +63,14 @@ test('a pull shows its spinner until the answer lands, over the rows', async () 
   expect(isSpinning()).toBe(false);
 });
 
-test('check 8: rates from 30 hours ago show the warning offline', async () => {
+testInBothLanguages('check 8: rates from 30 hours ago show the warning offline', async (say) => {
   phone.isConnected = false;
   await launch({ snapshot: snapshotAt(NOW - 30 * HOUR) });
-  expect(byId('freshness')).toHaveTextContent('Rates may be out of dateRates from 30 hours ago');
-  expect(screen.getByText('Rates may be out of date')).toHaveStyle({ color: '#8A5A00' });
+  const warning = say('Rates may be out of date', 'قد تكون الأسعار قديمة');
+  expect(byId('freshness')).toHaveTextContent(
+    warning + say('Rates from 30 hours ago', 'أسعار صدرت قبل 30 ساعة')
+  );
+  expect(screen.getByText(warning)).toHaveStyle({ color: '#8A5A00' });
   expect(standIn.calls).toBe(0);
 });
 

@@ -5,25 +5,19 @@ import {
   type RefreshFailure,
   type RefreshOutcome,
 } from '~/entity/rates';
+import { getWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/screenReader';
 import { showToast, type ToastMessage } from '~/shared/lib/toasts';
 
-const CAUSES = {
-  timeout: 'The rates service took too long',
-  rateLimited: 'The rates service is busy',
-  server: 'The rates service has a problem',
-  invalid: 'The answer was not valid rates',
-  older: 'The answer was older than the rates you have',
-};
-
 function messageFor(failure: RefreshFailure): ToastMessage {
+  const { t } = getWords();
   if (failure.cause === 'noConnection' || failure.cause === 'noAnswer') {
-    return { icon: 'cloud-offline-outline', title: 'Offline — showing saved rates' };
+    return { icon: 'cloud-offline-outline', title: t('refresh.offline') };
   }
-  const error = { icon: 'alert-circle-outline', title: "Couldn't update rates" } as const;
-  if (failure.cause !== 'missingRates') return { ...error, detail: CAUSES[failure.cause] };
-  const missing = `No valid rate for ${failure.codes.join(', ')}`;
-  const cure = `Remove ${failure.codes.length === 1 ? 'it' : 'them'} from your list to update the rest`;
+  const error = { icon: 'alert-circle-outline', title: t('refresh.failed') } as const;
+  if (failure.cause !== 'missingRates') return { ...error, detail: t(`refresh.${failure.cause}`) };
+  const missing = t('refresh.missingRates', { codes: failure.codes.join(t('app.comma')) });
+  const cure = t('refresh.cure', { count: failure.codes.length });
   return { ...error, detail: failure.isCuredByRemoval ? `${missing}. ${cure}` : missing };
 }
 
@@ -32,7 +26,7 @@ export function reportOutcome({ failure, asker }: RefreshOutcome) {
   const isPull = asker === 'pull';
   if (!failure) {
     updateLastReturn({ toldFailure: null });
-    const title = 'Rates updated';
+    const title = getWords().t('refresh.done');
     return isPull ? showToast({ icon: 'checkmark-circle-outline', title }) : announce(title);
   }
 

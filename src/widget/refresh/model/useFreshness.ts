@@ -8,6 +8,7 @@ import {
   useRates,
   useRefresh,
 } from '~/entity/rates';
+import { useWords } from '~/shared/i18n';
 import { isOnScreen, onPresenceChange } from '~/shared/lib/appState';
 
 /** The rates' freshness, kept true to the clock by a timer that runs only on screen. */
@@ -40,22 +41,29 @@ function useFreshness() {
 
 /** The rates' date as published, in UTC: west of Greenwich the local date would be a day early. */
 export function useRatesDate() {
-  const moment = useRates(({ snapshot }) => publishedAt(snapshot));
-  return new Date(moment).toUTCString().replace(/^\w+, 0?| [\d:]+ GMT$/g, '');
+  const date = new Date(useRates(({ snapshot }) => publishedAt(snapshot)));
+  const month = useWords().t('age.months').split(' ')[date.getUTCMonth()];
+  return `${date.getUTCDate()} ${month} ${date.getUTCFullYear()}`;
 }
-
-const WARNING = 'Rates may be out of date';
 
 /** The label's two lines. */
 export function useFreshnessWords() {
+  const { t } = useWords();
   const { kind, isStale, count, unit } = useFreshness();
   const isOffline = useRefresh(({ outcome }) => isOfflineFailure(outcome?.failure));
-  const builtIn = `Built-in rates from ${useRatesDate()}`;
-  const age = count === 0 ? 'just now' : `${count} ${unit}${count === 1 ? '' : 's'} ago`;
+  const date = useRatesDate();
+  const age = () => t(`age.${unit}`, { count });
 
-  if (kind === 'updated')
-    return { isStale, headline: `Updated ${age}`, detail: isOffline ? 'Offline' : null };
-  if (!isStale) return { isStale, headline: builtIn, detail: null };
-  const details = { builtIn, old: `Rates from ${age}`, ageUnknown: "Check this phone's date" };
-  return { isStale, headline: WARNING, detail: details[kind] };
+  const line = {
+    updated: () => (count === 0 ? t('age.justNow') : t('age.updated', { age: age() })),
+    old: () => t('age.old', { age: age() }),
+    builtIn: () => t('age.builtIn', { date }),
+    ageUnknown: () => t('age.unknown'),
+  }[kind]();
+  if (isStale) return { isStale, headline: t('age.warning'), detail: line };
+  return {
+    isStale,
+    headline: line,
+    detail: kind === 'updated' && isOffline ? t('age.offline') : null,
+  };
 }

@@ -68,6 +68,7 @@ test.each([
 });
 
 test('one unit is not spoken as a plural', () => {
-  expect(speakAmount('8.274', 'KWD')).toBe('8.274 dinars');
-  expect(speakAmount('1', 'QAR')).toBe('1 Qatari riyal');
+  expect(speakAmount('8.274', 'KWD', 'en')).toBe('8.274 dinars');
+  expect(speakAmount('1', 'QAR', 'en')).toBe('1 Qatari riyal');
+  expect(speakAmount('8.274', 'KWD', 'ar')).toBe('8.274 دينار كويتي');
 });

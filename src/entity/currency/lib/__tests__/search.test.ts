@@ -1,8 +1,10 @@
+import { runInNewContext } from 'node:vm';
 import { CURRENCIES, CURRENCY_CODES } from '../../model/catalogue';
+import { currencyName } from '../format';
 import { searchCurrencies } from '../search';
 
 // Node's own copy of the countries' names, which the app's file does not come from.
-const { DisplayNames } = require('node:vm').runInNewContext('Intl');
+const { DisplayNames } = runInNewContext('Intl');
 
 test.each([
   [' PESO ', ['PHP', 'MXN']],
@@ -25,19 +27,21 @@ test.each(
   Object.entries({
     PHP: ['Philippines', 'philippine pesos', '₱', 'pesos filipino', 'phil'],
     NPR: ['Nepali', 'nepal rupee', 'rupee nepal'],
-    TRY: ['Turkey', 'TÜRKİYE', 'LİRA', 'tl'],
+    TRY: ['ليرة', 'ليره', 'Turkey', 'TÜRKİYE', 'LİRA', 'tl'],
     THB: ['Thailand'],
     LBP: ['Lebanon'],
-    SAR: ['Saudi Arabia', 'saudiarabia', 'sar', 'KSA'],
+    SAR: ['السعوديه', 'Saudi Arabia', 'saudiarabia', 'sar', 'KSA'],
     CNY: ['China', 'rmb'],
     GBP: ['UK', 'U.K.', 'sterling', '£', 'england'],
     USD: ['USA', '$', 'dollar', 'u s d', 'Ecuador'],
     AED: ['Dubai', 'Emirates', 'U.A.E', 'abudhabi', 'Dhs'],
-    EUR: ['Germany', 'Spain', '€'],
+    EUR: ['ألمانيا', 'المانيا', 'Germany', 'Spain', '€'],
     CHF: ['Switzerland'],
     OMR: ['omani riyal'],
     RUB: ['ruble', 'roubles'],
-    QAR: ['QR', 'q.r.', 'riyal'],
+    JOD: ['الأردن', 'الاردن', 'اردن', 'الأُرْدُنّ'],
+    KWD: ['الكويت', 'كويــت', 'د.ك', 'الدينار الكويتي'],
+    QAR: ['قطر', 'ريال قطري', 'ريال قطرى', 'QR', 'q.r.', 'riyal'],
     BAM: ['Bosnia and Herzegovina'],
     BRL: ['reais', 'R$'],
     LKR: ['srilanka'],
@@ -49,7 +53,7 @@ test.each(
 const missedBy = (queryFor) =>
   CURRENCY_CODES.filter((code) => searchCurrencies(queryFor(code))[0] !== code);
 
-test.each(['en'])("each of the 60 is found first by its country's name in %s", (language) => {
+test.each(['en', 'ar'])("each of the 60 is found first by its country's name in %s", (language) => {
   const countries = new DisplayNames(language, { type: 'region' });
   expect(missedBy((code) => countries.of(code.slice(0, 2)))).toEqual([]);
 });
@@ -57,4 +61,5 @@ test.each(['en'])("each of the 60 is found first by its country's name in %s", (
 test('each of the 60 is found first by its code and by its name', () => {
   expect(missedBy((code) => code.toLowerCase())).toEqual([]);
   expect(missedBy((code) => CURRENCIES[code].name)).toEqual([]);
+  expect(missedBy((code) => currencyName(code, 'ar'))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { setAmount, useConverter } from '~/entity/converter';
 import { CURRENCIES, speakAmount } from '~/entity/currency';
+import { getWords } from '~/shared/i18n';
 import { Keypad, type AmountField } from '~/widget/keypad';
 
 function getBaseField(): AmountField {
@@ -9,7 +10,7 @@ function getBaseField(): AmountField {
     decimals: CURRENCIES[baseCode].decimals,
     read: useConverter.getState,
     write: setAmount,
-    speak: (text) => speakAmount(text, baseCode),
+    speak: (text) => speakAmount(text, baseCode, getWords().language),
   };
 }
 

@@ -2,21 +2,26 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, usePreferences } from '~/entity/preferences';
 import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
+import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Icon } from '~/shared/ui';
 import { Choice } from '../Choice';
 
 export function AccentPicker() {
+  const { t } = useWords();
   const chosen = usePreferences((state) => state.accent);
   const { isCrowded } = useWindowLayout();
   return (
-    <View role="radiogroup" aria-label="Accent" className="flex-row flex-wrap gap-y-2">
+    <View
+      role="radiogroup"
+      aria-label={t('settings.accent')}
+      className="flex-row flex-wrap gap-y-2">
       {ACCENT_IDS.map((accent) => (
         <Choice
           key={accent}
           testID={`accent-${accent}`}
           role="radio"
-          aria-label={ACCENTS[accent].name}
+          aria-label={t(`accent.${accent}`)}
           isChosen={accent === chosen}
           className={clsx(
             'items-center gap-1 rounded active:opacity-70',
@@ -29,7 +34,7 @@ export function AccentPicker() {
             {accent === chosen && <Icon name="checkmark" tone="on-accent" />}
           </View>
           <AppText size="caption" tone={accent === chosen ? 'ink' : 'muted'}>
-            {ACCENTS[accent].name}
+            {t(`accent.${accent}`)}
           </AppText>
         </Choice>
       ))}

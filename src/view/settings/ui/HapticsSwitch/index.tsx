@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, hapticTick, usePreferences } from '~/entity/preferences';
+import { useWords } from '~/shared/i18n';
 import { AppText } from '~/shared/ui';
 import { Choice } from '../Choice';
 
 /** The whole row is the switch, as the system's own control is under 44 points tall. */
 export function HapticsSwitch() {
+  const { t } = useWords();
   const isOn = usePreferences((state) => state.haptics);
 
   function toggle() {
@@ -21,7 +23,7 @@ export function HapticsSwitch() {
       className="min-h-13 flex-row items-center gap-4 active:opacity-70"
       onPress={toggle}>
       <AppText isStrong className="flex-1">
-        Haptics
+        {t('settings.haptics')}
       </AppText>
       <View
         className={clsx(

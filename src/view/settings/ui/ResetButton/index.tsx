@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { resetList } from '~/entity/converter';
+import { useWords } from '~/shared/i18n';
 import { showToast } from '~/shared/lib/toasts';
 import { AppText, Button, Sheet } from '~/shared/ui';
 
 export function ResetButton() {
+  const { t } = useWords();
   const [isAsking, setIsAsking] = useState(false);
   const close = () => setIsAsking(false);
 
   async function reset() {
     close();
-    if (await resetList())
-      showToast({ icon: 'checkmark-circle-outline', title: 'List restored to defaults' });
+    if (await resetList()) showToast({ icon: 'checkmark-circle-outline', title: t('reset.done') });
   }
 
   return (
@@ -18,16 +19,21 @@ export function ResetButton() {
       <Button
         testID="reset"
         variant="neutral"
-        label="Reset list to defaults"
+        label={t('reset.button')}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <Sheet title="Reset your list?" onClose={close}>
-          <AppText tone="muted" className="pb-2 text-center">
-            The Gulf starter list replaces yours, with 100 QAR as the base. Your settings stay.
+        <Sheet title={t('reset.question')} onClose={close}>
+          <AppText tone="muted" align="center" className="pb-2">
+            {t('reset.detail')}
           </AppText>
-          <Button testID="reset-confirm" variant="danger" label="Reset" onPress={reset} />
-          <Button testID="reset-cancel" variant="neutral" label="Cancel" onPress={close} />
+          <Button
+            testID="reset-confirm"
+            variant="danger"
+            label={t('reset.confirm')}
+            onPress={reset}
+          />
+          <Button testID="reset-cancel" variant="neutral" label={t('app.cancel')} onPress={close} />
         </Sheet>
       )}
     </>

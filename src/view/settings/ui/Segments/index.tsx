@@ -38,7 +38,10 @@ export function Segments<Name extends keyof Preferences>({
             value === chosen ? 'bg-accent' : 'bg-surface'
           )}
           onPress={() => changePreferences({ [preference]: value })}>
-          <AppText tone={value === chosen ? 'on-accent' : 'ink'} isStrong={value === chosen}>
+          <AppText
+            tone={value === chosen ? 'on-accent' : 'ink'}
+            isStrong={value === chosen}
+            className="leading-arabic">
             {labelOf(value)}
           </AppText>
         </Choice>

@@ -2,7 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GCC_CODES } from '~/entity/currency';
-import { THEMES } from '~/entity/preferences';
+import { LANGUAGE_CHOICES, THEMES } from '~/entity/preferences';
+import { useWords } from '~/shared/i18n';
 import { AppText, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { RatesCredit } from '~/widget/refresh';
 import { AccentPicker } from '../AccentPicker';
@@ -10,15 +11,7 @@ import { HapticsSwitch } from '../HapticsSwitch';
 import { ResetButton } from '../ResetButton';
 import { Segments } from '../Segments';
 
-const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
-
-const GESTURES = [
-  'Tap a row to convert from that currency.',
-  'Hold a row to copy its amount.',
-  'Swipe a row left to remove it.',
-  'Drag the handle to reorder.',
-  'Pull the list down to refresh the rates.',
-];
+const GESTURES = ['tap', 'hold', 'swipe', 'drag', 'pull'] as const;
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
@@ -31,48 +24,58 @@ function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   );
 }
 
+const Note = ({ children }: { children: string }) => (
+  <AppText size="note" tone="muted">
+    {children}
+  </AppText>
+);
+
 export function SettingsPage() {
+  const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   return (
     <Screen>
-      <TitleBar title="Settings" />
+      <TitleBar title={t('settings.title')} />
       <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
         <View className="gap-5 p-4">
-          <Section title="Home currency">
-            <Segments preference="home" title="Home currency" values={GCC_CODES} labelOf={String} />
-            <AppText size="note" tone="muted">
-              Any other base also shows its amount in this currency.
-            </AppText>
-          </Section>
-          <Section title="Theme">
+          <Section title={t('settings.language')}>
             <Segments
-              preference="theme"
-              title="Theme"
-              values={THEMES}
-              labelOf={(theme) => THEME_LABELS[theme]}
+              preference="language"
+              title={t('settings.language')}
+              values={LANGUAGE_CHOICES}
+              labelOf={(choice) => t(`language.${choice}`)}
             />
           </Section>
-          <Section title="Accent">
+          <Section title={t('settings.home')}>
+            <Segments
+              preference="home"
+              title={t('settings.home')}
+              values={GCC_CODES}
+              labelOf={String}
+            />
+            <Note>{t('settings.homeDetail')}</Note>
+          </Section>
+          <Section title={t('settings.theme')}>
+            <Segments
+              preference="theme"
+              title={t('settings.theme')}
+              values={THEMES}
+              labelOf={(theme) => t(`theme.${theme}`)}
+            />
+          </Section>
+          <Section title={t('settings.accent')}>
             <AccentPicker />
           </Section>
           <HapticsSwitch />
           <ResetButton />
-          <Section title="How to use the list">
+          <Section title={t('help.title')}>
             {GESTURES.map((gesture) => (
-              <AppText key={gesture} size="note" tone="muted">
-                {gesture}
-              </AppText>
+              <Note key={gesture}>{t(`help.${gesture}`)}</Note>
             ))}
           </Section>
-          <Section title="About">
-            <AppText size="note" tone="muted">
-              No data is collected. Your list and settings stay on this device.
-            </AppText>
-            <AppText size="note" tone="muted">
-              Rates are daily mid-market rates from ExchangeRate-API, which an exchange house will
-              not match. Until the first download the app uses built-in rates from the free currency
-              data of Fawaz Ahmed (CC0).
-            </AppText>
+          <Section title={t('about.title')}>
+            <Note>{t('about.privacy')}</Note>
+            <Note>{t('about.rates')}</Note>
             <RatesCredit />
           </Section>
         </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTextScale } from '~/shared/lib/useTextScale';
 import { layoutFor, WindowLayoutContext } from '~/shared/lib/windowLayout';
 import { useLaunch } from '../../model/launch';
+import { AppDirection } from '../AppDirection';
 import { AppStack } from '../AppStack';
 import { AppTheme } from '../AppTheme';
 
@@ -24,7 +25,9 @@ export function AppShell() {
     <GestureHandlerRootView>
       <WindowLayoutContext value={layout}>
         <AppTheme>
-          <AppStack />
+          <AppDirection>
+            <AppStack />
+          </AppDirection>
         </AppTheme>
       </WindowLayoutContext>
     </GestureHandlerRootView>

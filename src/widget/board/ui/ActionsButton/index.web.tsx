@@ -1,25 +1,27 @@
 import { useState } from 'react';
-import { CURRENCIES } from '~/entity/currency';
+import { currencyName } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { Button, Sheet } from '~/shared/ui';
 import type { ActionsButtonProps } from '.';
 
 /** A browser has no screen-reader actions, so they sit behind a button that pointers pass through. */
 export function ActionsButton({ code, getActions }: ActionsButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const { name } = CURRENCIES[code];
+  const { t, language } = useWords();
+  const name = currencyName(code, language);
   const close = () => setIsOpen(false);
   return (
     <>
       <button
         type="button"
-        aria-label={`Actions for ${name}`}
+        aria-label={t('row.actions', { name })}
         aria-haspopup="dialog"
         className="pointer-events-none absolute inset-y-0 end-0 w-11 rounded -outline-offset-2"
         onClick={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={name} onClose={close}>
-          {getActions(code).map(({ label, run }) => (
+          {getActions(code, t).map(({ label, run }) => (
             <Button
               key={label}
               label={label}

@@ -2,6 +2,7 @@ import { type PropsWithChildren, type RefObject } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { selectAmount } from '~/entity/converter';
+import { useWords } from '~/shared/i18n';
 import { actionProps } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Touchable } from '~/shared/ui';
@@ -17,12 +18,13 @@ import { CardContent } from '../CardContent';
 /** It stands apart so that a key or a swap redraws none of its children. */
 function SpokenCard({ children }: PropsWithChildren) {
   const code = useBaseCode();
+  const { t } = useWords();
   return (
     <>
       <Touchable
         testID="base"
         aria-label={useCardLabel()}
-        {...actionProps(baseActions(code))}
+        {...actionProps(baseActions(code, t))}
         className="rounded-lg active:opacity-90"
         onPress={selectAmount}
         onLongPress={() => copyAmount(code)}>

@@ -3,7 +3,8 @@ import { memo, use } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
-import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
+import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Flag, NumberText, PinnedText } from '~/shared/ui';
 import { fitCard, measureCard } from '../../lib/fitCard';
@@ -15,7 +16,7 @@ function useCardFit() {
   const { baseCode, homeCode } = conversion;
   const [amount, homeAmount] = [showAmount(baseCode, conversion) ?? '', showHomeAmount(conversion)];
   const text = {
-    name: CURRENCIES[baseCode].name,
+    name: currencyName(baseCode, useWords().language),
     amount,
     homeLine: homeAmount && `= ${homeAmount} ${homeCode}`,
   };
@@ -29,14 +30,14 @@ interface LabelProps {
 }
 
 const Label = memo(function Label({ code, hasFlag, hasName }: LabelProps) {
-  const { name, flag } = CURRENCIES[code];
+  const { language } = useWords();
   const { nameSize } = measureCard(useWindowLayout());
   return (
     <>
       {/* On a plate, as a flag may be of the card's own colour. */}
       {hasFlag && (
         <View className="me-2 size-11 items-center justify-center rounded bg-flag-plate">
-          <Flag emoji={flag} />
+          <Flag emoji={CURRENCIES[code].flag} />
         </View>
       )}
       <View className="flex-1 items-start">
@@ -45,7 +46,7 @@ const Label = memo(function Label({ code, hasFlag, hasName }: LabelProps) {
         </PinnedText>
         {hasName && (
           <PinnedText testID="base-name" size={nameSize} tone="on-accent-muted">
-            {name}
+            {currencyName(code, language)}
           </PinnedText>
         )}
       </View>
@@ -60,6 +61,7 @@ function FittedLabel() {
 
 function CardAmounts() {
   const { amount, amountSize, homeAmount, homeCode, homeSize } = useCardFit();
+  const { isRtl } = useWords();
   const isSelected = useConverter((state) => state.isSelected);
   return (
     <>
@@ -77,7 +79,7 @@ function CardAmounts() {
           fontSize={homeSize}
           prefix="= "
           suffix={` ${homeCode}`}
-          className="me-2 self-end">
+          className={clsx('self-end', isRtl ? 'ml-2' : 'mr-2')}>
           {homeAmount}
         </NumberText>
       )}

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { afterPaint } from '~/shared/lib/afterPaint';
 import { buttonProps, moveFocusTo } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
@@ -27,7 +28,8 @@ function useFollowingFocus(code: CurrencyCode) {
 
 /** The row as a screen reader meets it. It stands apart so that a key redraws none of its children. */
 function SpokenRow({ code, children }: PropsWithChildren<{ code: CurrencyCode }>) {
-  const button = useMemo(() => buttonProps(() => swapRow(code), rowActions(code)), [code]);
+  const { t } = useWords();
+  const button = useMemo(() => buttonProps(() => swapRow(code), rowActions(code, t)), [code, t]);
   return (
     <View
       ref={useFollowingFocus(code)}

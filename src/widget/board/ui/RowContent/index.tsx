@@ -2,7 +2,8 @@ import { clsx } from 'clsx';
 import { use } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
+import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { useWindowLayout, type WindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Flag, Icon, NumberText } from '~/shared/ui';
 import { fitRowAmount, fitUnitLine, rowsHaveFlags } from '../../lib/fitRow';
@@ -33,11 +34,12 @@ function Amount({ code, testID }: NumberProps) {
 
 function UnitLine({ code, testID }: NumberProps) {
   const [pricing, layout] = [usePricing(), useWindowLayout()];
+  const { t } = useWords();
   const rate = showUnitRate(code, pricing);
   if (rate === null) {
     return (
-      <AppText testID={testID} size="caption" tone="muted" className="ms-auto shrink">
-        Rate unavailable
+      <AppText testID={testID} size="caption" tone="muted" align="end" className="shrink grow">
+        {t('row.unavailable')}
       </AppText>
     );
   }
@@ -47,7 +49,7 @@ function UnitLine({ code, testID }: NumberProps) {
       testID={testID}
       tone="muted"
       isStrong={false}
-      className="ms-auto"
+      className="grow"
       {...fitUnitLine(text, layout)}>
       {text}
     </NumberText>
@@ -56,24 +58,24 @@ function UnitLine({ code, testID }: NumberProps) {
 
 const HANDLE_ICON = <Icon name="reorder-two-outline" size="medium" tone="outline" />;
 
-const AT_LINE_END = { marginStart: 'auto' } as const;
-
 /** The lifted row is a copy, which carries no test ids. */
 export function RowContent({ code, isCopy }: { code: CurrencyCode; isCopy?: boolean }) {
-  const { name, flag } = CURRENCIES[code];
+  const { language } = useWords();
   const idOf = (part: string) => (isCopy ? undefined : `${part}-${code}`);
   return (
     <>
-      {rowsHaveFlags(useWindowLayout()) && <Flag emoji={flag} className="absolute start-0" />}
-      <View className="flex-row flex-wrap items-center">
+      {rowsHaveFlags(useWindowLayout()) && (
+        <Flag emoji={CURRENCIES[code].flag} className="absolute start-0" />
+      )}
+      <View className="flex-row flex-wrap items-center justify-between">
         <AppText isStrong>{code}</AppText>
-        <Animated.View style={[AT_LINE_END, use(NumberFadeContext)]}>
+        <Animated.View style={use(NumberFadeContext)}>
           <Amount code={code} testID={idOf('amount')} />
         </Animated.View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <AppText size="caption" tone="muted" className="shrink">
-          {name}
+          {currencyName(code, language)}
         </AppText>
         <UnitLine code={code} testID={idOf('unit')} />
       </View>

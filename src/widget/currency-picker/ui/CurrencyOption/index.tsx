@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { CURRENCIES, type CurrencyCode } from '~/entity/currency';
+import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { AppText, Flag, Icon, Touchable } from '~/shared/ui';
 
 interface CurrencyOptionProps {
@@ -10,17 +11,18 @@ interface CurrencyOptionProps {
 }
 
 export function CurrencyOption({ code, takenAs, onPick }: CurrencyOptionProps) {
-  const { name, flag } = CURRENCIES[code];
+  const { t, language } = useWords();
+  const name = currencyName(code, language);
   return (
     <Touchable
       testID={`option-${code}`}
-      aria-label={[name, code, takenAs].filter(Boolean).join(', ')}
+      aria-label={[name, code, takenAs].filter(Boolean).join(t('app.comma'))}
       disabled={takenAs !== null}
       className="ps-4 active:bg-surface"
       onPress={() => onPick(code)}>
       <View className="min-h-14 flex-row items-center gap-2.5 border-b border-line py-1.5 pe-4">
-        <Flag emoji={flag} />
-        <View className="flex-1 items-start">
+        <Flag emoji={CURRENCIES[code].flag} />
+        <View className="flex-1">
           <AppText tone={takenAs ? 'muted' : 'ink'} isStrong>
             {name}
           </AppText>

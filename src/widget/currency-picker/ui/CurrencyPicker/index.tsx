@@ -3,31 +3,22 @@ import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isCurrencyCode, searchCurrencies, type CurrencyCode } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/screenReader';
 import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { browseItems, type Heading } from '../../lib/browseItems';
 import { CurrencyOption } from '../CurrencyOption';
 import { SearchField } from '../SearchField';
 
-const NO_MATCH = 'No currency matches';
-
-const REGION_NAMES = {
-  gulf: 'The Gulf',
-  middleEast: 'Middle East and North Africa',
-  asia: 'Asia and the Pacific',
-  europe: 'Europe and the Caucasus',
-  africa: 'Africa',
-  americas: 'The Americas',
-};
-
 function NoMatch() {
+  const { t } = useWords();
   return (
     <View className="gap-1 px-6 py-8">
-      <AppText isStrong className="text-center">
-        {NO_MATCH}
+      <AppText isStrong align="center">
+        {t('picker.noMatch')}
       </AppText>
-      <AppText size="note" tone="muted" className="text-center">
-        Try a country such as India, or a code such as PHP.
+      <AppText size="note" tone="muted" align="center">
+        {t('picker.noMatchDetail')}
       </AppText>
     </View>
   );
@@ -46,14 +37,15 @@ interface CurrencyPickerProps {
 
 /** A whole screen on which to find one of the 60. */
 export function CurrencyPicker({ title, taken, takenAs, onPick, onClose }: CurrencyPickerProps) {
+  const { t, language } = useWords();
   const [matches, setMatches] = useState<Item[] | null>(null);
-  const everyItem = useMemo(() => browseItems(taken), [taken]);
+  const everyItem = useMemo(() => browseItems(taken, language), [taken, language]);
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
 
   function search(query: string) {
     const found = query.trim() === '' ? null : searchCurrencies(query);
-    if (found?.length === 0 && matches?.length !== 0) announce(NO_MATCH);
+    if (found?.length === 0 && matches?.length !== 0) announce(t('picker.noMatch'));
     setMatches(found);
     listRef.current?.scrollToTop();
   }
@@ -69,7 +61,7 @@ export function CurrencyPicker({ title, taken, takenAs, onPick, onClose }: Curre
         tone="accent-ink"
         isStrong
         className="px-4 pb-1 pt-4">
-        {item === 'taken' ? takenAs : REGION_NAMES[item]}
+        {item === 'taken' ? takenAs : t(`region.${item}`)}
       </AppText>
     );
 

@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { TextInput, View } from 'react-native';
 import { useScheme } from '~/entity/preferences';
+import { useWords } from '~/shared/i18n';
 import { Icon, usePalette } from '~/shared/ui';
 
 /** Well past the longest name. */
@@ -11,6 +13,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ onSearch, onEscape }: SearchFieldProps) {
+  const { t, isRtl } = useWords();
   const palette = usePalette();
   const scheme = useScheme();
   return (
@@ -18,11 +21,15 @@ export function SearchField({ onSearch, onEscape }: SearchFieldProps) {
       <TextInput
         testID="search"
         role="searchbox"
-        aria-label="Search by country, name or code"
-        placeholder="Country, name or code"
+        aria-label={t('picker.search')}
+        placeholder={t('picker.placeholder')}
         placeholderTextColor={palette.muted}
         selectionColor={palette['accent-ink']}
-        className="min-h-13 rounded border border-outline pe-4 ps-11 font-regular text-body text-ink focus:border-accent-ink"
+        // Unlike a text's, a field's left and right are never mirrored.
+        className={clsx(
+          'min-h-13 rounded border border-outline pe-4 ps-11 font-regular text-body leading-arabic text-ink focus:border-accent-ink',
+          isRtl ? 'text-right' : 'text-left'
+        )}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

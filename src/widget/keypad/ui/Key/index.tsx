@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { AmountKey } from '~/entity/converter';
 import { useNumberStyle } from '~/entity/preferences';
+import { useWords, type Translate } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/screenReader';
 import { Icon, PinnedText } from '~/shared/ui';
 import { frameOf, type Grid } from '../../lib/keyGrid';
@@ -44,25 +45,28 @@ function KeyCap({
   );
 }
 
-function faceOf(name: AmountKey, decimalSign: string) {
+/** As on calculators in both languages. */
+const CLEAR_SIGN = 'C';
+
+function faceOf(name: AmountKey, decimalSign: string, t: Translate) {
   switch (name) {
     case 'backspace':
       return {
-        label: 'Delete last digit',
+        label: t('key.backspace'),
         children: <Icon name="backspace-outline" tone="accent-ink" />,
       };
     case 'clear':
       return {
-        label: 'Clear',
+        label: t('key.clear'),
         children: (
           <PinnedText size="title" tone="accent-ink" isStrong>
-            C
+            {CLEAR_SIGN}
           </PinnedText>
         ),
       };
     case 'decimal':
       return {
-        label: decimalSign === ',' ? 'Decimal comma' : 'Decimal point',
+        label: t(decimalSign === ',' ? 'key.comma' : 'key.point'),
         children: <PinnedText size="large">{decimalSign}</PinnedText>,
       };
     default:
@@ -72,5 +76,5 @@ function faceOf(name: AmountKey, decimalSign: string) {
 
 export const Key = memo(function Key(props: KeyProps) {
   const decimalSign = useNumberStyle((style) => style.decimalSeparator);
-  return <KeyCap {...props} {...faceOf(props.name, decimalSign)} />;
+  return <KeyCap {...props} {...faceOf(props.name, decimalSign, useWords().t)} />;
 });

@@ -29,7 +29,10 @@ export function Keypad({ getField, hasDecimals }: KeypadProps) {
       className="self-end rounded-t-lg bg-surface"
       style={{ padding: grid.margin, paddingBottom: Math.max(bottom, grid.margin) }}>
       <GestureDetector gesture={useKeyGesture(getField, grid)} enableContextMenu={false}>
-        <View testID="keys" collapsable={false} style={{ width: grid.width, height: grid.height }}>
+        <View
+          testID="keys"
+          collapsable={false}
+          style={{ width: grid.width, height: grid.height, direction: 'ltr' }}>
           {KEYS.map((name) => (
             <Key
               key={name}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { FONT_SIZES, LINE_HEIGHT } from '~/shared/consts/typography';
+import { FONT_SIZES, LINE_HEIGHTS } from '~/shared/consts/typography';
+import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Icon, PinnedText, Touchable } from '~/shared/ui';
 import { pull, useIsPulling } from '../../model/autoRefresh';
@@ -18,16 +19,18 @@ export const freshnessLabelWidth = (scale: number) => ICON_WIDTH + LINE_WIDTH * 
 
 /** Its text grows only as far as each line fits the width, and a second line moves nothing. */
 export function FreshnessLabel({ width }: { width: number }) {
+  const { t, language } = useWords();
   const { isStale, headline, detail } = useFreshnessWords();
   const { icon, tone } = LOOKS[isStale ? 'stale' : 'fresh'];
   const isPulling = useIsPulling();
   const { pinnedScale, isCrowded } = useWindowLayout();
   const scale = Math.min(pinnedScale, (width - (isCrowded ? 0 : ICON_WIDTH)) / LINE_WIDTH);
-  const twoLines = Math.ceil((FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHT * scale) + 1;
+  const twoLines =
+    Math.ceil((FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHTS[language] * scale) + 1;
   return (
     <Touchable
       aria-label={detail ? `${headline}. ${detail}` : headline}
-      accessibilityHint="Refreshes the rates"
+      accessibilityHint={t('refresh.hint')}
       className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       onPress={pull}>
       {!isCrowded && (

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import type { ViewProps } from 'react-native';
+import { useWords } from '~/shared/i18n';
 import { Icon } from '~/shared/ui';
 import { useIsPulling } from '../../model/autoRefresh';
 import { useTouchPull } from '../../model/useTouchPull';
@@ -8,6 +9,7 @@ const BADGE_TRAVEL = 56;
 
 /** RefreshControl does nothing in a browser. This one is passed the list, as children. */
 export function PullToRefresh({ children }: ViewProps) {
+  const { t } = useWords();
   const isPulling = useIsPulling();
   const { progress, handlers } = useTouchPull();
   const shown = isPulling ? 1 : progress;
@@ -17,7 +19,7 @@ export function PullToRefresh({ children }: ViewProps) {
       {shown > 0 && (
         <div
           role="progressbar"
-          aria-label="Refreshing rates"
+          aria-label={t('refresh.underWay')}
           className="pointer-events-none absolute -top-10 self-center rounded-full border border-pressed bg-raised"
           style={{ opacity: shown, transform: `translateY(${shown * BADGE_TRAVEL}px)` }}>
           <div
