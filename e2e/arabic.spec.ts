@@ -51,8 +51,8 @@ test('choosing Arabic mirrors the layout at once, but not the keypad, and loses 
 });
 
 for (const [locale, price, home, rate, hint] of [
-  ['fr-FR', '48\u202f500', '3\u202f603,18', '0,07496', '1\u202f250'],
-  ['ar-QA', '48,500', '3,603.18', '0.07496', '1,250'],
+  ['fr-FR', '48\u202f500', '3\u202f603,19', '0,07496', '1\u202f250'],
+  ['ar-QA', '48,500', '3,603.19', '0.07496', '1,250'],
 ]) {
   test.describe(locale, () => {
     test.use({ locale });

@@ -44,12 +44,22 @@ for (const viewport of WINDOWS) {
         await expectSoundLayout();
 
         await app.id('open-add').tap();
-        await app.id('option-AED').waitFor();
+        await app.id('search').waitFor();
         await expectSoundLayout();
         await app.id('back').tap();
         await app.id('open-settings').tap();
         await app.id('reset').waitFor();
         await expectSoundLayout();
+
+        await app.launch(
+          { ...LONGEST, preferences: { language: project.name, quoteTarget: 'LBP' } },
+          '/quote'
+        );
+        await expectSoundLayout();
+        await page.keyboard.type('999999999999.999999');
+        await app.id('quote-cost').waitFor();
+        await expectSoundLayout();
+        await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });
       });
     });
   }
@@ -89,6 +99,11 @@ for (const theme of ['light', 'dark']) {
     await app.id('open-add').tap();
     await expectAccessible();
     await app.id('search').fill('zzz');
+    await expectAccessible();
+    await app.id('back').tap();
+    await app.id('open-quote').tap();
+    await expectAccessible();
+    await app.type('9');
     await expectAccessible();
     await app.id('back').tap();
     await app.id('open-settings').tap();

@@ -1,16 +1,21 @@
-function toFraction(decimal) {
-  const [whole, fraction = ''] = String(decimal).split('.');
-  return [BigInt(whole + fraction), 10n ** BigInt(fraction.length)];
+// The oracle: whole-number fractions and half-up rounding, sharing nothing with the app.
+
+export function fraction(decimal) {
+  const [whole, decimals = ''] = String(decimal).split('.');
+  return [BigInt(whole + decimals), 10n ** BigInt(decimals.length)];
 }
 
-/** The oracle: whole-number fractions and half-up rounding, sharing nothing with the app. */
-export function exactValue(amount, baseRate, targetRate, places) {
-  const [[a, aUnit], [b, bUnit], [t, tUnit]] = [amount, baseRate, targetRate].map(toFraction);
-  const numerator = a * t * bUnit * 10n ** BigInt(places);
-  const denominator = aUnit * tUnit * b;
-  const digits = String((2n * numerator + denominator) / (2n * denominator)).padStart(
-    places + 1,
-    '0'
-  );
+export const times = ([a, b], [c, d]) => [a * c, b * d];
+export const over = ([a, b], [c, d]) => [a * d, b * c];
+export const plus = ([a, b], [c, d]) => [a * d + c * b, b * d];
+export const minus = (first, [c, d]) => plus(first, [-c, d]);
+
+/** The fraction's size, without its sign. */
+export function rounded([numerator, denominator], places) {
+  const scaled = (numerator < 0n ? -numerator : numerator) * 10n ** BigInt(places);
+  const digits = String((2n * scaled + denominator) / (2n * denominator)).padStart(places + 1, '0');
   return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
 }
+
+export const exactValue = (amount, baseRate, targetRate, places) =>
+  rounded(over(times(fraction(amount), fraction(targetRate)), fraction(baseRate)), places);

@@ -1,6 +1,7 @@
-export { convert, unitRate, type Rates } from './lib/convert';
+export { convert, significantRate, unitRate, type Rates } from './lib/convert';
 export { currencyName, formatAmount, formatForClipboard, speakAmount } from './lib/format';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
+export { priceQuote, type QuotePrice } from './lib/priceQuote';
 export { searchCurrencies } from './lib/search';
 export {
   CURRENCIES,

@@ -121,6 +121,25 @@ export const ar: Record<ArabicKey, string> = {
   'add.listed': 'في قائمتك',
   'add.done': 'تمت إضافة {{name}}',
 
+  // A quote
+  'quote.title': 'تحقّق من عرض الصرّاف',
+  'quote.target': 'عملة الاستلام',
+  'quote.paidIn': 'العملة التي تدفع بها',
+  'quote.amount': 'المبلغ',
+  'quote.fee': 'الرسوم',
+  'quote.rate': 'سعر الصرّاف',
+  'quote.editing': 'قيد الإدخال',
+  'quote.flip': 'عكس اتجاه السعر',
+  'quote.arrives': 'المبلغ المستلَم',
+  'quote.market': 'بمتوسط سعر السوق',
+  'quote.marketRates': 'متوسط سعر السوق',
+  'quote.cost': 'تكلفة هذا العرض عليك',
+  'quote.better': 'أفضل من سعر السوق بمقدار',
+  'quote.noAmount': 'أدخل المبلغ الذي ستدفعه.',
+  'quote.noOffer': 'أدخل السعر المعروض عليك.',
+  'quote.zeroOffer': 'أدخل سعرًا أكبر من صفر.',
+  'quote.checkDirection': 'السعر بعيد عن السوق بأكثر من \u206620%\u2069. تحقّق من اتجاهه.',
+
   // Settings
   'settings.title': 'الإعدادات',
   'settings.language': 'اللغة',

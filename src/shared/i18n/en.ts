@@ -91,6 +91,25 @@ export const en = {
   'add.listed': 'Already on your list',
   'add.done': '{{name}} added',
 
+  // A quote
+  'quote.title': 'Check a quote',
+  'quote.target': 'Received in',
+  'quote.paidIn': 'The currency that you pay in',
+  'quote.amount': 'Amount',
+  'quote.fee': 'Fee',
+  'quote.rate': 'Their rate',
+  'quote.editing': 'being typed',
+  'quote.flip': "Flip the rate's direction",
+  'quote.arrives': 'Arrives',
+  'quote.market': 'At mid-market',
+  'quote.marketRates': 'The mid-market rate',
+  'quote.cost': 'This quote costs you',
+  'quote.better': 'Better than mid-market by',
+  'quote.noAmount': 'Type the amount that you hand over.',
+  'quote.noOffer': 'Type the rate that they offer.',
+  'quote.zeroOffer': 'Type a rate above zero.',
+  'quote.checkDirection': 'That rate is over 20% from mid-market. Check its direction.',
+
   // Settings
   'settings.title': 'Settings',
   'settings.language': 'Language',

@@ -10,7 +10,7 @@ const TYPE_SCALE = Object.values(FONT_SIZES);
 
 function widthOf(character: string) {
   if ((character >= '0' && character <= '9') || character === '=') return DIGIT_WIDTH;
-  return /[A-Z%—]/.test(character) ? CAPITAL_WIDTH : SIGN_WIDTH;
+  return /[A-Z%—…]/.test(character) ? CAPITAL_WIDTH : SIGN_WIDTH;
 }
 
 /**

@@ -1,2 +1,3 @@
 export type { AmountField } from './model/pressKey';
 export { Keypad } from './ui/Keypad';
+export { WithKeypad } from './ui/WithKeypad';

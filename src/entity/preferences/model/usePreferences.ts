@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { create } from 'zustand';
-import { GCC_CODES, type CurrencyCode } from '~/entity/currency';
+import { GCC_CODES, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { ACCENT_IDS, DEFAULT_ACCENT } from '~/shared/consts/palette';
 import { LANGUAGES, setLanguage } from '~/shared/i18n';
 import { defineRecord } from '~/shared/lib/storage';
@@ -17,6 +17,8 @@ const preferencesSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES).catch('system'),
   haptics: z.boolean().catch(true),
   home: z.custom<CurrencyCode>((code) => GCC_CODES.includes(code)).catch('QAR'),
+  /** The currency of the last quote. */
+  quoteTarget: z.custom<CurrencyCode>(isCurrencyCode).nullable().catch(null),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

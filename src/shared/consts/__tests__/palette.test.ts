@@ -5,7 +5,7 @@ const TEXT_ON = {
   ink: ['ground', 'surface', 'raised', 'pressed', 'accent-soft'],
   muted: ['ground', 'surface', 'accent-soft'],
   warning: ['ground'],
-  'accent-ink': ['ground', 'accent-soft', 'pressed', 'raised'],
+  'accent-ink': ['ground', 'surface', 'accent-soft', 'pressed', 'raised'],
   'on-accent': ['accent', 'accent-selected'],
   'on-danger': ['danger'],
   'on-accent-muted': ['accent'],

@@ -54,7 +54,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             <Touchable aria-label={t('app.close')} className="min-h-11 flex-1" onPress={onClose} />
             <Animated.View style={[PANEL, follow]}>
               <View
-                className="w-full max-w-column shrink rounded-t-lg bg-ground"
+                className="w-full max-w-column shrink rounded-t-lg border-t border-pressed bg-ground"
                 style={{ paddingBottom: bottom }}>
                 <GestureDetector gesture={gesture}>
                   <View

@@ -19,7 +19,7 @@ describe.each([
   [568, 'en-QA'],
   [568, 'ar-QA'],
 ])('in a window %d points tall, in %s', (height, languageTag) => {
-  test.each(['/', '/add', '/settings'])(
+  test.each(['/', '/add', '/settings', '/quote'])(
     "every target on %s is at least 44 of the phone's points",
     async (path) => {
       phone.languageTag = languageTag;

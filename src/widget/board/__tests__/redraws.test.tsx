@@ -14,7 +14,7 @@ test('a key redraws only the amounts, their labels and itself', async () => {
   await type('1');
   const rendered = await rendersOf(() => landOnKey('key-2'));
   expect(tally(rendered)).toMatchObject({ Amount: 14, SpokenRow: 14, KeyCap: 1 });
-  expect(rendered.length).toBeLessThanOrEqual(115);
+  expect(rendered.length).toBeLessThanOrEqual(85);
 });
 
 test('a swap redraws one row, and of the others only the numbers', async () => {
@@ -27,5 +27,5 @@ test('a swap redraws one row, and of the others only the numbers', async () => {
 test('the first screen has few views', async () => {
   await launch();
   const views = screen.root.findAll(({ type }) => typeof type === 'string');
-  expect(views.length).toBeLessThanOrEqual(250);
+  expect(views.length).toBeLessThanOrEqual(247);
 });

@@ -19,7 +19,8 @@ interface Finger {
 export const useFingers = create<Finger[]>(() => []);
 
 /** These wait for the release, so a swipe from the screen's edge erases nothing. */
-export const isErasing = (key: AmountKey) => key === 'backspace' || key === 'clear';
+export const isErasing = (key: AmountKey): key is 'backspace' | 'clear' =>
+  key === 'backspace' || key === 'clear';
 
 function removeFingers(isRemoved: (finger: Finger) => boolean) {
   const removed = useFingers.getState().filter(isRemoved);

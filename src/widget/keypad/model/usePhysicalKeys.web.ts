@@ -1,17 +1,16 @@
-import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import type { AmountKey } from '~/entity/converter';
 import { useNumberStyle } from '~/entity/preferences';
 import { keyForKeystroke } from '../lib/keyForKeystroke';
 
-export function usePhysicalKeys(press: (key: AmountKey) => void) {
-  const navigation = useNavigation();
+export function usePhysicalKeys(press: (key: AmountKey) => void, isInFront: boolean) {
   useEffect(() => {
+    if (!isInFront) return;
     function onKeyDown(event: KeyboardEvent) {
       const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
       const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
       const key = keyForKeystroke(event, useNumberStyle.getState());
-      if (!key || isShortcut || isInSheet || !navigation.isFocused()) return;
+      if (!key || isShortcut || isInSheet) return;
       event.preventDefault();
       // People end an amount with Enter, which would press whatever they clicked last.
       if (event.target instanceof HTMLElement) event.target.blur();
@@ -19,5 +18,5 @@ export function usePhysicalKeys(press: (key: AmountKey) => void) {
     }
     window.addEventListener('keydown', onKeyDown);
     return () => window.removeEventListener('keydown', onKeyDown);
-  }, [navigation, press]);
+  }, [press, isInFront]);
 }

@@ -4,16 +4,22 @@ import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { IconButton } from '~/shared/ui';
 import { FreshnessLabel } from '~/widget/refresh';
-
-const MARGINS = 16 + 8;
-const BUTTON_WIDTH = 44;
+import { headerLayout } from '../../lib/headerLayout';
 
 export function ConverterHeader() {
   const { t } = useWords();
-  const { listWidth } = useWindowLayout();
+  const { hasQuoteButton, labelWidth } = headerLayout(useWindowLayout());
   return (
     <View className="flex-row items-center py-0.5 pe-2 ps-4">
-      <FreshnessLabel width={listWidth - MARGINS - 2 * BUTTON_WIDTH} />
+      <FreshnessLabel width={labelWidth} />
+      {hasQuoteButton && (
+        <IconButton
+          testID="open-quote"
+          icon="receipt-outline"
+          label={t('quote.title')}
+          onPress={() => router.navigate('/quote')}
+        />
+      )}
       <IconButton
         testID="open-add"
         icon="add"

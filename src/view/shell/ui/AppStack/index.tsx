@@ -3,10 +3,10 @@ import { useReduceMotion } from '~/shared/lib/motion';
 import { usePalette } from '~/shared/ui';
 
 // A browser would otherwise collapse the converter under them, and its list would lose its place.
-const PRESENTATIONS =
+const [MODAL, CARD] =
   process.env.EXPO_OS === 'web'
-    ? ({ add: 'transparentModal', settings: 'transparentModal' } as const)
-    : ({ add: 'modal', settings: 'card' } as const);
+    ? ([{ presentation: 'transparentModal' }, { presentation: 'transparentModal' }] as const)
+    : ([{ presentation: 'modal' }, { presentation: 'card' }] as const);
 
 export function AppStack() {
   const animation = useReduceMotion() ? 'none' : 'default';
@@ -14,8 +14,10 @@ export function AppStack() {
   return (
     <Stack screenOptions={{ headerShown: false, animation, contentStyle }}>
       <Stack.Screen name="index" />
-      <Stack.Screen name="add" options={{ presentation: PRESENTATIONS.add }} />
-      <Stack.Screen name="settings" options={{ presentation: PRESENTATIONS.settings }} />
+      <Stack.Screen name="add" options={MODAL} />
+      <Stack.Screen name="settings" options={CARD} />
+      <Stack.Screen name="quote/index" options={CARD} />
+      <Stack.Screen name="quote/target" options={MODAL} />
     </Stack>
   );
 }

@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { AmountKey } from '~/entity/converter';
 import { useNumberStyle } from '~/entity/preferences';
+import { FONT_SIZES } from '~/shared/consts/typography';
 import { useWords, type Translate } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/screenReader';
-import { Icon, PinnedText } from '~/shared/ui';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { Icon, NumberText } from '~/shared/ui';
 import { frameOf, type Grid } from '../../lib/keyGrid';
 import { isErasing, useFingers } from '../../model/fingers';
 
@@ -13,25 +15,46 @@ interface KeyProps {
   name: AmountKey;
   grid: Grid;
   isDisabled: boolean;
+  /** A covered screen's keys show no press, and leave their test ids to the keys in front. */
+  isInFront: boolean;
   /** A screen reader's or a keyboard's press. Fingers are the keypad's. */
   onPress: (key: AmountKey) => void;
 }
 
-/** It stands apart so that a press redraws no label. */
-function KeyCap({
-  name,
-  grid,
-  isDisabled,
-  onPress,
-  label,
-  children,
-}: KeyProps & { label: string; children: ReactNode }) {
-  const isPressed = useFingers((fingers) => fingers.some(({ key }) => key === name));
+/** As on calculators in both languages. */
+const CLEAR_SIGN = 'C';
+
+const Face = memo(function Face({ name }: { name: AmountKey }) {
+  const decimalSign = useNumberStyle((style) => style.decimalSeparator);
+  const { pinnedScale } = useWindowLayout();
+  if (name === 'backspace') return <Icon name="backspace-outline" tone="accent-ink" />;
+  if (name === 'clear') {
+    return (
+      <NumberText fontSize={FONT_SIZES.title * pinnedScale} tone="accent-ink">
+        {CLEAR_SIGN}
+      </NumberText>
+    );
+  }
+  return (
+    <NumberText fontSize={FONT_SIZES.large * pinnedScale} isStrong={false}>
+      {name === 'decimal' ? decimalSign : name}
+    </NumberText>
+  );
+});
+
+function labelOf(name: AmountKey, decimalSign: string, t: Translate) {
+  if (name === 'decimal') return t(decimalSign === ',' ? 'key.comma' : 'key.point');
+  return isErasing(name) ? t(`key.${name}`) : name;
+}
+
+export const Key = memo(function Key({ name, grid, isDisabled, isInFront, onPress }: KeyProps) {
+  const isPressed = useFingers((fingers) => isInFront && fingers.some(({ key }) => key === name));
+  const decimalSign = useNumberStyle((style) => style.decimalSeparator);
   const fill = isErasing(name) ? 'bg-accent-soft' : 'bg-raised';
   return (
     <View
-      testID={`key-${name}`}
-      aria-label={label}
+      testID={isInFront ? `key-${name}` : undefined}
+      aria-label={labelOf(name, decimalSign, useWords().t)}
       aria-disabled={isDisabled}
       {...buttonProps(() => !isDisabled && onPress(name))}
       className={clsx(
@@ -40,41 +63,7 @@ function KeyCap({
         isDisabled && 'opacity-40'
       )}
       style={frameOf(name, grid)}>
-      {children}
+      <Face name={name} />
     </View>
   );
-}
-
-/** As on calculators in both languages. */
-const CLEAR_SIGN = 'C';
-
-function faceOf(name: AmountKey, decimalSign: string, t: Translate) {
-  switch (name) {
-    case 'backspace':
-      return {
-        label: t('key.backspace'),
-        children: <Icon name="backspace-outline" tone="accent-ink" />,
-      };
-    case 'clear':
-      return {
-        label: t('key.clear'),
-        children: (
-          <PinnedText size="title" tone="accent-ink" isStrong>
-            {CLEAR_SIGN}
-          </PinnedText>
-        ),
-      };
-    case 'decimal':
-      return {
-        label: t(decimalSign === ',' ? 'key.comma' : 'key.point'),
-        children: <PinnedText size="large">{decimalSign}</PinnedText>,
-      };
-    default:
-      return { label: name, children: <PinnedText size="large">{name}</PinnedText> };
-  }
-}
-
-export const Key = memo(function Key(props: KeyProps) {
-  const decimalSign = useNumberStyle((style) => style.decimalSeparator);
-  return <KeyCap {...props} {...faceOf(props.name, decimalSign, useWords().t)} />;
 });

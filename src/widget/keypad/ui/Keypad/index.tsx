@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,11 +22,12 @@ export function Keypad({ getField, hasDecimals }: KeypadProps) {
   const { bottom } = useSafeAreaInsets();
   const grid = useMemo(() => measureGrid(layout), [layout]);
   const press = useCallback((key: AmountKey) => void pressKey(key, getField()), [getField]);
-  usePhysicalKeys(press);
+  const isInFront = useIsFocused();
+  usePhysicalKeys(press, isInFront);
 
   return (
     <View
-      testID="keypad"
+      testID={isInFront ? 'keypad' : undefined}
       className="self-end rounded-t-lg bg-surface"
       style={{ padding: grid.margin, paddingBottom: Math.max(bottom, grid.margin) }}>
       <GestureDetector gesture={useKeyGesture(getField, grid)} enableContextMenu={false}>
@@ -39,6 +41,7 @@ export function Keypad({ getField, hasDecimals }: KeypadProps) {
               name={name}
               grid={grid}
               isDisabled={name === 'decimal' && !hasDecimals}
+              isInFront={isInFront}
               onPress={press}
             />
           ))}

@@ -1,0 +1,2 @@
+export { QuotePage } from './ui/QuotePage';
+export { QuoteTargetPage } from './ui/QuoteTargetPage';

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useConverter } from '~/entity/converter';
+import type { CurrencyCode } from '~/entity/currency';
+import { changePreferences } from '~/entity/preferences';
+import { useWords } from '~/shared/i18n';
+import { CurrencyPicker } from '~/widget/currency-picker';
+
+const backToQuote = () => router.dismissTo('/quote');
+
+function pick(quoteTarget: CurrencyCode) {
+  changePreferences({ quoteTarget });
+  backToQuote();
+}
+
+export function QuoteTargetPage() {
+  const { t } = useWords();
+  const base = useConverter((state) => state.baseCode);
+  const taken = useMemo(() => [base], [base]);
+  return (
+    <CurrencyPicker
+      title={t('quote.target')}
+      taken={taken}
+      takenAs={t('quote.paidIn')}
+      onPick={pick}
+      onClose={backToQuote}
+    />
+  );
+}
