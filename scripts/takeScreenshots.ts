@@ -1,4 +1,4 @@
-// Takes the README's pictures from the web build, on the built-in rates.
+// Takes the manual's pictures from the web build, on the built-in rates.
 import { chromium } from '@playwright/test';
 import { App } from '../e2e/support/App';
 import seed from '../src/entity/rates/model/seedRates.json';
@@ -7,12 +7,25 @@ import { snapshotAt } from '../src/mocks/records';
 import { findChromium } from './findChromium';
 import { listen, webBuild } from './serve';
 
+const fresh = (app: App) => ({ snapshot: snapshotAt(app.now(), { rates: seed.rates }) });
+
 const SCENES: Record<string, (app: App) => Promise<void>> = {
-  converter: (app) => app.launch({ snapshot: snapshotAt(app.now(), { rates: seed.rates }) }),
+  converter: (app) => app.launch(fresh(app)),
   async offline(app) {
     app.standIn.answerWith(noAnswer);
-    await app.launch({ snapshot: null, preferences: { theme: 'dark' } });
-    await app.type('12500');
+    const converter = { baseCode: 'TRY', amountText: '' };
+    await app.launch({ snapshot: null, converter, preferences: { theme: 'dark' } });
+    await app.type('4850');
+  },
+  arabic: (app) => app.launch({ ...fresh(app), preferences: { language: 'ar' } }),
+  async quote(app) {
+    // The rates of the manual's example.
+    const snapshot = snapshotAt(app.now(), { rates: { ...seed.rates, PHP: 62.5 } });
+    const converter = { baseCode: 'QAR', amountText: '1000' };
+    await app.launch({ snapshot, converter, preferences: { quoteTarget: 'PHP' } }, '/quote');
+    await app.type('17.05');
+    await app.id('quote-fee').tap();
+    await app.type('15');
   },
   settings: (app) => app.launch({}, '/settings'),
 };
