@@ -2,36 +2,17 @@ import { ARABIC_NAMES } from '../model/arabicNames';
 import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '../model/catalogue';
 import cldrTerms from '../model/cldrTerms.json';
 import { EVERYDAY_TERMS } from '../model/everydayTerms';
+import { stemOf, withoutArticle, wordsOf } from './searchWords';
 
-// Letters that people type for one another. The hamza's seats come apart by themselves, as accents do.
-// prettier-ignore
-const PLAIN_LETTERS: Record<string, string> = {
-  ł: 'l', đ: 'd', ı: 'i', 'ة': 'ه', 'ى': 'ي', 'ی': 'ي', 'ک': 'ك', 'ٱ': 'ا',
-};
+/** They could be said of any currency, as in "the currency of India". */
+const FILLERS = wordsOf('the of currency money عملة').map(stemOf);
 
-/** Accents, vowel marks, tatweel, invisible marks, and the dots and apostrophes inside a word. */
-const IGNORED =
-  /[\u0300-\u036f\u064b-\u065f\u0670\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069.'’]/g;
-
-const wordsOf = (text: string) =>
-  [...text.normalize('NFKD').toLowerCase().replace(IGNORED, '')]
-    .map((letter) => PLAIN_LETTERS[letter] ?? letter)
-    .join('')
-    .replace(/&/g, ' and ')
-    .split(/[\s,،()/-]+/)
-    .filter(Boolean);
-
-const withoutArticle = (word: string) => word.replace(/^ال(?=.)/, '');
-
-function entryFor(code: CurrencyCode) {
-  const { name, plural } = CURRENCIES[code];
-  const names = [code, name, `${name} ${plural}`, ARABIC_NAMES[code]];
-  const terms = [...names, ...cldrTerms[code], ...(EVERYDAY_TERMS[code] ?? [])]
+function indexOf(texts: string[]) {
+  // Unstemmed too, for a query that is half typed or has no spaces.
+  const terms = texts
     .map(wordsOf)
-    // With the article too, for a query that is typed no further or has no spaces.
-    .flatMap((words) => [words.map(withoutArticle), words]);
+    .flatMap((words) => [words.map(stemOf), words.map(withoutArticle), words]);
   return {
-    code,
     wholeTerms: terms.map((words) => words.join('')),
     words: terms.flat(),
     // Each term from each of its words on, run together, so that "hongkong" is a beginning too.
@@ -39,23 +20,43 @@ function entryFor(code: CurrencyCode) {
   };
 }
 
+type Index = ReturnType<typeof indexOf>;
+
 // Built as this module is first used, which is by the first search.
-const INDEX = CURRENCY_CODES.map(entryFor);
+const ENTRIES = CURRENCY_CODES.map((code) => {
+  const { name, plural } = CURRENCIES[code];
+  const own = [
+    code,
+    name,
+    `${name} ${plural}`,
+    ARABIC_NAMES[code],
+    ...(EVERYDAY_TERMS[code] ?? []),
+  ];
+  return { code, own: indexOf(own), all: indexOf([...own, ...cldrTerms[code]]) };
+});
 
 /** The currencies that people call by these words: a code first, then a whole name, then whole words. */
 export function searchCurrencies(query: string): CurrencyCode[] {
-  const wanted = wordsOf(query).map(withoutArticle);
-  const runTogether = wanted.join('');
+  const typed = wordsOf(query).map(stemOf);
+  const telling = typed.filter((word) => !FILLERS.includes(word));
+  const wanted = telling.length > 0 ? telling : typed;
+  const runTogether = typed.join('');
   if (runTogether === '') return [];
 
-  const tiers: ((entry: ReturnType<typeof entryFor>) => boolean)[] = [
-    ({ code }) => code.toLowerCase() === runTogether,
-    ({ wholeTerms }) => wholeTerms.includes(runTogether),
-    ({ words }) => wanted.every((word) => words.includes(word)),
-    ({ beginnings }) =>
-      [wanted, [runTogether]].some((parts) =>
-        parts.every((part) => beginnings.some((beginning) => beginning.startsWith(part)))
-      ),
+  const begins = ({ beginnings }: Index) =>
+    [wanted, [runTogether]].some((parts) =>
+      parts.every((part) => beginnings.some((beginning) => beginning.startsWith(part)))
+    );
+  // Within a tier a currency's own name leads: "Indian" is the rupee before it is an ocean territory.
+  const found = ENTRIES.filter(({ all }) => begins(all));
+  const ordered = [...found.filter(({ own }) => begins(own)), ...found];
+  const tiers = [
+    ordered.filter(({ code }) => code.toLowerCase() === runTogether),
+    ordered.filter(({ all }) =>
+      [runTogether, wanted.join('')].some((term) => all.wholeTerms.includes(term))
+    ),
+    ordered.filter(({ all }) => wanted.every((word) => all.words.includes(word))),
+    ordered,
   ];
-  return [...new Set(tiers.flatMap((matches) => INDEX.filter(matches).map(({ code }) => code)))];
+  return [...new Set(tiers.flat().map(({ code }) => code))];
 }

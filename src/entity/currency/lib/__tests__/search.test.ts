@@ -25,26 +25,50 @@ test.each([
 
 test.each(
   Object.entries({
-    PHP: ['Philippines', 'philippine pesos', '₱', 'pesos filipino', 'phil'],
+    PHP: ['Philippines', 'Philipines', 'بيسو', 'philippine pesos', '₱', 'pesos filipino', 'phil'],
     NPR: ['Nepali', 'nepal rupee', 'rupee nepal'],
     TRY: ['ليرة', 'ليره', 'Turkey', 'TÜRKİYE', 'LİRA', 'tl'],
     THB: ['Thailand'],
     LBP: ['Lebanon'],
-    SAR: ['السعوديه', 'Saudi Arabia', 'saudiarabia', 'sar', 'KSA'],
+    SAR: [
+      'ريالات سعودية',
+      'Saudi Arabian riyal',
+      'مكة',
+      'السعوديه',
+      'Saudi Arabia',
+      'saudiarabia',
+      'sar',
+      'KSA',
+    ],
     CNY: ['China', 'rmb'],
-    GBP: ['UK', 'U.K.', 'sterling', '£', 'england'],
-    USD: ['USA', '$', 'dollar', 'u s d', 'Ecuador'],
-    AED: ['Dubai', 'Emirates', 'U.A.E', 'abudhabi', 'Dhs'],
+    GBP: [
+      'british',
+      'brit',
+      'بريطاني',
+      'English pound',
+      'باوند',
+      'انكلترا',
+      'UK',
+      'U.K.',
+      'sterling',
+      '£',
+      'england',
+    ],
+    USD: ['دولارات', 'USA', '$', 'dollar', 'u s d', 'Ecuador'],
+    AED: ['دراهم', 'دراهم اماراتية', 'Dubai', 'Emirates', 'U.A.E', 'abudhabi', 'Dhs'],
     EUR: ['ألمانيا', 'المانيا', 'Germany', 'Spain', '€'],
     CHF: ['Switzerland'],
     OMR: ['omani riyal'],
     RUB: ['ruble', 'roubles'],
     JOD: ['الأردن', 'الاردن', 'اردن', 'الأُرْدُنّ'],
-    KWD: ['الكويت', 'كويــت', 'د.ك', 'الدينار الكويتي'],
+    KWD: ['دنانير', 'الكويت', 'كويــت', 'د.ك', 'الدينار الكويتي'],
     QAR: ['قطر', 'ريال قطري', 'ريال قطرى', 'QR', 'q.r.', 'riyal'],
     BAM: ['Bosnia and Herzegovina'],
     BRL: ['reais', 'R$'],
-    LKR: ['srilanka'],
+    LKR: ['srilanka', 'سيريلانكا'],
+    INR: ['Indian', 'ind', 'هندي', 'india currency', 'عملة الهند', 'ربية'],
+    BDT: ['بنجلاديش'],
+    HKD: ['هونج كونج'],
   }).flatMap(([code, queries]) => queries.map((query) => [query, code]))
 )('"%s" finds %s first', (query, code) => {
   expect(searchCurrencies(query)[0]).toBe(code);
@@ -62,4 +86,15 @@ test('each of the 60 is found first by its code and by its name', () => {
   expect(missedBy((code) => code.toLowerCase())).toEqual([]);
   expect(missedBy((code) => CURRENCIES[code].name)).toEqual([]);
   expect(missedBy((code) => currencyName(code, 'ar'))).toEqual([]);
+});
+
+test.each([
+  ['الإمارات العربية', 'AED'],
+  ['الريال السعودي', 'SAR'],
+  ['the Philippines', 'PHP'],
+])('"%s" keeps %s among its results as it is typed', (query, code) => {
+  const steps = [...query].map((_, length) => query.slice(0, length + 1));
+  // An article alone says nothing yet.
+  const telling = steps.filter((step) => !/(^| )(ا|ال|t|th|the) ?$/.test(step));
+  expect(telling.filter((step) => !searchCurrencies(step).includes(code))).toEqual([]);
 });

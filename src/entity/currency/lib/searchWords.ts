@@ -1,0 +1,28 @@
+// Letters that people type for one another. The hamza's seats come apart by themselves, as accents do.
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l', đ: 'd', ı: 'i', 'ة': 'ه', 'ى': 'ي', 'ی': 'ي', 'ک': 'ك', 'ٱ': 'ا', 'غ': 'ج',
+};
+
+/** Accents, vowel marks, tatweel, invisible marks, and the dots and apostrophes inside a word. */
+const IGNORED =
+  /[\u0300-\u036f\u064b-\u065f\u0670\u0640\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069.'’]/g;
+
+/** A text's words, in the one spelling that a search compares. */
+export const wordsOf = (text: string) =>
+  [...text.normalize('NFKD').toLowerCase().replace(IGNORED, '')]
+    .map((letter) => PLAIN_LETTERS[letter] ?? letter)
+    .join('')
+    .replace(/&/g, ' and ')
+    .split(/[\s,،()/-]+/)
+    .filter(Boolean);
+
+export const withoutArticle = (word: string) => word.replace(/^ال(?=.)/, '');
+
+/** An Arabic word without its article, and without a plural's or a feminine's ending. */
+export const stemOf = (word: string) =>
+  withoutArticle(word)
+    .replace(/^دراهم$/, 'درهم')
+    .replace(/^دنانير$/, 'دينار')
+    .replace(/(...)ات$/, '$1')
+    .replace(/(...)ه$/, '$1');
