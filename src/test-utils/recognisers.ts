@@ -1,8 +1,12 @@
+import { Platform } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
 import { onUiThread } from './uiThread';
 
 const ancestorOf = (node, type) =>
   !node || node.type === type ? node : ancestorOf(node.parent, type);
+
+// Android reports a second finger as of the type "other", which JavaScript's table calls KEY.
+const POINTER_TYPE = Platform.OS === 'android' ? PointerType.KEY : PointerType.TOUCH;
 
 const isBeyond = (distance, start = -Infinity, end = Infinity) =>
   distance < start || distance > end;
@@ -42,11 +46,11 @@ export function recognise(view, { id, x, y, top, width }) {
     absoluteY: top + y + dy,
     translationY: dy,
     velocityX: 0,
-    pointerType: PointerType.TOUCH,
+    pointerType: POINTER_TYPE,
   });
 
   function report(callback, numberOfTouches) {
-    const touches = { changedTouches: [event()], numberOfTouches, pointerType: PointerType.TOUCH };
+    const touches = { changedTouches: [event()], numberOfTouches, pointerType: POINTER_TYPE };
     open.forEach((gesture) => call(gesture, callback, touches, { fail() {} }));
   }
 

@@ -19,8 +19,10 @@ export const FONT_SIZES = {
 
 export type FontSize = keyof typeof FONT_SIZES;
 
-/** Arabic letters reach further above and below the line. */
-export const LINE_HEIGHTS = { en: 1.35, ar: 1.5 };
+/** The font's own, which Arabic letters need all of. */
+export const FONT_LINE_HEIGHT = 1.5;
+
+export const LINE_HEIGHTS = { en: 1.35, ar: FONT_LINE_HEIGHT };
 
 /** Digits and codes have no tails or accents, so their lines can be lower. */
 export const NUMBER_LINE_HEIGHT = 1.2;

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Platform, type View, type ViewProps } from 'react-native';
+import type { PointerType } from 'react-native-gesture-handler';
 
 export interface SpokenAction {
   name: string;
@@ -33,3 +34,6 @@ export const buttonProps = (press: () => void, actions: SpokenAction[] = []): Vi
     Platform.OS === 'android' ? [...actions, { name: 'activate', run: press }] : actions
   ),
 });
+
+/** The pointer type of a gesture that a keyboard starts. Phones have none, and give its number to fingers. */
+export const KEYBOARD_POINTER: PointerType | null = null;

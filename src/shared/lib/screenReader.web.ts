@@ -1,5 +1,6 @@
 import type { MouseEvent } from 'react';
 import type { View } from 'react-native';
+import { PointerType } from 'react-native-gesture-handler';
 import { SECOND } from '../consts/time';
 
 // React Native's announcement does nothing in a browser; this region in index.html speaks instead.
@@ -27,3 +28,5 @@ export const buttonProps = (press: () => void) => ({
   // A click that counts no presses comes from a keyboard or a screen reader, and is no gesture.
   onClick: ({ detail }: MouseEvent) => detail === 0 && press(),
 });
+
+export const KEYBOARD_POINTER = PointerType.KEY;

@@ -1,18 +1,25 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-const FILL = { flex: 1 };
+function Padded({ children }: PropsWithChildren) {
+  const { height } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ flex: 1, paddingBottom: -height.get() }));
+  return (
+    <Animated.View testID="above-keyboard" style={style}>
+      {children}
+    </Animated.View>
+  );
+}
 
 /**
- * Ends its children at the keyboard's top, since Android's keyboard ignores a list's own insets.
+ * For a list that reaches the screen's foot, since Android's keyboard ignores a list's own insets.
  * The provider watches the window from wherever it is mounted, so the launch is spared it.
  */
 export function AboveKeyboard({ children }: PropsWithChildren) {
   return (
     <KeyboardProvider preload={false}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
-        {children}
-      </KeyboardAvoidingView>
+      <Padded>{children}</Padded>
     </KeyboardProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { createContext, memo, use } from 'react';
-import { Text } from 'react-native';
-import { NUMBER_LINE_HEIGHT } from '../../consts/typography';
+import { Platform, Text } from 'react-native';
+import { FONT_LINE_HEIGHT, NUMBER_LINE_HEIGHT } from '../../consts/typography';
 import { useWords } from '../../i18n';
 import { TONES, type Tone } from '../AppText';
 
@@ -23,6 +23,13 @@ interface FrameProps {
 
 // Android takes a text's order from the first of these, and iOS and the browser from the second.
 const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
+/** Android and browsers centre text in a line lower than the font's own. iOS cuts it all from the top. */
+function lineOf(height: number, fontSize: number) {
+  const cut = Platform.OS === 'ios' ? (fontSize * FONT_LINE_HEIGHT - height) / 2 : 0;
+  if (cut <= 0) return { lineHeight: height, height };
+  return { lineHeight: height, height: height + cut, paddingTop: cut, marginBottom: -cut };
+}
 
 const DigitsContext = createContext('');
 
@@ -53,7 +60,7 @@ const Frame = memo(function Frame(props: FrameProps) {
         TONES[tone],
         className
       )}
-      style={{ fontSize, lineHeight: height, height, width, ...LEFT_TO_RIGHT }}>
+      style={{ fontSize, width, ...lineOf(height, fontSize), ...LEFT_TO_RIGHT }}>
       {prefix}
       {hasWords ? (
         <Text testID={testID}>

@@ -1,5 +1,6 @@
-import { screen, within } from 'expo-router/testing-library';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { screen } from 'expo-router/testing-library';
+import { KeyboardProvider, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
 import { CURRENCY_CODES, isCurrencyCode } from '~/entity/currency';
 import { byId, launch, press, rows, search, STARTER_ROWS } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
@@ -62,8 +63,9 @@ test.each(['/add', '/settings'])(
 );
 
 test('the results end above the keyboard', async () => {
+  useReanimatedKeyboardAnimation.mockReturnValue({ height: makeMutable(-300) });
   await launch({}, '/add');
-  const avoiding = screen.UNSAFE_getByProps({ behavior: 'padding', automaticOffset: true });
-  expect(within(avoiding).getByTestId('options')).toBeOnTheScreen();
+  expect(getAnimatedStyle(byId('above-keyboard'))).toMatchObject({ paddingBottom: 300 });
+  expect(byId('above-keyboard')).toContainElement(byId('options'));
   expect(screen.UNSAFE_getByType(KeyboardProvider)).toContainElement(byId('options'));
 });

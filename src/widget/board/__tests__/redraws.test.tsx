@@ -13,7 +13,7 @@ test('a key redraws only the amounts, their labels and itself', async () => {
   await launch();
   await type('1');
   const rendered = await rendersOf(() => landOnKey('key-2'));
-  expect(tally(rendered)).toMatchObject({ Amount: 14, SpokenRow: 14, KeyCap: 1 });
+  expect(tally(rendered)).toMatchObject({ Amount: 14, SpokenRow: 14, Key: 1 });
   expect(rendered.length).toBeLessThanOrEqual(85);
 });
 

@@ -1,11 +1,12 @@
 import { useFlashListContext } from '@shopify/flash-list';
 import { useEffect, useMemo } from 'react';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MINUTE } from '~/shared/consts/time';
 import { useWords } from '~/shared/i18n';
 import { onPresenceChange } from '~/shared/lib/appState';
+import { KEYBOARD_POINTER } from '~/shared/lib/screenReader';
 import { TAP_SLOP } from '~/shared/lib/strayTouch';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { HANDLE_WIDTH } from '../lib/fitRow';
@@ -16,8 +17,6 @@ const LIFT_DISTANCE = 4;
 const REMOVE_DISTANCE = 96;
 /** A flick counts as far as it would coast in this many seconds, up to doubling its length. */
 const COAST = 0.08;
-
-const KEYBOARD = PointerType.KEY;
 
 /**
  * The one owner of a touch on the rows: tap, long press, swipe and drag race, and the first to be
@@ -59,7 +58,7 @@ export function useRowGestures() {
         landedAt.set(spot);
         travel.set(0);
         // Enter presses the row that has the focus, which may not be the one at this point.
-        if (pointerType === KEYBOARD) scheduleOnRN(ignore);
+        if (pointerType === KEYBOARD_POINTER) scheduleOnRN(ignore);
         else
           scheduleOnRN(land, {
             spot,

@@ -59,6 +59,17 @@ test('thumbs that overlap all count, on one key too', async () => {
   expectAmount('500');
 });
 
+test.each([
+  ['key-backspace', '127'],
+  ['key-clear', '7'],
+])('%s, still held as a digit lands, erases what came before it', async (key, expected) => {
+  await launch();
+  await type('123');
+  const thumbs = [await landOnKey(key), await landOnKey('key-7')];
+  for (const thumb of thumbs) await thumb.lift();
+  expectAmount(expected);
+});
+
 test("a screen reader's activation types one digit, and the next can cut its speech short", async () => {
   await launch();
   if (Platform.OS === 'ios') fireEvent(byId('key-4'), 'accessibilityTap');

@@ -35,6 +35,10 @@ const isAmong = (touches: TouchData[]) => (finger: Finger) =>
 
 /** What the keypad does as each finger lands, moves, lifts or is taken by the system. */
 export function followFingers(getField: () => AmountField, grid: Grid) {
+  function release(isReleased: (finger: Finger) => boolean) {
+    for (const { key } of removeFingers(isReleased)) if (isErasing(key)) pressKey(key, getField());
+  }
+
   function land(touches: TouchData[]) {
     // An id is used again, and a finger whose end was never reported must not act for it.
     removeFingers(isAmong(touches));
@@ -42,6 +46,8 @@ export function followFingers(getField: () => AmountField, grid: Grid) {
       const key = keyAt({ x, y }, grid);
       const isDisabled = key === 'decimal' && getField().decimals === 0;
       if (!key || isDisabled || !admitTouch({ x: absoluteX, y: absoluteY })) continue;
+      // Keys count in the order that they landed, so one that waits for its release acts now.
+      release((finger) => isErasing(finger.key));
       const takeBack = isErasing(key) ? undefined : pressKey(key, getField());
       useFingers.setState(
         (fingers) => [...fingers, { id, key, landedAt: { x, y }, takeBack }],
@@ -60,8 +66,7 @@ export function followFingers(getField: () => AmountField, grid: Grid) {
 
   function lift(touches: TouchData[]) {
     move(touches);
-    for (const { key } of removeFingers(isAmong(touches)))
-      if (isErasing(key)) pressKey(key, getField());
+    release(isAmong(touches));
   }
 
   function cancel(touches: TouchData[]) {

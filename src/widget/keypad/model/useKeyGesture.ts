@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { KEYBOARD_POINTER } from '~/shared/lib/screenReader';
 import type { Grid } from '../lib/keyGrid';
 import { followFingers } from './fingers';
 import type { AmountField } from './pressKey';
-
-const KEYBOARD = PointerType.KEY;
 
 /**
  * One gesture that reports every finger. React Native has one responder at a time, and Android
@@ -19,7 +18,7 @@ export function useKeyGesture(getField: () => AmountField, grid: Grid) {
       .withTestId('keys')
       .onTouchesDown(({ changedTouches, pointerType }) => {
         // Enter presses the key that has the focus, as a screen reader does.
-        if (pointerType !== KEYBOARD) scheduleOnRN(land, changedTouches);
+        if (pointerType !== KEYBOARD_POINTER) scheduleOnRN(land, changedTouches);
       })
       .onTouchesMove(({ changedTouches }) => scheduleOnRN(move, changedTouches))
       .onTouchesUp(({ changedTouches, numberOfTouches }, gesture) => {

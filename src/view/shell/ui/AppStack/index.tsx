@@ -16,7 +16,8 @@ export function AppStack() {
       <Stack.Screen name="index" />
       <Stack.Screen name="add" options={MODAL} />
       <Stack.Screen name="settings" options={CARD} />
-      <Stack.Screen name="quote/index" options={CARD} />
+      {/* From iOS 26 a swipe anywhere goes back, which a thumb rolling on a key could start. */}
+      <Stack.Screen name="quote/index" options={{ ...CARD, fullScreenGestureEnabled: false }} />
       <Stack.Screen name="quote/target" options={MODAL} />
     </Stack>
   );
