@@ -1,3 +1,4 @@
+import { noAnswer } from '../src/mocks/answers';
 import { snapshotAt } from '../src/mocks/records';
 import { STAND_IN_RATES } from '../src/mocks/standInRates';
 import { expect, test } from './support/test';
@@ -50,14 +51,15 @@ test('physical keys type into the quote, and leave the converter alone', async (
   expect(await app.stored('converter')).toBeUndefined();
 });
 
-test('at 320 points and 200% text, the field being typed is in view @both', async ({
+test('at 320 points and 200% text, the field being typed, the cost and the warning are in view @both', async ({
   app,
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.setTextScale(2);
-  await app.launch({}, '/quote');
+  app.standIn.answerWith(noAnswer);
+  await app.launch({ snapshot: null }, '/quote');
   await app.type('9');
-  await expect(app.id('quote-rate')).toBeInViewport({ ratio: 1 });
-  await expect(app.id('quote-cost')).toBeInViewport({ ratio: 1 });
+  for (const id of ['quote-rate', 'quote-cost', 'stale-warning'])
+    await expect(app.id(id)).toBeInViewport({ ratio: 1 });
 });

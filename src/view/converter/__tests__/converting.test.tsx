@@ -1,3 +1,4 @@
+import { Platform, StyleSheet } from 'react-native';
 import { convert } from '~/entity/currency';
 import { SEED } from '~/entity/rates/model/seed';
 import { snapshotAt } from '~/mocks/records';
@@ -20,7 +21,7 @@ testInBothLanguages(
     expect(rows()).toBe(STARTER_ROWS);
     expect(byId('amount-EUR')).toHaveTextContent(convert('100', 'QAR', 'EUR', SEED.rates));
     expect(byId('freshness')).toHaveTextContent(
-      say(/Built-in rates from \d+ \w+ 20\d\d/, /أسعار مدمجة من \d+ [ء-ي]+ 20\d\d/)
+      say(/Built-in rates from \d+ \w+ 20\d\d/, /أسعار مضمّنة، \d+ [ء-ي]+ 20\d\d/)
     );
     expect(isSpinning()).toBe(false);
     expect(standIn.calls).toBe(0);
@@ -144,4 +145,14 @@ test.each([
     top: 0,
     bottom: 0,
   });
+});
+
+test('iOS, which does not centre text in a low line, is given the missing space above a number', async () => {
+  await launch();
+  const {
+    paddingTop = 0,
+    marginBottom = 0,
+    height,
+  } = StyleSheet.flatten(byId('base-amount').props.style);
+  expect([paddingTop, height + marginBottom]).toEqual([Platform.OS === 'ios' ? 5.5 : 0, 43]);
 });

@@ -1,11 +1,11 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions, TextInput } from 'react-native';
 import { snapshotAt } from '~/mocks/records';
 import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { HOUR } from '~/shared/consts/time';
-import { byId, launch, press, relaunch, search, toast } from '~/test-utils/app';
+import { byId, launch, press, relaunch, returnAfter, search, toast } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
-import { stored } from '~/test-utils/disk';
+import { store, stored } from '~/test-utils/disk';
 import { tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, spoken, WINDOW } from '~/test-utils/phone';
@@ -72,6 +72,26 @@ test('a rate typed the other way round is questioned, and a flip keeps its digit
   expectSums('136.99', '137.36', '1.36', '0.27');
 });
 
+test('after a flip, or on gaining the focus, the next digit starts a field afresh', async () => {
+  await openQuote();
+  await type('17.05');
+  await press('quote-flip');
+  await type('0.058');
+  expect(byId('quote-rate')).toHaveTextContent(/= 0.058 QAR/);
+  fireEvent(byId('quote-amount'), 'focus');
+  await type('7');
+  expect(byId('quote-amount')).toHaveTextContent(/Amount7 QAR/);
+});
+
+test("the picker bars the quote's own base, whatever the converter's has become", async () => {
+  await openQuote();
+  store({ converter: { baseCode: 'KWD', amountText: '1' } });
+  await returnAfter(0);
+  await press('quote-target');
+  await search('QAR');
+  expect(byId('option-QAR')).toBeDisabled();
+});
+
 test('a rate above mid-market is called better', async () => {
   await openQuote({
     converter: { baseCode: 'QAR', amountText: '1000' },
@@ -97,7 +117,7 @@ test("the rate takes six decimals, and the amount the base's own", async () => {
   await openQuote({ converter: { baseCode: 'JPY', amountText: '900' } });
   await type('0.0231456');
   expect(byId('quote-rate')).toHaveTextContent(/1 JPY = 0.023145 QAR/);
-  expect(toast()).toHaveTextContent(/Their rate has 6 decimals/);
+  expect(toast()).toHaveTextContent(/A rate takes up to 6 decimals/);
   await press('quote-fee');
   expect(byId('key-decimal')).toBeDisabled();
 });
@@ -129,9 +149,7 @@ test('the last currency is remembered, and is never the base', async () => {
 
 test('old rates carry their date and the warning', async () => {
   await openQuote({ snapshot: snapshotAt(NOW - 30 * HOUR) });
-  expect(byId('stale-warning')).toHaveTextContent(
-    'Rates may be out of dateRates from 30 hours ago'
-  );
+  expect(byId('stale-warning')).toHaveTextContent('Rates may be out of date');
   expect(byId('rates-date')).toHaveTextContent('Mid-market rates of 5 Jan 2027');
 });
 

@@ -6,7 +6,7 @@ import {
   type AmountKey,
   type Refusal,
 } from '~/entity/converter';
-import { formatAmount } from '~/entity/currency';
+import { formatAmount, type CurrencyCode } from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/screenReader';
@@ -14,8 +14,8 @@ import { showToast } from '~/shared/lib/toasts';
 
 /** A number that the keypad edits. */
 export interface AmountField {
-  /** What a message about its limits calls it. */
-  name: string;
+  /** Its currency, or null for a rate. */
+  code: CurrencyCode | null;
   decimals: number;
   read: () => Amount;
   write: (amount: Amount) => void;
@@ -23,13 +23,14 @@ export interface AmountField {
   speak: (text: string) => string;
 }
 
-function limitOf(refusal: Refusal, { name, decimals }: AmountField) {
+function limitOf(refusal: Refusal, { code, decimals }: AmountField) {
   const { t } = getWords();
   if (refusal === 'wholeDigits') return t('key.wholeDigits', { limit: MAX_WHOLE_DIGITS });
   if (refusal === 'secondDecimalSign') return t('key.secondSign');
+  if (code === null) return t('key.rateDecimals', { limit: decimals });
   return decimals === 0
-    ? t('key.noDecimals', { name })
-    : t('key.decimals', { name, count: decimals });
+    ? t('key.noDecimals', { code })
+    : t('key.decimals', { code, count: decimals });
 }
 
 function priceHint(digits: string) {

@@ -6,7 +6,7 @@ import { Keypad, type AmountField } from '~/widget/keypad';
 function getBaseField(): AmountField {
   const { baseCode } = useConverter.getState();
   return {
-    name: baseCode,
+    code: baseCode,
     decimals: CURRENCIES[baseCode].decimals,
     read: useConverter.getState,
     write: setAmount,

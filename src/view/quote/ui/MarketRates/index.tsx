@@ -3,7 +3,7 @@ import { significantRate, type CurrencyCode } from '~/entity/currency';
 import { useRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { AppText } from '~/shared/ui';
-import { RatesCredit, StaleWarning } from '~/widget/refresh';
+import { RatesCredit } from '~/widget/refresh';
 import { useForm } from '../../model/quoteForm';
 import { QuoteNumber } from '../QuoteNumber';
 
@@ -34,7 +34,6 @@ export function MarketRates({ width }: { width: number }) {
 
   return (
     <View className="gap-1">
-      <StaleWarning />
       <AppText role="heading" aria-level={2} size="note" tone="muted">
         {t('quote.marketRates')}
       </AppText>

@@ -47,6 +47,7 @@ function SpokenField({ name, width, onActive, children }: PropsWithChildren<Numb
     useNumberStyle()
   );
   const { prefix, suffix } = useWordsAround(name);
+  const activate = () => form.setState({ active: name, isSelected: true });
   const [top, setTop] = useState(0);
   useEffect(() => void (isActive && onActive?.(top)), [isActive, onActive, top]);
   return (
@@ -63,7 +64,8 @@ function SpokenField({ name, width, onActive, children }: PropsWithChildren<Numb
       )}
       style={{ width }}
       onLayout={onActive && (({ nativeEvent }) => setTop(nativeEvent.layout.y))}
-      onPress={() => form.setState({ active: name, isSelected: true })}>
+      onFocus={activate}
+      onPress={activate}>
       {children}
     </Touchable>
   );

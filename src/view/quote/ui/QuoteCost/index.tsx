@@ -2,16 +2,16 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { PinnedText, type Tone } from '~/shared/ui';
+import { PinnedText } from '~/shared/ui';
 import { useForm, usePrice } from '../../model/quoteForm';
 import { headlineOf } from '../../model/quoteWords';
 import { QuoteNumber } from '../QuoteNumber';
 
 const PADDING = 12;
 
-const Line = memo(function Line({ text, tone }: { text: string; tone: Tone }) {
+const Line = memo(function Line({ text, isWarning }: { text: string; isWarning?: boolean }) {
   return (
-    <PinnedText size="note" tone={tone}>
+    <PinnedText size="note" tone={isWarning ? 'on-accent' : 'on-accent-muted'} isStrong={isWarning}>
       {text}
     </PinnedText>
   );
@@ -24,15 +24,15 @@ function Cost({ room }: { room: number }) {
   const number = { size, tone: 'on-accent', isPinned: true, room } as const;
   return (
     <>
-      <Line text={headlineOf(price)} tone="on-accent-muted" />
+      {!price.missing && price.isFarFromMarket && (
+        <Line text={t('quote.checkDirection')} isWarning />
+      )}
+      <Line text={headlineOf(price)} />
       {!price.missing && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <QuoteNumber testID="quote-cost" digits={price.cost} suffix={` ${base}`} {...number} />
           <QuoteNumber testID="quote-percent" digits={price.percent} suffix="%" {...number} />
         </View>
-      )}
-      {!price.missing && price.isFarFromMarket && (
-        <Line text={t('quote.checkDirection')} tone="on-accent" />
       )}
     </>
   );

@@ -15,12 +15,12 @@ const FLIP_WIDTH = 44;
 
 function TargetField() {
   const { t, language, isRtl } = useWords();
-  const target = useForm((form) => form.target);
+  const [base, target] = [useForm((form) => form.base), useForm((form) => form.target)];
   return (
     <Touchable
       testID="quote-target"
       className="min-h-13 w-full flex-row items-center gap-2 rounded bg-surface px-2 active:opacity-70"
-      onPress={() => router.navigate('/quote/target')}>
+      onPress={() => router.navigate({ pathname: '/quote/target', params: { base } })}>
       <Flag emoji={CURRENCIES[target].flag} />
       <View className="flex-1">
         <AppText size="caption" tone="muted">
@@ -45,7 +45,7 @@ export function QuoteFields({ width, onActive }: QuoteFieldsProps) {
 
   // The digits stay: they are what the board shows, and only their direction was mistaken.
   function flip() {
-    form.setState(({ isFlipped }) => ({ isFlipped: !isFlipped, active: 'rate' }));
+    form.setState(({ isFlipped }) => ({ isFlipped: !isFlipped, active: 'rate', isSelected: true }));
     const flipped = form.getState();
     const { prefix, suffix } = wordsAround('rate', flipped);
     announce(

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { getWords } from '~/shared/i18n';
 import { Keypad, type AmountField } from '~/widget/keypad';
 import { decimalsOf, useForm, useFormStore, type FormStore } from '../../model/quoteForm';
 import { speakChange } from '../../model/quoteWords';
@@ -7,7 +6,7 @@ import { speakChange } from '../../model/quoteWords';
 function activeField(form: FormStore): AmountField {
   const { active, base } = form.getState();
   return {
-    name: active === 'rate' ? getWords().t('quote.rate') : base,
+    code: active === 'rate' ? null : base,
     decimals: decimalsOf(form.getState()),
     read: () => ({ amountText: form.getState()[active], isSelected: form.getState().isSelected }),
     write: ({ amountText, isSelected }) => form.setState({ [active]: amountText, isSelected }),

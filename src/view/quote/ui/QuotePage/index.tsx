@@ -4,6 +4,7 @@ import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { WithKeypad } from '~/widget/keypad';
+import { StaleWarning } from '~/widget/refresh';
 import { FormContext, useNewForm } from '../../model/quoteForm';
 import { MarketRates } from '../MarketRates';
 import { QuoteCost } from '../QuoteCost';
@@ -36,6 +37,7 @@ export function QuotePage() {
             </ScrollView>
             <ToastHost />
           </View>
+          <StaleWarning />
           <QuoteCost width={width} />
         </WithKeypad>
       </FormContext>

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { useConverter } from '~/entity/converter';
-import type { CurrencyCode } from '~/entity/currency';
+import { isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { changePreferences } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
 import { CurrencyPicker } from '~/widget/currency-picker';
@@ -15,8 +14,8 @@ function pick(quoteTarget: CurrencyCode) {
 
 export function QuoteTargetPage() {
   const { t } = useWords();
-  const base = useConverter((state) => state.baseCode);
-  const taken = useMemo(() => [base], [base]);
+  const { base } = useLocalSearchParams();
+  const taken = useMemo(() => [base].filter(isCurrencyCode), [base]);
   return (
     <CurrencyPicker
       title={t('quote.target')}

@@ -1,19 +1,19 @@
-import { View } from 'react-native';
-import { AppText } from '~/shared/ui';
+import { PinnedText } from '~/shared/ui';
 import { useFreshnessWords } from '../../model/useFreshness';
 
 /** The label's warning, for a screen that has no label. */
 export function StaleWarning() {
-  const { isStale, headline, detail } = useFreshnessWords();
+  const { isStale, headline } = useFreshnessWords();
   if (!isStale) return null;
   return (
-    <View accessible testID="stale-warning">
-      <AppText size="note" tone="warning" isStrong>
-        {headline}
-      </AppText>
-      <AppText size="caption" tone="muted">
-        {detail}
-      </AppText>
-    </View>
+    <PinnedText
+      testID="stale-warning"
+      size="note"
+      tone="warning"
+      align="center"
+      isStrong
+      className="px-4 pt-1">
+      {headline}
+    </PinnedText>
   );
 }
