@@ -7,16 +7,20 @@ import { stemOf, withoutArticle, wordsOf } from './searchWords';
 /** They could be said of any currency, as in "the currency of India". */
 const FILLERS = wordsOf('the of currency money عملة').map(stemOf);
 
-function indexOf(texts: string[]) {
-  // Unstemmed too, for a query that is half typed or has no spaces.
-  const terms = texts
-    .map(wordsOf)
-    .flatMap((words) => [words.map(stemOf), words.map(withoutArticle), words]);
+/** An Arabic term goes in unstemmed too, for a query that is half typed or has no spaces. */
+function spellingsOf(text: string) {
+  const words = wordsOf(text);
+  return /[ء-ي]/.test(text) ? [words.map(stemOf), words.map(withoutArticle), words] : [words];
+}
+
+function indexOf(terms: string[][]) {
   return {
     wholeTerms: terms.map((words) => words.join('')),
     words: terms.flat(),
     // Each term from each of its words on, run together, so that "hongkong" is a beginning too.
-    beginnings: terms.flatMap((words) => words.map((_, from) => words.slice(from).join(''))),
+    beginnings: [
+      ...new Set(terms.flatMap((words) => words.map((_, from) => words.slice(from).join('')))),
+    ],
   };
 }
 
@@ -25,14 +29,13 @@ type Index = ReturnType<typeof indexOf>;
 // Built as this module is first used, which is by the first search.
 const ENTRIES = CURRENCY_CODES.map((code) => {
   const { name, plural } = CURRENCIES[code];
-  const own = [
+  const names = [code, name, `${name} ${plural}`, ARABIC_NAMES[code]];
+  const own = [...names, ...(EVERYDAY_TERMS[code] ?? [])].flatMap(spellingsOf);
+  return {
     code,
-    name,
-    `${name} ${plural}`,
-    ARABIC_NAMES[code],
-    ...(EVERYDAY_TERMS[code] ?? []),
-  ];
-  return { code, own: indexOf(own), all: indexOf([...own, ...cldrTerms[code]]) };
+    own: indexOf(own),
+    all: indexOf([...own, ...cldrTerms[code].flatMap(spellingsOf)]),
+  };
 });
 
 /** The currencies that people call by these words: a code first, then a whole name, then whole words. */

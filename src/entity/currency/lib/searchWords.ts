@@ -10,9 +10,11 @@ const IGNORED =
 
 /** A text's words, in the one spelling that a search compares. */
 export const wordsOf = (text: string) =>
-  [...text.normalize('NFKD').toLowerCase().replace(IGNORED, '')]
-    .map((letter) => PLAIN_LETTERS[letter] ?? letter)
-    .join('')
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED, '')
+    .replace(/[łđıةىیکٱغ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/&/g, ' and ')
     .split(/[\s,،()/-]+/)
     .filter(Boolean);
