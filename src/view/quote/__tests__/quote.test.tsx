@@ -6,7 +6,7 @@ import { HOUR } from '~/shared/consts/time';
 import { byId, launch, press, relaunch, returnAfter, search, toast } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { store, stored } from '~/test-utils/disk';
-import { tapRow, type } from '~/test-utils/fingers';
+import { landOnKey, tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, spoken, WINDOW } from '~/test-utils/phone';
 
@@ -145,6 +145,16 @@ test('the last currency is remembered, and is never the base', async () => {
   await tapRow('INR');
   await press('open-quote');
   expect(byId('quote-rate')).toHaveTextContent(/1 INR = … QAR/);
+});
+
+test('a finger left on Clear as the quote closes clears nothing in the converter', async () => {
+  await launch();
+  await type('12');
+  await press('open-quote');
+  await landOnKey('key-clear');
+  await press('back');
+  await type('3');
+  expect(byId('base-amount')).toHaveTextContent('123');
 });
 
 test('old rates carry their date and the warning', async () => {

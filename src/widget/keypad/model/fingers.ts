@@ -18,6 +18,8 @@ interface Finger {
 /** The fingers that are on keys, in the order that they landed. */
 export const useFingers = create<Finger[]>(() => []);
 
+export const forgetFingers = () => void removeFingers(() => true);
+
 /** These wait for the release, so a swipe from the screen's edge erases nothing. */
 export const isErasing = (key: AmountKey): key is 'backspace' | 'clear' =>
   key === 'backspace' || key === 'clear';

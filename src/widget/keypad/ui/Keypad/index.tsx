@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AmountKey } from '~/entity/converter';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { KEYS, measureGrid } from '../../lib/keyGrid';
+import { forgetFingers } from '../../model/fingers';
 import { pressKey, type AmountField } from '../../model/pressKey';
 import { useKeyGesture } from '../../model/useKeyGesture';
 import { usePhysicalKeys } from '../../model/usePhysicalKeys';
@@ -24,6 +25,8 @@ export function Keypad({ getField, hasDecimals }: KeypadProps) {
   const press = useCallback((key: AmountKey) => void pressKey(key, getField()), [getField]);
   const isInFront = useIsFocused();
   usePhysicalKeys(press, isInFront);
+  // A finger still down as its screen closes is never heard of again.
+  useEffect(() => forgetFingers, []);
 
   return (
     <View
