@@ -85,5 +85,3 @@ export function paletteFor(scheme: Scheme, accentId: AccentId) {
     'on-accent-muted': mix(fill, onAccent, 0.88),
   };
 }
-
-export type Palette = ReturnType<typeof paletteFor>;

@@ -29,9 +29,11 @@ export function useNumberFade() {
   const opacity = useSharedValue(1);
   useEffect(() => {
     const stops = [
-      useConverter.subscribe(
-        (now, before) => now.amountText !== before.amountText && play(opacity, FADE)
-      ),
+      useConverter.subscribe((now, before) => {
+        // A swap leaves the rows' values as they were, and has a motion of its own.
+        if (now.amountText !== before.amountText && now.baseCode === before.baseCode)
+          play(opacity, FADE);
+      }),
       useRates.subscribe((now, before) => now.snapshot !== before.snapshot && play(opacity, FADE)),
     ];
     return () => stops.forEach((stop) => stop());

@@ -60,14 +60,20 @@ async function nudgeRow(code: CurrencyCode, step: number) {
   if (await saving) announce(getWords().t('row.moved', place));
 }
 
-export const baseActions = (code: CurrencyCode, t: Translate): SpokenAction[] => [
-  { name: 'copy', label: t('row.copy'), run: () => copyAmount(code) },
-];
+export interface RowAction extends Omit<SpokenAction, 'run'> {
+  run: (code: CurrencyCode) => unknown;
+}
 
 /** What the gestures do, for those who cannot make them. */
-export const rowActions = (code: CurrencyCode, t: Translate): SpokenAction[] => [
-  { name: 'remove', label: t('row.remove'), run: () => removeRow(code) },
-  { name: 'moveUp', label: t('row.moveUp'), run: () => nudgeRow(code, -1) },
-  { name: 'moveDown', label: t('row.moveDown'), run: () => nudgeRow(code, 1) },
-  ...baseActions(code, t),
-];
+export function actionsIn(t: Translate): Record<'base' | 'row', RowAction[]> {
+  const copy = { name: 'copy', label: t('row.copy'), run: copyAmount };
+  return {
+    base: [copy],
+    row: [
+      { name: 'remove', label: t('row.remove'), run: removeRow },
+      { name: 'moveUp', label: t('row.moveUp'), run: (code) => nudgeRow(code, -1) },
+      { name: 'moveDown', label: t('row.moveDown'), run: (code) => nudgeRow(code, 1) },
+      copy,
+    ],
+  };
+}

@@ -5,7 +5,7 @@ import { Button, Sheet } from '~/shared/ui';
 import type { ActionsButtonProps } from '.';
 
 /** A browser has no screen-reader actions, so they sit behind a button that pointers pass through. */
-export function ActionsButton({ code, getActions }: ActionsButtonProps) {
+export function ActionsButton({ code, actions }: ActionsButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { t, language } = useWords();
   const name = currencyName(code, language);
@@ -21,7 +21,7 @@ export function ActionsButton({ code, getActions }: ActionsButtonProps) {
       />
       {isOpen && (
         <Sheet title={name} onClose={close}>
-          {getActions(code, t).map(({ label, run }) => (
+          {actions.map(({ label, run }) => (
             <Button
               key={label}
               label={label}

@@ -2,15 +2,14 @@ import { type PropsWithChildren, type RefObject } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { selectAmount } from '~/entity/converter';
-import { useWords } from '~/shared/i18n';
 import { actionProps } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Touchable } from '~/shared/ui';
 import { measureCard } from '../../lib/fitCard';
 import { useCardRise } from '../../model/boardMotion';
-import { baseActions, copyAmount } from '../../model/rowActions';
+import { copyAmount } from '../../model/rowActions';
 import { useBaseCode } from '../../model/shownNumbers';
-import { useCardLabel } from '../../model/spokenLabels';
+import { useActions, useCardLabel } from '../../model/spokenLabels';
 import type { RowList } from '../../model/useRowTouch';
 import { ActionsButton } from '../ActionsButton';
 import { CardContent } from '../CardContent';
@@ -18,19 +17,19 @@ import { CardContent } from '../CardContent';
 /** It stands apart so that a key or a swap redraws none of its children. */
 function SpokenCard({ children }: PropsWithChildren) {
   const code = useBaseCode();
-  const { t } = useWords();
+  const actions = useActions('base', code);
   return (
     <>
       <Touchable
         testID="base"
         aria-label={useCardLabel()}
-        {...actionProps(baseActions(code, t))}
+        {...actionProps(actions)}
         className="rounded-lg active:opacity-90"
         onPress={selectAmount}
         onLongPress={() => copyAmount(code)}>
         {children}
       </Touchable>
-      <ActionsButton code={code} getActions={baseActions} />
+      <ActionsButton code={code} actions={actions} />
     </>
   );
 }

@@ -2,12 +2,11 @@ import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
-import { useWords } from '~/shared/i18n';
 import { afterPaint } from '~/shared/lib/afterPaint';
-import { buttonProps, moveFocusTo } from '~/shared/lib/screenReader';
+import { buttonProps, moveFocusTo, type SpokenAction } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { rowActions, swapRow } from '../../model/rowActions';
-import { useRowLabel } from '../../model/spokenLabels';
+import { swapRow } from '../../model/rowActions';
+import { useActions, useRowLabel } from '../../model/spokenLabels';
 import { useRowTouch } from '../../model/useRowTouch';
 import { ActionsButton } from '../ActionsButton';
 import { rowClassName, RowContent } from '../RowContent';
@@ -26,10 +25,14 @@ function useFollowingFocus(code: CurrencyCode) {
   return ref;
 }
 
+interface SpokenRowProps extends PropsWithChildren {
+  code: CurrencyCode;
+  actions: SpokenAction[];
+}
+
 /** The row as a screen reader meets it. It stands apart so that a key redraws none of its children. */
-function SpokenRow({ code, children }: PropsWithChildren<{ code: CurrencyCode }>) {
-  const { t } = useWords();
-  const button = useMemo(() => buttonProps(() => swapRow(code), rowActions(code, t)), [code, t]);
+function SpokenRow({ code, actions, children }: SpokenRowProps) {
+  const button = useMemo(() => buttonProps(() => swapRow(code), actions), [code, actions]);
   return (
     <View
       ref={useFollowingFocus(code)}
@@ -42,15 +45,19 @@ function SpokenRow({ code, children }: PropsWithChildren<{ code: CurrencyCode }>
   );
 }
 
-export function CurrencyRow({ position }: { position: number }) {
-  const code = useConverter(({ list }) => list[position]);
-  if (!code) return null;
+function Row({ code }: { code: CurrencyCode }) {
+  const actions = useActions('row', code);
   return (
     <>
-      <SpokenRow code={code}>
+      <SpokenRow code={code} actions={actions}>
         <RowContent code={code} />
       </SpokenRow>
-      <ActionsButton code={code} getActions={rowActions} />
+      <ActionsButton code={code} actions={actions} />
     </>
   );
+}
+
+export function CurrencyRow({ position }: { position: number }) {
+  const code = useConverter(({ list }) => list[position]);
+  return code && <Row code={code} />;
 }

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useConverter } from '~/entity/converter';
@@ -10,6 +10,9 @@ export const ListFootContext = createContext<ReactNode>(null);
 const CellsContext = createContext<ReactNode>(null);
 
 const Cells = () => use(CellsContext);
+
+/** It lies below the first rows, which do not wait for it. */
+const Foot = () => useDeferredValue(use(ListFootContext), null);
 
 /** Buttons lie outside the gestures, which would cancel their presses. */
 function Content() {
@@ -23,7 +26,7 @@ function Content() {
         </View>
       </GestureDetector>
       {isEmpty && <EmptyList />}
-      {use(ListFootContext)}
+      <Foot />
     </>
   );
 }
