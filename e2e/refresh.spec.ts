@@ -38,11 +38,9 @@ test('check 7: a pull with the provider unreachable says so and changes no numbe
   await expect(app.id('base-code')).toHaveText('QAR');
 
   const [toast, keypad, base] = await Promise.all(
-    ['toast', 'keypad', 'base'].map((id) => app.id(id).boundingBox())
+    [await app.toastAtRest(), app.id('keypad'), app.id('base')].map((view) => view.boundingBox())
   );
-  await expect
-    .poll(async () => (await app.id('toast').boundingBox()).y + toast.height)
-    .toBeLessThanOrEqual(keypad.y);
+  expect(toast.y + toast.height).toBeLessThanOrEqual(keypad.y);
   expect(toast.y).toBeGreaterThan(base.y + base.height);
 });
 

@@ -59,8 +59,7 @@ test('a tap for Undo that comes just after it vanishes does nothing', async ({ a
 test('a scroll or a tap on a toast reaches the list', async ({ app, page }) => {
   await app.launch();
   await app.id('freshness').tap();
-  await expect(app.id('toast')).toBeInViewport({ ratio: 1 });
-  const spot = await centreOf(app.id('toast'));
+  const spot = await centreOf(await app.toastAtRest());
   await app.finger.slide(spot, 0, -100);
   expect(await app.scrollTop()).toBeGreaterThan(50);
   await app.pause();
