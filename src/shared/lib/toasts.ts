@@ -8,6 +8,8 @@ export interface ToastMessage {
   detail?: string | null;
   /** It stays for its whole time, and an ordinary message waits for it. */
   isUrgent?: boolean;
+  /** What it is about, for a message that can stop being true. */
+  topic?: 'key' | 'refresh';
 }
 
 interface ToastState {
@@ -30,4 +32,11 @@ export function endToast() {
   const { waiting } = useToast.getState();
   useToast.setState({ message: null, waiting: null });
   if (waiting) showToast(waiting);
+}
+
+/** Takes down what was said on a topic, whether it shows or still waits. */
+export function withdrawToast(topic: NonNullable<ToastMessage['topic']>) {
+  const { message, waiting } = useToast.getState();
+  if (waiting?.topic === topic) useToast.setState({ waiting: null });
+  if (message?.topic === topic) endToast();
 }
