@@ -7,15 +7,7 @@ const globals = require('globals');
 const layerZones = require('./scripts/layerZones');
 
 const TESTS = ['**/__tests__/**', 'src/test-utils/**', 'src/mocks/**', 'e2e/**'];
-const WORDY_PROPS = [
-  'aria-label',
-  'accessibilityHint',
-  'label',
-  'title',
-  'detail',
-  'placeholder',
-  'takenAs',
-];
+const WORDY_PROPS = ['aria-label', 'accessibilityHint', 'label', 'title', 'detail', 'placeholder'];
 const TOOLING = ['*.js', 'scripts/**', 'bench/**'];
 
 module.exports = defineConfig([

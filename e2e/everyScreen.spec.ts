@@ -52,12 +52,17 @@ for (const viewport of WINDOWS) {
         await expectSoundLayout();
 
         await app.launch(
-          { ...LONGEST, preferences: { language: project.name, quoteTarget: 'LBP' } },
+          { ...LONGEST, preferences: { language: project.name, home: 'KWD', quoteTarget: 'LBP' } },
           '/quote'
         );
         await expectSoundLayout();
-        await page.keyboard.type('999999999999.999999');
+        for (const [field, keys] of Object.entries({ rate: '0.000003512345', fee: '999999.999' })) {
+          await app.id(`quote-${field}`).focus();
+          await page.keyboard.type(keys);
+        }
         await app.id('quote-cost').waitFor();
+        await expectSoundLayout();
+        await app.id('quote-keep').press('Enter');
         await expectSoundLayout();
         await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });
       });
@@ -103,7 +108,13 @@ for (const theme of ['light', 'dark']) {
     await app.id('back').tap();
     await app.id('open-quote').tap();
     await expectAccessible();
-    await app.type('9');
+    await app.id('quote-rate').tap();
+    await app.type('3.6');
+    await app.id('quote-keep').tap();
+    await app.type('3.7');
+    await expectAccessible();
+    await app.type('C9');
+    await app.id('quote-keep').waitFor();
     await expectAccessible();
     await app.id('back').tap();
     await app.id('open-settings').tap();

@@ -1,40 +1,46 @@
 import { noAnswer } from '../src/mocks/answers';
+import { QUOTE_RATES } from '../src/mocks/quoteRates';
 import { snapshotAt } from '../src/mocks/records';
-import { STAND_IN_RATES } from '../src/mocks/standInRates';
+import { DAY } from '../src/shared/consts/time';
 import { expect, test } from './support/test';
 
-for (const viewport of [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
+/** Old rates, no provider, and a converter that shows this price. */
+function launchOn(app, amountText, baseCode) {
+  app.standIn.answerWith(noAnswer);
+  const providerUpdatedAt = Math.floor((app.now() - 2 * DAY) / 1000);
+  return app.launch({
+    snapshot: snapshotAt(app.now(), { rates: QUOTE_RATES, providerUpdatedAt }),
+    converter: { baseCode, amountText },
+  });
+}
+
+async function expectInView(app, ...ids) {
+  for (const id of ids) await expect(app.id(id)).toBeInViewport({ ratio: 0.99 });
+}
+
+for (const [width, height, scale] of [
+  [320, 568, 1],
+  [320, 568, 2],
+  [360, 640, 1],
+  [568, 320, 1],
 ]) {
-  test(`offline at ${viewport.width} points, a quote's cost stays in view as it is typed @both`, async ({
+  test(`at ${width} × ${height} and ${scale * 100}% text, with old rates, the field and the cost are both in view @both`, async ({
     app,
     page,
-    context,
   }) => {
-    await page.setViewportSize(viewport);
-    await app.launch({
-      snapshot: snapshotAt(app.now(), { rates: { ...STAND_IN_RATES, PHP: 62.5 } }),
-    });
-    await context.setOffline(true);
-    await app.id('open-quote').tap();
-    await app.pause();
-    await app.id('quote-target').tap();
+    await page.setViewportSize({ width, height });
+    await app.setTextScale(scale);
+    await launchOn(app, '100', 'QAR');
+    await expectInView(app, 'open-quote');
+    await app.tapAndPause('open-quote', 'quote-get-code');
     await app.id('search').fill('philippines');
-    await app.pause();
-    await app.id('option-PHP').tap();
-    await app.pause();
-    for (const [field, keys] of [
-      ['rate', '17.05'],
-      ['amount', '1000'],
-      ['fee', '15'],
-    ]) {
+    await app.tapAndPause('option-PHP');
+    for (const [field, keys] of Object.entries({ rate: '17.05', fee: '15', pay: '1000' })) {
       await app.id(`quote-${field}`).tap();
       await app.type(keys);
-      for (const id of [`quote-${field}`, 'quote-cost'])
-        await expect(app.id(id)).toBeInViewport({ ratio: 1 });
+      await expectInView(app, `quote-${field}`, 'quote-cost', 'stale-warning');
     }
-    const sums = { arrives: '17,050.00', market: '17,427.88', cost: '22.01', percent: '2.17' };
+    const sums = { 'get-number': '17,050.00', total: '1,015.00', cost: '22.01', percent: '2.17' };
     for (const [name, sum] of Object.entries(sums))
       await expect(app.id(`quote-${name}`)).toHaveText(sum);
     await app.id('back').tap();
@@ -42,24 +48,46 @@ for (const viewport of [
   });
 }
 
-test('physical keys type into the quote, and leave the converter alone', async ({ app, page }) => {
-  await app.launch();
-  await app.id('open-quote').click();
-  await app.id('quote-flip').click();
-  await page.keyboard.type('3.65');
-  await expect(app.id('quote-arrives')).toHaveText('27.40');
-  expect(await app.stored('converter')).toBeUndefined();
-});
-
-test('at 320 points and 200% text, the field being typed, the cost and the warning are in view @both', async ({
+test('at 320 points and 200% text, both readings and then the warning are in view @both', async ({
   app,
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.setTextScale(2);
-  app.standIn.answerWith(noAnswer);
-  await app.launch({ snapshot: null }, '/quote');
+  await launchOn(app, '500', 'AED');
+  await app.tapAndPause('open-quote', 'quote-rate');
+  await app.type('1.03');
+  await expectInView(app, 'quote-rate', 'reading-1-QAR', 'reading-1-AED');
+  await app.id('reading-1-AED').tap();
+  await expect(app.id('quote-cost')).toHaveText('19.42');
+  await app.pause();
   await app.type('9');
-  for (const id of ['quote-rate', 'quote-cost', 'stale-warning'])
-    await expect(app.id(id)).toBeInViewport({ ratio: 1 });
+  await expectInView(app, 'quote-rate', 'quote-keep', 'quote-result');
+});
+
+test('a keyboard works the quote, and leaves the converter alone', async ({ app, page }) => {
+  await app.launch();
+  await app.id('open-quote').click();
+  await app.id('quote-rate').focus();
+  await page.keyboard.type('3.65');
+  await expect(app.id('quote-get-number')).toHaveText('27.40');
+  await expect(page.getByRole('status')).toHaveText(
+    'Their rate, 1 USD = 3.65 QAR. You get, 27.40 USD. This quote costs you 0.26 QAR, 0.26%'
+  );
+  await app.id('quote-keep').press('Enter');
+  await expect(app.id('offer-1')).toContainText('3.65 · no fee');
+  expect(await app.stored('converter')).toBeUndefined();
+});
+
+test('holding what is to be paid copies it, and leaves the keypad where it was', async ({
+  app,
+  page,
+}) => {
+  await launchOn(app, '200', 'GBP');
+  await app.tapAndPause('open-quote', 'quote-rate');
+  await app.type('5.1');
+  await app.finger.longPress(app.id('quote-pay'));
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('1020.00');
+  await app.type('1');
+  await expect(app.id('quote-cost')).toHaveText('57.76');
 });

@@ -3,6 +3,7 @@ import { chromium } from '@playwright/test';
 import { App } from '../e2e/support/App';
 import seed from '../src/entity/rates/model/seedRates.json';
 import { noAnswer } from '../src/mocks/answers';
+import { QUOTE_RATES } from '../src/mocks/quoteRates';
 import { snapshotAt } from '../src/mocks/records';
 import { findChromium } from './findChromium';
 import { listen, webBuild } from './serve';
@@ -19,13 +20,16 @@ const SCENES: Record<string, (app: App) => Promise<void>> = {
   },
   arabic: (app) => app.launch({ ...fresh(app), preferences: { language: 'ar' } }),
   async quote(app) {
-    // The rates of the manual's example.
-    const snapshot = snapshotAt(app.now(), { rates: { ...seed.rates, PHP: 62.5 } });
-    const converter = { baseCode: 'QAR', amountText: '1000' };
-    await app.launch({ snapshot, converter, preferences: { quoteTarget: 'PHP' } }, '/quote');
-    await app.type('17.05');
-    await app.id('quote-fee').tap();
-    await app.type('15');
+    const snapshot = snapshotAt(app.now(), { rates: QUOTE_RATES });
+    await app.launch({ snapshot, converter: { baseCode: 'PHP', amountText: '50000' } }, '/quote');
+    for (const [rate, fee] of Object.entries({ '17.05': '15', '17.12': '20', '16.9': '' })) {
+      await app.id('quote-rate').tap();
+      await app.type(rate);
+      if (!fee) return;
+      await app.id('quote-fee').tap();
+      await app.type(fee);
+      await app.id('quote-keep').tap();
+    }
   },
   settings: (app) => app.launch({}, '/settings'),
 };

@@ -117,6 +117,13 @@ export class App {
     return this.page.evaluate(() => pageClock.sleep(400));
   }
 
+  async tapAndPause(...testIds: string[]) {
+    for (const testId of testIds) {
+      await this.id(testId).tap();
+      await this.pause();
+    }
+  }
+
   /** While it runs, no stall can stretch two touches further apart than a double tap's. */
   async inAnInstant(touches: () => Promise<unknown>) {
     await this.page.evaluate(() => (pageClock.shortestHeld = 300));

@@ -17,5 +17,12 @@ export function rounded([numerator, denominator], places) {
   return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
 }
 
+export const roundedUp = ([numerator, denominator], places) => {
+  const scale = 10n ** BigInt(places);
+  return rounded([(numerator * scale + denominator - 1n) / denominator, scale], places);
+};
+
+export const isBelow = ([a, b], [c, d]) => a * d < c * b;
+
 export const exactValue = (amount, baseRate, targetRate, places) =>
   rounded(over(times(fraction(amount), fraction(targetRate)), fraction(baseRate)), places);

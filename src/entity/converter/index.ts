@@ -1,14 +1,5 @@
-export {
-  editAmount,
-  groupedPrice,
-  MAX_WHOLE_DIGITS,
-  type Amount,
-  type AmountKey,
-  type Digit,
-  type Refusal,
-} from './lib/amount';
 export { amountIn } from './lib/amountIn';
-export { selectAfterAbsence, selectAmount, setAmount, swapBase } from './model/amountActions';
+export { selectAmount, swapBase, typeKey } from './model/amountActions';
 export {
   addCurrency,
   clearPendingScroll,

@@ -1,7 +1,17 @@
-export { convert, significantRate, unitRate, type Rates } from './lib/convert';
+export { convert, unitRate, type Rates } from './lib/convert';
+export { Decimal, divide, divideUp, significantQuotient, type Exact } from './lib/decimal';
+export {
+  editAmount,
+  isAboveZero,
+  MAX_WHOLE_DIGITS,
+  type Amount,
+  type AmountKey,
+  type Digit,
+  type KeyResult,
+  type Refusal,
+} from './lib/editAmount';
 export { currencyName, formatAmount, formatForClipboard, speakAmount } from './lib/format';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
-export { priceQuote, type QuotePrice } from './lib/priceQuote';
 export { searchCurrencies } from './lib/search';
 export {
   CURRENCIES,

@@ -1,6 +1,9 @@
 /** The widest that content grows, so a tablet gets a centred column. */
 export const COLUMN_WIDTH = 600;
 
+/** The least width and height of anything that can be tapped. */
+export const LEAST_TARGET = 44;
+
 /** Below this window height, the pinned parts give up padding to the list. */
 export const COMPACT_HEIGHT = 700;
 

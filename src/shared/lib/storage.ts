@@ -4,7 +4,8 @@ import { createStore } from 'zustand';
 
 const FORMAT_VERSION = 1;
 
-export type RecordName = 'converter' | 'list' | 'preferences' | 'snapshot' | 'lastReturn';
+export type RecordName =
+  'converter' | 'list' | 'preferences' | 'offers' | 'snapshot' | 'lastReturn';
 
 /** Why a record must not be written: it could hold data that the app has not seen. */
 export type Lock = 'unreadable' | 'newer';

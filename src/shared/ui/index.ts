@@ -1,8 +1,10 @@
 export { AboveKeyboard } from './AboveKeyboard';
 export { AppText, type Tone } from './AppText';
 export { Button } from './Button';
+export { Choice } from './Choice';
 export { ErrorScreen } from './ErrorScreen';
 export { Flag } from './Flag';
+export { HoldArea } from './HoldArea';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { List, type CellProps } from './List';

@@ -1,2 +1,2 @@
+export { QuoteCurrencyPage } from './ui/QuoteCurrencyPage';
 export { QuotePage } from './ui/QuotePage';
-export { QuoteTargetPage } from './ui/QuoteTargetPage';

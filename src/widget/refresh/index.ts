@@ -1,5 +1,7 @@
 export { startAutoRefresh } from './model/autoRefresh';
-export { FreshnessLabel, freshnessLabelWidth } from './ui/FreshnessLabel';
+export { useRatesDate } from './model/useFreshness';
+export { Attribution } from './ui/Attribution';
+export { FreshnessLabel } from './ui/FreshnessLabel';
 export { PullToRefresh } from './ui/PullToRefresh';
 export { RatesCredit } from './ui/RatesCredit';
 export { StaleWarning } from './ui/StaleWarning';

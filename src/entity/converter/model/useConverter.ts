@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { CurrencyCode } from '~/entity/currency';
-import { DEFAULT_AMOUNT, type Amount } from '../lib/amount';
+import type { Amount, CurrencyCode } from '~/entity/currency';
+import { DEFAULT_AMOUNT } from '../lib/amount';
 import { DEFAULT_BASE, STARTER_LIST, without, type Lineup } from '../lib/list';
 
 export interface ConverterState extends Amount, Lineup {

@@ -17,7 +17,8 @@ const preferencesSchema = z.object({
   language: z.enum(LANGUAGE_CHOICES).catch('system'),
   haptics: z.boolean().catch(true),
   home: z.custom<CurrencyCode>((code) => GCC_CODES.includes(code)).catch('QAR'),
-  /** The currency of the last quote. */
+  /** The currencies paid and got in the last quote. */
+  quoteSource: z.custom<CurrencyCode>(isCurrencyCode).nullable().catch(null),
   quoteTarget: z.custom<CurrencyCode>(isCurrencyCode).nullable().catch(null),
 });
 

@@ -4,7 +4,8 @@ import { ACCENT_IDS, paletteFor } from '../palette';
 const TEXT_ON = {
   ink: ['ground', 'surface', 'raised', 'pressed', 'accent-soft'],
   muted: ['ground', 'surface', 'accent-soft'],
-  warning: ['ground'],
+  warning: ['ground', 'warning-soft'],
+  success: ['success-soft'],
   'accent-ink': ['ground', 'surface', 'accent-soft', 'pressed', 'raised'],
   'on-accent': ['accent', 'accent-selected'],
   'on-danger': ['danger'],

@@ -19,6 +19,7 @@ export const TONES = {
   muted: 'text-muted',
   outline: 'text-outline',
   warning: 'text-warning',
+  success: 'text-success',
   'accent-ink': 'text-accent-ink',
   'on-accent': 'text-on-accent',
   'on-accent-muted': 'text-on-accent-muted',

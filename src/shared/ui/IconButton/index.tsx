@@ -1,20 +1,22 @@
+import type { Tone } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
+  tone?: Tone;
   onPress: () => void;
   testID?: string;
 }
 
-export function IconButton({ icon, label, ...props }: IconButtonProps) {
+export function IconButton({ icon, label, tone, ...props }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
       className="size-11 items-center justify-center rounded-full active:bg-pressed"
       {...props}>
-      <Icon name={icon} />
+      <Icon name={icon} tone={tone} />
     </Touchable>
   );
 }

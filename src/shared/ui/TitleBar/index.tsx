@@ -1,28 +1,39 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n';
 import { backToConverter } from '../../lib/backToConverter';
+import { useWindowLayout } from '../../lib/windowLayout';
 import { IconButton } from '../IconButton';
 import { PinnedText } from '../PinnedText';
 
-export function TitleBar({
-  title,
-  onBack = backToConverter,
-}: {
+interface TitleBarProps {
   title: string;
+  /** A small line under the title. */
+  note?: ReactNode;
+  /** An icon button at the bar's end. */
+  action?: ReactNode;
   onBack?: () => void;
-}) {
+}
+
+export function TitleBar({ title, note, action, onBack = backToConverter }: TitleBarProps) {
   const { t, isRtl } = useWords();
+  const { isCompact } = useWindowLayout();
   return (
-    <View className="flex-row items-center py-2 pe-13 ps-2">
+    <View className={clsx('flex-row items-center px-2', isCompact ? 'py-0.5' : 'py-2')}>
       <IconButton
         testID="back"
         icon={isRtl ? 'chevron-forward' : 'chevron-back'}
         label={t('app.back')}
         onPress={onBack}
       />
-      <PinnedText role="heading" size="heading" isStrong align="center" className="flex-1">
-        {title}
-      </PinnedText>
+      <View className="flex-1">
+        <PinnedText role="heading" size="heading" isStrong align="center">
+          {title}
+        </PinnedText>
+        {note}
+      </View>
+      <View className="w-11">{action}</View>
     </View>
   );
 }

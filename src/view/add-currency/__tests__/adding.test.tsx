@@ -34,7 +34,7 @@ test('it opens on currencies that can be added, under a heading and by name', as
 });
 
 test('all 60 are there to browse, with those already listed last', () => {
-  const items = browseItems(['QAR', 'INR', 'AED'], 'en');
+  const items = browseItems({ own: [], taken: ['QAR', 'INR', 'AED'] }, 'en');
   expect(items.filter(isCurrencyCode)).toHaveLength(60);
   expect(items.slice(0, 5)).toEqual(['gulf', 'BHD', 'KWD', 'OMR', 'SAR']);
   expect(items.slice(-4)).toEqual(['taken', 'INR', 'QAR', 'AED']);

@@ -47,17 +47,19 @@ test('a stored home that is no Gulf currency falls back to the riyal', async () 
 });
 
 test.each([
-  ['en-QA', '1.250', 'For 1,250, leave out the point'],
-  ['en-QA', '125.000', 'For 125,000, leave out the point'],
-  ['de-DE', '1.250', 'For 1.250, leave out the comma'],
-  ['en-QA', '0.250', ''],
-  ['en-QA', '1250.250', ''],
-  ['en-QA', '1.25.', null],
-])('on a phone in %s, "%s" lira gives the hint "%s"', async (languageTag, keys, hint) => {
-  phone.languageTag = languageTag;
-  await launch({ converter: { baseCode: 'TRY', amountText: '1' } });
-  await type(keys);
-  const limit =
-    hint === null ? 'The amount already has a decimal sign' : `TRY has 2 decimals${hint}`;
-  expect(toast()).toHaveTextContent(new RegExp(`${limit}$`));
-});
+  ['en-QA', 'IDR', '1.250.000', 'IDR has 2 decimalsIf the point groups thousands, leave it out'],
+  ['en-QA', 'TRY', '1.250.75', 'TRY has 2 decimalsIf the point groups thousands, leave it out'],
+  ['de-DE', 'EUR', '1.799', 'EUR has 2 decimalsIf the comma groups thousands, leave it out'],
+  ['en-QA', 'KWD', '1.250.', 'has a decimal signIf the point groups thousands, leave it out'],
+  ['en-QA', 'KWD', '1.2500', 'KWD has 3 decimals'],
+])(
+  'in %s, %s typed as %s says "%s", until a key is accepted',
+  async (tag, baseCode, keys, words) => {
+    phone.languageTag = tag;
+    await launch({ converter: { baseCode, amountText: '1' } });
+    await type(keys);
+    expect(toast()).toHaveTextContent(new RegExp(`${words}$`));
+    await type('<');
+    expect(toast()).toBeNull();
+  }
+);

@@ -1,11 +1,13 @@
 import { loadConverter } from '~/entity/converter';
 import { loadPreferences } from '~/entity/preferences';
+import { loadOffers } from '~/entity/quote';
 import { loadSnapshot } from '~/entity/rates';
 import { onPresenceChange, onReturn } from '~/shared/lib/appState';
 import { retryFailedWrites } from '~/shared/lib/storage';
 import { onStoredElsewhere } from '~/shared/lib/storedElsewhere';
 
-export const loadUsersRecords = () => Promise.all([loadConverter(), loadPreferences()]);
+export const loadUsersRecords = () =>
+  Promise.all([loadConverter(), loadPreferences(), loadOffers()]);
 
 /**
  * Keeps the app and its storage level: what failed is written again on leaving and returning, and

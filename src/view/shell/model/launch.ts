@@ -1,12 +1,13 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { selectAfterAbsence } from '~/entity/converter';
+import { selectAmount } from '~/entity/converter';
 import { followNumberStyle } from '~/entity/preferences';
 import { loadLastReturn, loadSnapshot } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
 import { afterPaint } from '~/shared/lib/afterPaint';
 import { loadArabicFonts, loadFonts } from '~/shared/lib/loadFonts';
 import { followReduceMotion } from '~/shared/lib/motion';
+import { onAbsence } from '~/shared/lib/onAbsence';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
 import { startAutoRefresh } from '~/widget/refresh';
 import { followStorage, loadUsersRecords } from './followStorage';
@@ -36,7 +37,7 @@ function startServices() {
   return [
     followReduceMotion(),
     followNumberStyle(),
-    selectAfterAbsence(),
+    onAbsence(selectAmount),
     followStorage(),
     reportStorageTrouble(),
     startAutoRefresh(),

@@ -11,7 +11,7 @@ import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { getWords, type Translate } from '~/shared/i18n';
 import { clamp } from '~/shared/lib/clamp';
-import { copyText } from '~/shared/lib/copyText';
+import { copyAndTell } from '~/shared/lib/copyAndTell';
 import { announce, type SpokenAction } from '~/shared/lib/screenReader';
 import { showToast } from '~/shared/lib/toasts';
 import { useRowTouch } from './useRowTouch';
@@ -33,12 +33,7 @@ export async function copyAmount(code: CurrencyCode) {
   const { t } = getWords();
   const digits = amountIn(code, useConverter.getState(), getRates());
   if (digits === null) return reportFailure(t('row.copyFailed'), t('row.noRate', { code }));
-
-  const amount = formatForClipboard(digits, useNumberStyle.getState());
-  if (!(await copyText(amount).catch(() => false)))
-    return reportFailure(t('row.copyFailed'), t('row.noClipboard'));
-  hapticTick();
-  showToast({ icon: 'copy-outline', title: t('row.copied', { amount }) });
+  if (await copyAndTell(formatForClipboard(digits, useNumberStyle.getState()))) hapticTick();
 }
 
 export async function removeRow(code: CurrencyCode) {

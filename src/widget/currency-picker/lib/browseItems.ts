@@ -1,30 +1,29 @@
-import {
-  currencyName,
-  CURRENCY_CODES,
-  REGIONS,
-  type CurrencyCode,
-  type Region,
-} from '~/entity/currency';
+import { currencyName, REGIONS, type CurrencyCode, type Region } from '~/entity/currency';
 import type { Language } from '~/shared/i18n';
 
-export type Heading = Region | 'taken';
+export type Heading = Region | 'own' | 'taken';
 
-const regions = Object.keys(REGIONS) as Region[];
-const inRegion = (region: Region): readonly CurrencyCode[] => REGIONS[region];
+type Item = Heading | CurrencyCode;
 
-/** All 60 under their regions and by name, with those that cannot be picked last. */
+const section = (heading: Heading, codes: CurrencyCode[]): Item[] =>
+  codes.length > 0 ? [heading, ...codes] : [];
+
+/** All 60: the user's own in their order, the rest by region and name, and the taken last. */
 export function browseItems(
-  taken: readonly CurrencyCode[],
+  { own, taken }: Record<'own' | 'taken', readonly CurrencyCode[]>,
   language: Language
-): (Heading | CurrencyCode)[] {
+) {
   const { compare } = new Intl.Collator(language);
-  const byName = [...CURRENCY_CODES].sort((first, second) =>
-    compare(currencyName(first, language), currencyName(second, language))
-  );
-  const headingOf = (code: CurrencyCode) =>
-    taken.includes(code) ? 'taken' : regions.find((region) => inRegion(region).includes(code));
-  return [...regions, 'taken' as const].flatMap((heading) => {
-    const codes = byName.filter((code) => headingOf(code) === heading);
-    return codes.length > 0 ? [heading, ...codes] : [];
-  });
+  const byName = (codes: readonly CurrencyCode[]) =>
+    [...codes].sort((one, other) =>
+      compare(currencyName(one, language), currencyName(other, language))
+    );
+  const isUnlisted = (code: CurrencyCode) => !own.includes(code) && !taken.includes(code);
+  return [
+    ...section('own', [...new Set(own)]),
+    ...(Object.keys(REGIONS) as Region[]).flatMap((region) =>
+      section(region, byName(REGIONS[region]).filter(isUnlisted))
+    ),
+    ...section('taken', byName(taken)),
+  ];
 }

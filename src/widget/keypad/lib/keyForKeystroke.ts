@@ -1,5 +1,4 @@
-import type { AmountKey, Digit } from '~/entity/converter';
-import type { NumberStyle } from '~/entity/currency';
+import type { AmountKey, Digit, NumberStyle } from '~/entity/currency';
 
 const DIGIT_SETS = ['0123456789', '٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹'];
 const DECIMAL_SIGNS = ['.', ',', '٫'];

@@ -1,4 +1,4 @@
-import type { AmountKey } from '~/entity/converter';
+import type { AmountKey } from '~/entity/currency';
 import { clamp } from '~/shared/lib/clamp';
 import type { Spot } from '~/shared/lib/strayTouch';
 import type { WindowLayout } from '~/shared/lib/windowLayout';

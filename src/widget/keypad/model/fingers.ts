@@ -1,9 +1,9 @@
 import type { TouchData } from 'react-native-gesture-handler';
 import { create } from 'zustand';
-import type { AmountKey } from '~/entity/converter';
+import type { AmountKey } from '~/entity/currency';
 import { admitTouch, distanceBetween, type Spot } from '~/shared/lib/strayTouch';
 import { keyAt, type Grid } from '../lib/keyGrid';
-import { pressKey, type AmountField } from './pressKey';
+import { pressKey, type OnKey } from './pressKey';
 
 /** Thumbs roll as they type, so a key allows more travel than a tap does. */
 const SLIP_DISTANCE = 24;
@@ -36,9 +36,9 @@ const isAmong = (touches: TouchData[]) => (finger: Finger) =>
   touches.some(({ id }) => id === finger.id);
 
 /** What the keypad does as each finger lands, moves, lifts or is taken by the system. */
-export function followFingers(getField: () => AmountField, grid: Grid) {
+export function followFingers(onKey: OnKey, hasDecimals: boolean, grid: Grid) {
   function release(isReleased: (finger: Finger) => boolean) {
-    for (const { key } of removeFingers(isReleased)) if (isErasing(key)) pressKey(key, getField());
+    for (const { key } of removeFingers(isReleased)) if (isErasing(key)) pressKey(key, onKey);
   }
 
   function land(touches: TouchData[]) {
@@ -46,11 +46,11 @@ export function followFingers(getField: () => AmountField, grid: Grid) {
     removeFingers(isAmong(touches));
     for (const { id, x, y, absoluteX, absoluteY } of touches) {
       const key = keyAt({ x, y }, grid);
-      const isDisabled = key === 'decimal' && getField().decimals === 0;
+      const isDisabled = key === 'decimal' && !hasDecimals;
       if (!key || isDisabled || !admitTouch({ x: absoluteX, y: absoluteY })) continue;
       // Keys count in the order that they landed, so one that waits for its release acts now.
       release((finger) => isErasing(finger.key));
-      const takeBack = isErasing(key) ? undefined : pressKey(key, getField());
+      const takeBack = isErasing(key) ? undefined : pressKey(key, onKey);
       useFingers.setState(
         (fingers) => [...fingers, { id, key, landedAt: { x, y }, takeBack }],
         true

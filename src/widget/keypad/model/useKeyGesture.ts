@@ -4,15 +4,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { KEYBOARD_POINTER } from '~/shared/lib/screenReader';
 import type { Grid } from '../lib/keyGrid';
 import { followFingers } from './fingers';
-import type { AmountField } from './pressKey';
+import type { OnKey } from './pressKey';
 
 /**
  * One gesture that reports every finger. React Native has one responder at a time, and Android
  * hands a second finger to the first one's view, so Pressables would drop or repeat digits.
  */
-export function useKeyGesture(getField: () => AmountField, grid: Grid) {
+export function useKeyGesture(onKey: OnKey, hasDecimals: boolean, grid: Grid) {
   return useMemo(() => {
-    const { land, move, lift, cancel } = followFingers(getField, grid);
+    const { land, move, lift, cancel } = followFingers(onKey, hasDecimals, grid);
     // It ends by failing: once recognised, it would cancel a touch elsewhere on the screen.
     return Gesture.Manual()
       .withTestId('keys')
@@ -29,5 +29,5 @@ export function useKeyGesture(getField: () => AmountField, grid: Grid) {
         scheduleOnRN(cancel, changedTouches);
         gesture.fail();
       });
-  }, [getField, grid]);
+  }, [onKey, hasDecimals, grid]);
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { AmountKey } from '~/entity/converter';
+import type { AmountKey } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { keyForKeystroke } from '../lib/keyForKeystroke';
 

@@ -6,14 +6,9 @@ import { wipeMemory } from '~/test-utils/memory';
 import { phone } from '~/test-utils/phone';
 import * as converter from '../..';
 
-const { useConverter, editAmount, setAmount, addCurrency, removeCurrency, undoRemoval } = converter;
+const { useConverter, addCurrency, removeCurrency, undoRemoval } = converter;
 const state = () => useConverter.getState();
-function typeKey(key) {
-  const edit = editAmount(state(), key, CURRENCIES[state().baseCode].decimals);
-  if ('refusal' in edit) return edit.refusal;
-  setAmount({ amountText: edit.text, isSelected: false });
-  return null;
-}
+const typeKey = (key) => converter.typeKey(key).refusal?.limit ?? null;
 
 const type = (keys) => keyNames(keys).map(typeKey).at(-1);
 const swap = (code) => converter.swapBase(code, STAND_IN_RATES);

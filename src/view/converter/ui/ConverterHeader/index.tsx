@@ -1,37 +1,38 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { LEAST_TARGET } from '~/shared/consts/layout';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { IconButton } from '~/shared/ui';
 import { FreshnessLabel } from '~/widget/refresh';
-import { headerLayout } from '../../lib/headerLayout';
+
+const BUTTONS = [
+  { page: 'quote', icon: 'pricetag-outline' },
+  { page: 'add', icon: 'add' },
+  { page: 'settings', icon: 'settings-outline' },
+] as const;
+
+/** In a window narrower than this, the margins give their room to the label. */
+const ROOMY_WIDTH = 360;
 
 export function ConverterHeader() {
   const { t } = useWords();
-  const { hasQuoteButton, labelWidth } = headerLayout(useWindowLayout());
+  const { listWidth } = useWindowLayout();
+  const [paddingStart, paddingEnd] = listWidth < ROOMY_WIDTH ? [10, 0] : [16, 8];
   return (
-    <View className="flex-row items-center py-0.5 pe-2 ps-4">
-      <FreshnessLabel width={labelWidth} />
-      {hasQuoteButton && (
+    <View className="flex-row items-center py-0.5" style={{ paddingStart, paddingEnd }}>
+      <FreshnessLabel
+        width={listWidth - paddingStart - paddingEnd - BUTTONS.length * LEAST_TARGET}
+      />
+      {BUTTONS.map(({ page, icon }) => (
         <IconButton
-          testID="open-quote"
-          icon="receipt-outline"
-          label={t('quote.title')}
-          onPress={() => router.navigate('/quote')}
+          key={page}
+          testID={`open-${page}`}
+          icon={icon}
+          label={t(`${page}.title`)}
+          onPress={() => router.navigate(`/${page}`)}
         />
-      )}
-      <IconButton
-        testID="open-add"
-        icon="add"
-        label={t('add.title')}
-        onPress={() => router.navigate('/add')}
-      />
-      <IconButton
-        testID="open-settings"
-        icon="settings-outline"
-        label={t('settings.title')}
-        onPress={() => router.navigate('/settings')}
-      />
+      ))}
     </View>
   );
 }

@@ -2,8 +2,7 @@ import { useWords } from '~/shared/i18n';
 import { AppText, Screen } from '~/shared/ui';
 import { Board } from '~/widget/board';
 import { WithKeypad } from '~/widget/keypad';
-import { PullToRefresh } from '~/widget/refresh';
-import { ConverterFoot } from '../ConverterFoot';
+import { PullToRefresh, RatesCredit } from '~/widget/refresh';
 import { ConverterHeader } from '../ConverterHeader';
 import { ConverterKeypad } from '../ConverterKeypad';
 
@@ -16,7 +15,7 @@ export function ConverterPage() {
       </AppText>
       <WithKeypad keypad={<ConverterKeypad />}>
         <ConverterHeader />
-        <Board refreshControl={<PullToRefresh />} foot={<ConverterFoot />} />
+        <Board refreshControl={<PullToRefresh />} foot={<RatesCredit />} />
       </WithKeypad>
     </Screen>
   );

@@ -1,70 +1,38 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
-import { CURRENCIES, currencyName, formatAmount } from '~/entity/currency';
-import { useNumberStyle } from '~/entity/preferences';
-import { useWords } from '~/shared/i18n';
-import { announce } from '~/shared/lib/screenReader';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { AppText, Flag, Icon, IconButton, Touchable } from '~/shared/ui';
-import { useForm, useFormStore } from '../../model/quoteForm';
-import { speakChange, wordsAround } from '../../model/quoteWords';
+import type { Field, QuoteForm, QuotePrice } from '~/entity/quote';
+import { fieldText, speakField } from '../../model/quoteWords';
+import { CurrencyButton } from '../CurrencyButton';
 import { NumberField } from '../NumberField';
 
-const GAP = 8;
-const FLIP_WIDTH = 44;
-
-function TargetField() {
-  const { t, language, isRtl } = useWords();
-  const [base, target] = [useForm((form) => form.base), useForm((form) => form.target)];
-  return (
-    <Touchable
-      testID="quote-target"
-      className="min-h-13 w-full flex-row items-center gap-2 rounded bg-surface px-2 active:opacity-70"
-      onPress={() => router.navigate({ pathname: '/quote/target', params: { base } })}>
-      <Flag emoji={CURRENCIES[target].flag} />
-      <View className="flex-1">
-        <AppText size="caption" tone="muted">
-          {t('quote.target')}
-        </AppText>
-        <AppText isStrong>{`${currencyName(target, language)} (${target})`}</AppText>
-      </View>
-      <Icon name={isRtl ? 'chevron-back' : 'chevron-forward'} size="medium" tone="muted" />
-    </Touchable>
-  );
-}
+const FIELDS: Field[] = ['pay', 'get', 'rate', 'fee'];
 
 interface QuoteFieldsProps {
-  width: number;
-  onActive?: (top: number) => void;
+  form: QuoteForm;
+  price: QuotePrice;
+  gap: number;
 }
 
-export function QuoteFields({ width, onActive }: QuoteFieldsProps) {
-  const { t } = useWords();
-  const form = useFormStore();
-  const half = useWindowLayout().isCrowded ? width : Math.floor((width - GAP) / 2);
-
-  // The digits stay: they are what the board shows, and only their direction was mistaken.
-  function flip() {
-    form.setState(({ isFlipped }) => ({ isFlipped: !isFlipped, active: 'rate', isSelected: true }));
-    const flipped = form.getState();
-    const { prefix, suffix } = wordsAround('rate', flipped);
-    announce(
-      speakChange(prefix + formatAmount(flipped.rate, useNumberStyle.getState()) + suffix, flipped)
-    );
-  }
-
+export function QuoteFields({ form, price, gap }: QuoteFieldsProps) {
+  const [pay, get, rate, fee] = FIELDS.map((field) => (
+    <NumberField
+      key={field}
+      field={field}
+      digits={price[field]}
+      text={fieldText(field, form, price)}
+      spoken={speakField(field, form, price)}
+      isActive={form.active === field}
+      isSelected={form.active === field && form.isSelected}
+      isWorkedOut={price.workedOut === field}
+    />
+  ));
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
-      <TargetField />
-      <NumberField name="amount" width={half} onActive={onActive} />
-      <NumberField name="fee" width={half} onActive={onActive} />
-      <NumberField name="rate" width={width - GAP - FLIP_WIDTH} onActive={onActive} />
-      <IconButton
-        testID="quote-flip"
-        icon="swap-horizontal"
-        label={t('quote.flip')}
-        onPress={flip}
-      />
+    <View className="flex-row flex-wrap justify-between" style={{ rowGap: gap }}>
+      {pay}
+      <CurrencyButton side="pay" code={form.payCode} />
+      {get}
+      <CurrencyButton side="get" code={form.getCode} />
+      {rate}
+      {fee}
     </View>
   );
 }

@@ -1,21 +1,11 @@
-import { useCallback } from 'react';
-import { Keypad, type AmountField } from '~/widget/keypad';
-import { decimalsOf, useForm, useFormStore, type FormStore } from '../../model/quoteForm';
-import { speakChange } from '../../model/quoteWords';
+import type { AmountKey } from '~/entity/currency';
+import { decimalsOf, typeIntoQuote, useQuote } from '~/entity/quote';
+import { getRates } from '~/entity/rates';
+import { Keypad } from '~/widget/keypad';
 
-function activeField(form: FormStore): AmountField {
-  const { active, base } = form.getState();
-  return {
-    code: active === 'rate' ? null : base,
-    decimals: decimalsOf(form.getState()),
-    read: () => ({ amountText: form.getState()[active], isSelected: form.getState().isSelected }),
-    write: ({ amountText, isSelected }) => form.setState({ [active]: amountText, isSelected }),
-    speak: (text) => speakChange(text, form.getState()),
-  };
-}
+const type = (key: AmountKey) => typeIntoQuote(key, getRates());
 
 export function QuoteKeypad() {
-  const form = useFormStore();
-  const getField = useCallback(() => activeField(form), [form]);
-  return <Keypad getField={getField} hasDecimals={useForm((state) => decimalsOf(state) > 0)} />;
+  const hasDecimals = useQuote((form) => decimalsOf(form.active, form) > 0);
+  return <Keypad onKey={type} hasDecimals={hasDecimals} />;
 }

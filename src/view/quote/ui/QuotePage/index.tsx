@@ -1,46 +1,44 @@
-import { useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { swapSides } from '~/entity/quote';
+import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { Screen, TitleBar, ToastHost } from '~/shared/ui';
+import { IconButton, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { WithKeypad } from '~/widget/keypad';
 import { StaleWarning } from '~/widget/refresh';
-import { FormContext, useNewForm } from '../../model/quoteForm';
-import { MarketRates } from '../MarketRates';
-import { QuoteCost } from '../QuoteCost';
-import { QuoteFields } from '../QuoteFields';
+import { measureQuote } from '../../lib/measureQuote';
+import { useKeepInView } from '../../model/useKeepInView';
+import { useQuoteVisit } from '../../model/visit';
+import { QuoteBody } from '../QuoteBody';
 import { QuoteKeypad } from '../QuoteKeypad';
-import { QuoteSums } from '../QuoteSums';
-
-const MARGIN = 16;
 
 export function QuotePage() {
+  useQuoteVisit();
   const { t } = useWords();
-  const { listWidth, isCrowded, hasSideKeypad } = useWindowLayout();
-  const width = listWidth - 2 * MARGIN;
-  const scrollRef = useRef<ScrollView>(null);
-  const scrollTo = useCallback(
-    (y: number) => scrollRef.current?.scrollTo({ y, animated: false }),
-    []
-  );
-  const mayHideFields = isCrowded || hasSideKeypad;
+  const { margin, gap, rowHeight } = measureQuote(useWindowLayout());
+  const { scrollProps, onAnswerLayout } = useKeepInView(rowHeight + gap);
   return (
     <Screen>
-      <FormContext value={useNewForm()}>
-        <WithKeypad keypad={<QuoteKeypad />}>
-          <TitleBar title={t('quote.title')} />
-          <View className="flex-1">
-            <ScrollView ref={scrollRef} contentContainerClassName="gap-3 px-4">
-              <QuoteFields width={width} onActive={mayHideFields ? scrollTo : undefined} />
-              <QuoteSums width={width} />
-              <MarketRates width={width} />
-            </ScrollView>
-            <ToastHost />
-          </View>
-          <StaleWarning />
-          <QuoteCost width={width} />
-        </WithKeypad>
-      </FormContext>
+      <WithKeypad keypad={<QuoteKeypad />}>
+        <TitleBar
+          title={t('quote.title')}
+          note={<StaleWarning />}
+          action={
+            <IconButton
+              testID="quote-swap"
+              icon="swap-vertical"
+              label={t('quote.swap')}
+              onPress={() => swapSides(getRates())}
+            />
+          }
+        />
+        <View className="flex-1">
+          <ScrollView {...scrollProps} contentContainerStyle={{ paddingHorizontal: margin }}>
+            <QuoteBody onAnswerLayout={onAnswerLayout} />
+          </ScrollView>
+          <ToastHost />
+        </View>
+      </WithKeypad>
     </Screen>
   );
 }

@@ -4,8 +4,7 @@ import { changePreferences, usePreferences } from '~/entity/preferences';
 import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { AppText, Icon } from '~/shared/ui';
-import { Choice } from '../Choice';
+import { AppText, Choice, Icon } from '~/shared/ui';
 
 export function AccentPicker() {
   const { t } = useWords();

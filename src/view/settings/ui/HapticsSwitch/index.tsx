@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, hapticTick, usePreferences } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
-import { AppText } from '~/shared/ui';
-import { Choice } from '../Choice';
+import { AppText, Choice } from '~/shared/ui';
 
 /** The whole row is the switch, as the system's own control is under 44 points tall. */
 export function HapticsSwitch() {

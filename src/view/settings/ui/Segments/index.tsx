@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, usePreferences, type Preferences } from '~/entity/preferences';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { AppText } from '~/shared/ui';
-import { Choice } from '../Choice';
+import { AppText, Choice } from '~/shared/ui';
 
 interface SegmentsProps<Name extends keyof Preferences> {
   preference: Name;

@@ -18,7 +18,7 @@ export function AppStack() {
       <Stack.Screen name="settings" options={CARD} />
       {/* From iOS 26 a swipe anywhere goes back, which a thumb rolling on a key could start. */}
       <Stack.Screen name="quote/index" options={{ ...CARD, fullScreenGestureEnabled: false }} />
-      <Stack.Screen name="quote/target" options={MODAL} />
+      <Stack.Screen name="quote/currency" options={MODAL} />
     </Stack>
   );
 }

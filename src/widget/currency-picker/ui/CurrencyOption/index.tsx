@@ -5,32 +5,34 @@ import { AppText, Flag, Icon, Touchable } from '~/shared/ui';
 
 interface CurrencyOptionProps {
   code: CurrencyCode;
-  /** Why it cannot be picked, if it cannot. */
-  takenAs: string | null;
+  /** Already on the list that it would be added to. */
+  isTaken: boolean;
+  isCurrent: boolean;
   onPick: (code: CurrencyCode) => void;
 }
 
-export function CurrencyOption({ code, takenAs, onPick }: CurrencyOptionProps) {
+export function CurrencyOption({ code, isTaken, isCurrent, onPick }: CurrencyOptionProps) {
   const { t, language } = useWords();
   const name = currencyName(code, language);
+  const notes = [isTaken && t('heading.taken'), isCurrent && t('picker.current')];
   return (
     <Touchable
       testID={`option-${code}`}
-      aria-label={[name, code, takenAs].filter(Boolean).join(t('app.comma'))}
-      disabled={takenAs !== null}
+      aria-label={[name, code, ...notes].filter(Boolean).join(t('app.comma'))}
+      disabled={isTaken}
       className="ps-4 active:bg-surface"
       onPress={() => onPick(code)}>
       <View className="min-h-14 flex-row items-center gap-2.5 border-b border-line py-1.5 pe-4">
         <Flag emoji={CURRENCIES[code].flag} />
         <View className="flex-1">
-          <AppText tone={takenAs ? 'muted' : 'ink'} isStrong>
+          <AppText tone={isTaken ? 'muted' : 'ink'} isStrong>
             {name}
           </AppText>
           <AppText size="note" tone="muted">
             {code}
           </AppText>
         </View>
-        {takenAs !== null && <Icon name="checkmark" tone="accent-ink" />}
+        {(isTaken || isCurrent) && <Icon name="checkmark" tone="accent-ink" />}
       </View>
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isCurrencyCode, searchCurrencies, type CurrencyCode } from '~/entity/currency';
@@ -28,18 +28,23 @@ type Item = Heading | CurrencyCode;
 
 interface CurrencyPickerProps {
   title: string;
-  /** Those that cannot be picked, and the words that say why. */
-  taken: readonly CurrencyCode[];
-  takenAs: string;
+  /** Those that come first. */
+  own?: readonly CurrencyCode[];
+  /** Those that are on the list already, and cannot be picked. */
+  taken?: readonly CurrencyCode[];
+  /** The one that a pick would replace. */
+  current?: CurrencyCode;
   onPick: (code: CurrencyCode) => void;
   onClose: () => void;
 }
 
 /** A whole screen on which to find one of the 60. */
-export function CurrencyPicker({ title, taken, takenAs, onPick, onClose }: CurrencyPickerProps) {
+export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPickerProps) {
+  // As they were on opening, so that the pick does not jump while the screen closes.
+  const [{ own = [], taken = [], current }] = useState(codes);
   const { t, language } = useWords();
   const [matches, setMatches] = useState<Item[] | null>(null);
-  const everyItem = useMemo(() => browseItems(taken, language), [taken, language]);
+  const [everyItem] = useState(() => browseItems({ own, taken }, language));
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
 
@@ -52,7 +57,12 @@ export function CurrencyPicker({ title, taken, takenAs, onPick, onClose }: Curre
 
   const renderItem = ({ item }: { item: Item }) =>
     isCurrencyCode(item) ? (
-      <CurrencyOption code={item} takenAs={taken.includes(item) ? takenAs : null} onPick={onPick} />
+      <CurrencyOption
+        code={item}
+        isTaken={taken.includes(item)}
+        isCurrent={item === current}
+        onPick={onPick}
+      />
     ) : (
       <AppText
         role="heading"
@@ -61,7 +71,7 @@ export function CurrencyPicker({ title, taken, takenAs, onPick, onClose }: Curre
         tone="accent-ink"
         isStrong
         className="px-4 pb-1 pt-4">
-        {item === 'taken' ? takenAs : t(`region.${item}`)}
+        {t(`heading.${item}`)}
       </AppText>
     );
 

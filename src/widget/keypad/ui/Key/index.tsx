@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { AmountKey } from '~/entity/converter';
+import type { AmountKey } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import { useWords, type Translate } from '~/shared/i18n';

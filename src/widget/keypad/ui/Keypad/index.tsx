@@ -3,26 +3,25 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { AmountKey } from '~/entity/converter';
+import type { AmountKey } from '~/entity/currency';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { KEYS, measureGrid } from '../../lib/keyGrid';
 import { forgetFingers } from '../../model/fingers';
-import { pressKey, type AmountField } from '../../model/pressKey';
+import { pressKey, type OnKey } from '../../model/pressKey';
 import { useKeyGesture } from '../../model/useKeyGesture';
 import { usePhysicalKeys } from '../../model/usePhysicalKeys';
 import { Key } from '../Key';
 
 interface KeypadProps {
-  /** Asked as each key is pressed, so a change of field redraws no key. */
-  getField: () => AmountField;
+  onKey: OnKey;
   hasDecimals: boolean;
 }
 
-export function Keypad({ getField, hasDecimals }: KeypadProps) {
+export function Keypad({ onKey, hasDecimals }: KeypadProps) {
   const layout = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
   const grid = useMemo(() => measureGrid(layout), [layout]);
-  const press = useCallback((key: AmountKey) => void pressKey(key, getField()), [getField]);
+  const press = useCallback((key: AmountKey) => void pressKey(key, onKey), [onKey]);
   const isInFront = useIsFocused();
   usePhysicalKeys(press, isInFront);
   // A finger still down as its screen closes is never heard of again.
@@ -33,7 +32,7 @@ export function Keypad({ getField, hasDecimals }: KeypadProps) {
       testID={isInFront ? 'keypad' : undefined}
       className="self-end rounded-t-lg bg-surface"
       style={{ padding: grid.margin, paddingBottom: Math.max(bottom, grid.margin) }}>
-      <GestureDetector gesture={useKeyGesture(getField, grid)} enableContextMenu={false}>
+      <GestureDetector gesture={useKeyGesture(onKey, hasDecimals, grid)} enableContextMenu={false}>
         <View
           testID="keys"
           collapsable={false}

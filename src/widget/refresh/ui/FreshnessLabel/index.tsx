@@ -15,16 +15,15 @@ const ICON_WIDTH = 24;
 /** Its longest line, at normal text size. */
 const LINE_WIDTH = 178;
 
-export const freshnessLabelWidth = (scale: number) => ICON_WIDTH + LINE_WIDTH * scale;
-
 /** Its text grows only as far as each line fits the width, and a second line moves nothing. */
 export function FreshnessLabel({ width }: { width: number }) {
   const { t, language } = useWords();
   const { isStale, headline, detail } = useFreshnessWords();
   const { icon, tone } = LOOKS[isStale ? 'stale' : 'fresh'];
   const isPulling = useIsPulling();
-  const { pinnedScale, isCrowded } = useWindowLayout();
-  const scale = Math.min(pinnedScale, (width - (isCrowded ? 0 : ICON_WIDTH)) / LINE_WIDTH);
+  const { pinnedScale } = useWindowLayout();
+  const scale = Math.min(pinnedScale, width / LINE_WIDTH);
+  const hasIcon = width >= ICON_WIDTH + LINE_WIDTH * scale;
   const twoLines =
     Math.ceil((FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHTS[language] * scale) + 1;
   return (
@@ -33,9 +32,7 @@ export function FreshnessLabel({ width }: { width: number }) {
       accessibilityHint={t('refresh.hint')}
       className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       onPress={pull}>
-      {!isCrowded && (
-        <Icon name={isPulling ? 'hourglass-outline' : icon} size="small" tone={tone} />
-      )}
+      {hasIcon && <Icon name={isPulling ? 'hourglass-outline' : icon} size="small" tone={tone} />}
       <View testID="freshness" className="flex-1 justify-center" style={{ minHeight: twoLines }}>
         <PinnedText size="note" scale={scale} tone={tone} isStrong={isStale}>
           {headline}

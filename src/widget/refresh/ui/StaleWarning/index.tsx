@@ -6,13 +6,7 @@ export function StaleWarning() {
   const { isStale, headline } = useFreshnessWords();
   if (!isStale) return null;
   return (
-    <PinnedText
-      testID="stale-warning"
-      size="note"
-      tone="warning"
-      align="center"
-      isStrong
-      className="px-4 pt-1">
+    <PinnedText testID="stale-warning" size="caption" tone="warning" align="center" isStrong>
       {headline}
     </PinnedText>
   );

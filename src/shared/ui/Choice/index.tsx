@@ -1,5 +1,5 @@
 import type { PressableProps } from 'react-native';
-import { Touchable } from '~/shared/ui';
+import { Touchable } from '../Touchable';
 
 interface ChoiceProps extends PressableProps {
   role: 'radio' | 'switch';

@@ -1,0 +1,44 @@
+import type { CurrencyCode } from '../model/catalogue';
+
+export const MAX_WHOLE_DIGITS = 12;
+
+export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+export type AmountKey = Digit | 'decimal' | 'backspace' | 'clear';
+export type Limit = 'wholeDigits' | 'decimals' | 'secondDecimalSign';
+
+export interface Amount {
+  /** Digits and at most one ".", whatever the locale. Empty shows as 0. */
+  amountText: string;
+  /** A selected amount is replaced by the next digit or decimal key. */
+  isSelected: boolean;
+}
+
+/** The limit that a key met, and the number that it was typed into. */
+export interface Refusal {
+  limit: Limit;
+  subject: CurrencyCode | 'rate';
+  decimals: number;
+}
+
+export type KeyResult = { refusal: Refusal } | { takeBack: () => void };
+
+type Edit = { text: string } | { limit: Limit };
+
+export function editAmount(amount: Amount, key: AmountKey, decimals: number): Edit {
+  if (key === 'clear') return { text: '' };
+  if (key === 'backspace') return { text: amount.amountText.slice(0, -1) };
+
+  const text = amount.isSelected ? '' : amount.amountText;
+  const [whole = '', fraction] = text.split('.');
+  if (key === 'decimal') {
+    if (decimals === 0) return { limit: 'decimals' };
+    return fraction === undefined ? { text: `${whole || '0'}.` } : { limit: 'secondDecimalSign' };
+  }
+  if (fraction !== undefined) {
+    return fraction.length < decimals ? { text: text + key } : { limit: 'decimals' };
+  }
+  if (whole.length >= MAX_WHOLE_DIGITS) return { limit: 'wholeDigits' };
+  return { text: whole === '0' ? key : whole + key };
+}
+
+export const isAboveZero = (text: string) => /[1-9]/.test(text);
