@@ -1,5 +1,5 @@
 import type { Config } from 'tailwindcss';
-import { COLUMN_WIDTH } from './src/shared/consts/layout';
+import { COLUMN_WIDTH, ROW_WIDTHS } from './src/shared/consts/layout';
 import { DEFAULT_ACCENT, paletteFor } from './src/shared/consts/palette';
 import { FONT_FAMILIES, FONT_SIZES, LINE_HEIGHTS } from './src/shared/consts/typography';
 
@@ -27,6 +27,9 @@ export default {
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     borderRadius: { sm: '8px', DEFAULT: '12px', lg: '20px', full: '9999px' },
     extend: {
+      spacing: Object.fromEntries(
+        Object.entries(ROW_WIDTHS).map(([part, width]) => [`row-${part}`, `${width}px`])
+      ),
       fontFamily: {
         regular: [FONT_FAMILIES.regular],
         strong: [FONT_FAMILIES.semibold],

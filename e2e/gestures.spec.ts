@@ -73,8 +73,7 @@ test('when the browser refuses the clipboard, the toast says so', async ({ app, 
 
 test('a row travels the whole of a 59-row list, and back', async ({ app }) => {
   await app.launch({ list: CURRENCY_CODES });
-  const end =
-    (await app.id('rows').boundingBox()).height - (await app.id('list').boundingBox()).height;
+  const end = 59 * 60 - (await app.id('list').boundingBox()).height;
   await app.finger.down(app.id('handle-AED'));
   await app.finger.move(0, 480);
   await expect.poll(() => app.scrollTop(), { timeout: 20_000 }).toBeGreaterThan(end - 2);
@@ -135,6 +134,35 @@ test('a row drops where it is seen after the wheel has scrolled under it', async
   await expect
     .poll(async () => (await app.stored('list'))?.slice(7, 10))
     .toEqual(['GBP', 'AED', 'INR']);
+});
+
+test('a row lifts under a finger that rests on its handle, and follows it @both', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.finger.down(app.id('handle-AED'));
+  await expect(app.id('lifted-row')).toContainText('AED');
+  await app.page.waitForTimeout(600);
+  await app.finger.move(0, 120);
+  await app.finger.up();
+  await expect.poll(() => app.firstRows(3)).toBe('SAR KWD AED');
+  await expect(app.id('toast')).toHaveCount(0);
+});
+
+test("holding the home line copies it, and not the card's amount @both", async ({ app, page }) => {
+  await app.launch({ converter: { baseCode: 'TRY', amountText: '4850' } });
+  await app.finger.longPress(app.id('home-amount'));
+  expect(await clipboard(page)).toBe('360.32');
+  await app.finger.longPress(app.id('base-amount'));
+  expect(await clipboard(page)).toBe('4850');
+});
+
+test("a scroll can start on an amount's last digits @both", async ({ say, app }) => {
+  await app.launch();
+  const { x, y } = await centreOf(app.id('handle-USD'));
+  await app.finger.slide({ x: x + say(-30, 30), y }, 0, -100);
+  expect(await app.scrollTop()).toBeGreaterThan(50);
+  await expectNoEffect(app);
 });
 
 test('a swipe can start on the handle', async ({ app }) => {

@@ -15,7 +15,7 @@ test('check 12: Dark and red outlast a relaunch', async ({ app, page }) => {
   await expect(page.locator('body')).toHaveCSS('background-color', DARK_GROUND);
   await app.id('back').tap();
   await app.type('1');
-  await expect(app.id('base-amount')).toHaveCSS('background-color', 'rgb(164, 20, 27)');
+  await expect(app.id('selection')).toHaveCSS('background-color', 'rgb(164, 20, 27)');
 });
 
 test('System follows a change while the app is open', async ({ app, page }) => {

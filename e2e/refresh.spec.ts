@@ -38,7 +38,7 @@ test('check 7: a pull with the provider unreachable says so and changes no numbe
   await expect(app.id('base-code')).toHaveText('QAR');
 
   const [toast, keypad, base] = await Promise.all(
-    [await app.toastAtRest(), app.id('keypad'), app.id('base')].map((view) => view.boundingBox())
+    [app.id('toast'), app.id('keypad'), app.id('base')].map((view) => view.boundingBox())
   );
   expect(toast.y + toast.height).toBeLessThanOrEqual(keypad.y);
   expect(toast.y).toBeGreaterThan(base.y + base.height);

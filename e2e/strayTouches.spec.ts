@@ -56,15 +56,41 @@ test('a tap for Undo that comes just after it vanishes does nothing', async ({ a
   await expect(app.id('base-code')).not.toHaveText('QAR');
 });
 
-test('a scroll or a tap on a toast reaches the list', async ({ app, page }) => {
+for (const [name, touch] of Object.entries({
+  tap: (app) => app.doubleTap('toast'),
+  swipe: (app, across) => app.finger.slide(app.id('toast'), across, 0),
+})) {
+  test(`a ${name} on a toast dismisses it, and reaches no row @both`, async ({ say, app }) => {
+    await app.launch();
+    await app.id('freshness').tap();
+    await app.id('toast').waitFor();
+    await touch(app, say(-170, 170));
+    await expect(app.id('toast')).toHaveCount(0);
+    await app.pause();
+    expect(await app.stored('list')).toBeUndefined();
+  });
+}
+
+test("the 1 key counts at once after a tap on the lowest row's edge", async ({ app, page }) => {
   await app.launch();
-  await app.id('freshness').tap();
-  const spot = await centreOf(await app.toastAtRest());
-  await app.finger.slide(spot, 0, -100);
-  expect(await app.scrollTop()).toBeGreaterThan(50);
-  await app.pause();
-  await page.touchscreen.tap(spot.x, spot.y);
+  const [list, key] = [await app.id('list').boundingBox(), await app.id('key-1').boundingBox()];
+  await app.inAnInstant(async () => {
+    await page.touchscreen.tap(key.x + 30, list.y + list.height - 3);
+    await page.touchscreen.tap(key.x + 30, key.y + 3);
+  });
   await expect(app.id('base-code')).not.toHaveText('QAR');
+  await expect(app.id('base-amount')).toHaveText('1');
+});
+
+test('Undo works for a finger that lands just before its end, and lifts after', async ({ app }) => {
+  await app.launch();
+  await app.finger.slide(app.id('amount-SAR'), -200, 0);
+  await app.wait(3.9 * SECOND);
+  await app.finger.down(app.id('undo'));
+  await app.pause();
+  await app.wait(SECOND);
+  await app.finger.up();
+  await expect.poll(() => app.firstRows(2)).toBe('AED SAR');
 });
 
 test('a tap on a row just after a flick of a handle always swaps', async ({ app, page }) => {

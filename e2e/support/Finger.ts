@@ -17,11 +17,15 @@ export class Finger {
 
   constructor(
     private page: Page,
-    private session: CDPSession
+    private session: CDPSession,
+    private id = 0
   ) {}
 
+  /** A second finger, which can land and leave while this one is down. */
+  another = () => new Finger(this.page, this.session, this.id + 1);
+
   send(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', points: Point[]) {
-    const touchPoints = points.map((point, id) => ({ id, ...point }));
+    const touchPoints = points.map(({ x, y }, index) => ({ id: this.id + index, x, y }));
     return this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
@@ -39,7 +43,8 @@ export class Finger {
   }
 
   up() {
-    return this.send('touchEnd', []);
+    // With no point named, every finger leaves.
+    return this.send('touchEnd', this.id === 0 ? [] : [this.at]);
   }
 
   /** Rests before lifting, so nothing is flung. */

@@ -6,7 +6,7 @@ import { phone, ROW_HEIGHT, WINDOW } from './phone';
 import { recognise } from './recognisers';
 
 /** Where the views with gestures start in the window. */
-export const TOPS = { rows: 150, keys: 1200, grabber: 600 };
+export const TOPS = { rows: 150, keys: 600, grabber: 600 };
 
 /** Long enough that a tap in the same spot is not half of a double tap. */
 export const PAUSE = 400;
@@ -19,48 +19,51 @@ const run = (step) => act(async () => void step());
 
 export async function land(areaId, x, y) {
   let touch;
-  const place = { id: fingers++, x, y, top: TOPS[areaId], width: WINDOW.width };
+  const place = { id: fingers++, x, y, top: TOPS[areaId], scrollsList: areaId === 'rows' };
   await run(() => (touch = recognise(byId(areaId), place)));
   return {
     /** In small steps, as gestures are told apart by how they start. */
-    async moveBy(across, down) {
-      await run(() => Array.from({ length: 50 }, () => touch.moveBy(across / 50, down / 50)));
+    async moveBy(across, down, steps = 50) {
+      for (let step = 0; step < steps; step++)
+        act(() => touch.moveBy(across / steps, down / steps));
+      await run(() => {});
     },
-    lift: () => run(touch.lift),
+    release: () => run(touch.release),
     cancel: () => run(touch.cancel),
+    vanish: touch.vanish,
   };
 }
 
-export function landOnKey(testId) {
+export function landOnKey(testId, share = 0.5) {
   const { left, top, width, height } = StyleSheet.flatten(byId(testId).props.style);
-  return land('keys', left + width / 2, top + height / 2);
+  return land('keys', left + width / 2, top + height * share);
 }
 
-export const landOnRow = (code, x = WINDOW.width / 2) =>
-  land('rows', x, cellOf(byId(`row-${code}`)).top + ROW_HEIGHT / 2);
+export const landOnRow = (code, x = WINDOW.width / 2, share = 0.5) =>
+  land('rows', x, cellOf(byId(`row-${code}`)).top + ROW_HEIGHT * share);
 
 export const landOnHandle = (code) => landOnRow(code, isMirrored() ? 22 : WINDOW.width - 22);
 
 export async function type(keys) {
-  for (const id of keyIds(keys)) await (await landOnKey(id)).lift();
+  for (const id of keyIds(keys)) await (await landOnKey(id)).release();
   await wait();
 }
 
 export async function tapRow(code, pause = PAUSE) {
-  await (await landOnRow(code)).lift();
+  await (await landOnRow(code)).release();
   await wait(pause);
 }
 
 export async function holdRow(code) {
   const finger = await landOnRow(code);
   await wait(600);
-  await finger.lift();
+  await finger.release();
 }
 
 async function slide(landing, across, down) {
   const finger = await landing;
   await finger.moveBy(across, down);
-  await finger.lift();
+  await finger.release();
   await wait();
 }
 

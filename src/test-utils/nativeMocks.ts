@@ -42,9 +42,8 @@ export const taskManager = { defineTask: (name, task) => definedTasks.set(name, 
 
 const box = (width, height) => () => ({ x: 0, y: 0, width, height });
 
-/** A list tall enough to draw the whole starter list. */
 export const listLayout = {
-  measureParentSize: box(390, 1000),
+  measureParentSize: () => box(390, phone.listHeight)(),
   measureFirstChildLayout: box(390, 0),
   measureItemLayout: box(390, ROW_HEIGHT),
 };

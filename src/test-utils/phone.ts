@@ -10,6 +10,7 @@ export const phone = {
   isDiskFull: false,
   isConnected: true,
   languageTag: 'en-QA',
+  listHeight: 0,
   listeners: { appState: new Set(), connection: new Set(), reduceMotion: new Set() },
 };
 
@@ -43,6 +44,8 @@ export const spoken = () =>
 
 export function resetPhone() {
   Object.assign(phone, { isDiskFull: false, isConnected: true, languageTag: 'en-QA' });
+  // Tall enough to show the whole starter list.
+  phone.listHeight = 1000;
   phone.disk.clear();
   phone.unreadableKeys.clear();
   Dimensions.set({ window: WINDOW, screen: WINDOW });

@@ -8,13 +8,22 @@ const ancestorOf = (node, type) =>
 // Android reports a second finger as of the type "other", which JavaScript's table calls KEY.
 const POINTER_TYPE = Platform.OS === 'android' ? PointerType.KEY : PointerType.TOUCH;
 
-const isBeyond = (distance, start = -Infinity, end = Infinity) =>
-  distance < start || distance > end;
+const SCROLL_SLOP = 10;
 
-function startsWithin({ hitSlop }, x, width) {
-  if (!hitSlop) return true;
-  return 'left' in hitSlop ? x <= hitSlop.width : x >= width - hitSlop.width;
+/** The fingers on each detector's view, and the state of each of its gestures. */
+const sessions = new Map();
+
+/** How often a list's own scroll has taken a touch. */
+export let scrolls = 0;
+
+export function resetRecognisers() {
+  sessions.clear();
+  scrolls = 0;
 }
+
+/** The gestures left open with no finger down, which on iOS hear no more touches. */
+export const stuckGestures = () =>
+  [...sessions.values()].flatMap(({ touches, states }) => (touches.size ? [] : [...states]));
 
 function call(gesture, callback, ...values) {
   const { config, handlers } = gesture;
@@ -23,83 +32,116 @@ function call(gesture, callback, ...values) {
     (isOnUiThread ? onUiThread(handlers[callback]) : handlers[callback])(...values);
 }
 
-/**
- * Stands in for Gesture Handler's native recognisers during one touch on a view: it applies each
- * gesture's own settings, and the first to be recognised cancels the rest.
- */
-export function recognise(view, { id, x, y, top, width }) {
+/** One view's native recognisers. Each keeps its gesture's own settings and relations. */
+function createSession(detector) {
+  const [touches, states] = [new Map(), new Map()];
+  let gestures = [];
+  const open = () => gestures.filter(({ handlerTag }) => states.has(handlerTag));
+  const isActive = ({ handlerTag }) => states.get(handlerTag) === 'active';
+
+  function report(gesture, callback, changedTouches) {
+    const event = { changedTouches, numberOfTouches: touches.size, pointerType: POINTER_TYPE };
+    call(gesture, callback, event, {
+      activate: () => activate(gesture),
+      fail: () => states.delete(gesture.handlerTag),
+    });
+  }
+
+  /** A manual gesture alone has to end itself. */
+  function finish(gesture, touch, isReleased) {
+    if (isActive(gesture)) call(gesture, 'onEnd', touch, isReleased);
+    if (gesture.handlerName !== 'ManualGestureHandler') states.delete(gesture.handlerTag);
+  }
+
+  function cancel(cancelled = open(), changedTouches = [...touches.values()]) {
+    for (const gesture of cancelled) {
+      report(gesture, 'onTouchesCancelled', changedTouches);
+      finish(gesture, changedTouches[0], false);
+    }
+  }
+
+  // A composition says which of its gestures run together. Any other is a rival.
+  function activate(gesture) {
+    states.set(gesture.handlerTag, 'active');
+    const isRival = (other) =>
+      other !== gesture && !gesture.config.simultaneousWith?.includes(other);
+    cancel(open().filter(isRival));
+  }
+
+  return {
+    touches,
+    states,
+    cancel,
+    isClaimed: () => open().some(isActive),
+    down(touch) {
+      if (touches.size === 0 && states.size === 0) {
+        gestures = detector.props.gesture.toGestureArray();
+        gestures.forEach(({ handlerTag }) => states.set(handlerTag, 'began'));
+      }
+      touches.set(touch.id, touch);
+      open().forEach((gesture) => report(gesture, 'onTouchesDown', [touch]));
+    },
+    move(touch) {
+      touches.set(touch.id, touch);
+      for (const gesture of open()) {
+        report(gesture, 'onTouchesMove', [touch]);
+        if (!isActive(gesture) && touch.translationY > gesture.config.activeOffsetYEnd)
+          activate(gesture);
+        if (isActive(gesture)) call(gesture, 'onUpdate', touch);
+      }
+    },
+    up(touch) {
+      touches.delete(touch.id);
+      open().forEach((gesture) => report(gesture, 'onTouchesUp', [touch]));
+      if (touches.size === 0) open().forEach((gesture) => finish(gesture, touch, true));
+    },
+  };
+}
+
+function takeTouches(session) {
+  session.cancel();
+  session.touches.clear();
+}
+
+/** Stands in for Gesture Handler's recognisers, and a list's scroll, during one touch on a view. */
+export function recognise(view, { id, x, y, top, scrollsList }) {
   const detector = ancestorOf(view, GestureDetector);
   if (!ancestorOf(detector, GestureHandlerRootView))
     throw new Error('No gesture root: a phone recognises nothing');
+  if (!sessions.has(detector)) sessions.set(detector, createSession(detector));
+  const session = sessions.get(detector);
 
-  let open = detector.props.gesture
-    .toGestureArray()
-    .filter(({ config }) => startsWithin(config, x, width));
-  let active;
   let [dx, dy] = [0, 0];
-  const is = (kind) => (gesture) => gesture.handlerName === `${kind}GestureHandler`;
-  const event = () => ({
+  const touch = () => ({
     id,
     x: x + dx,
     y: y + dy,
     absoluteX: x + dx,
     absoluteY: top + y + dy,
     translationY: dy,
-    velocityX: 0,
-    pointerType: POINTER_TYPE,
   });
+  const isDown = () => session.touches.has(id);
 
-  function report(callback, numberOfTouches) {
-    const touches = { changedTouches: [event()], numberOfTouches, pointerType: POINTER_TYPE };
-    open.forEach((gesture) => call(gesture, callback, touches, { fail() {} }));
+  /** On Android a scroll cancels every gesture in the window. */
+  function scrollIfFree() {
+    if (!scrollsList || !isDown() || session.isClaimed() || Math.abs(dy) <= SCROLL_SLOP) return;
+    scrolls += 1;
+    (Platform.OS === 'android' ? [...sessions.values()] : [session]).forEach(takeTouches);
   }
 
-  function finish(gestures, isSuccess = false) {
-    open = open.filter((gesture) => !gestures.includes(gesture));
-    for (const gesture of gestures) {
-      if (gesture === active) call(gesture, 'onEnd', event(), isSuccess);
-      call(gesture, 'onFinalize', event(), isSuccess && gesture === active);
-    }
-  }
-
-  function activate(gesture) {
-    if (active || !gesture) return;
-    active = gesture;
-    finish(open.filter((other) => other !== gesture));
-    call(gesture, 'onStart', event());
-  }
-
-  const fails = ({ config }) =>
-    Math.hypot(dx, dy) > (config.maxDist ?? Infinity) ||
-    isBeyond(dx, config.failOffsetXStart, config.failOffsetXEnd) ||
-    isBeyond(dy, config.failOffsetYStart, config.failOffsetYEnd);
-
-  const pans = ({ config }) =>
-    isBeyond(dx, config.activeOffsetXStart, config.activeOffsetXEnd) ||
-    isBeyond(dy, config.activeOffsetYStart, config.activeOffsetYEnd);
-
-  open.forEach((gesture) => call(gesture, 'onBegin', event()));
-  report('onTouchesDown', 1);
-  const holding = setTimeout(() => activate(open.find(is('LongPress'))), 500);
+  session.down(touch());
 
   return {
     moveBy(across, down) {
       [dx, dy] = [dx + across, dy + down];
-      report('onTouchesMove', 1);
-      if (!active) finish(open.filter(fails));
-      activate(open.find(pans));
-      if (active) call(active, 'onUpdate', event());
+      // iOS promises no order, so the scroll is shown each move first.
+      if (Platform.OS === 'ios') scrollIfFree();
+      if (isDown()) session.move(touch());
+      scrollIfFree();
     },
-    lift() {
-      clearTimeout(holding);
-      report('onTouchesUp', 0);
-      activate(open.find(is('Tap')));
-      finish(open, true);
-    },
-    cancel() {
-      clearTimeout(holding);
-      report('onTouchesCancelled', 0);
-      finish(open);
-    },
+    release: () => isDown() && session.up(touch()),
+    cancel: () => takeTouches(session),
+    /** The recogniser starts afresh without a word, as iOS's can. */
+    vanish: () => sessions.delete(detector),
   };
 }

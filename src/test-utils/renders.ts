@@ -1,18 +1,21 @@
 import { screen } from 'expo-router/testing-library';
 
-const nameOf = ({ type }) => type.displayName ?? type.name ?? type.render?.name;
-
-// A component that React has called has new props, or a new list of hooks.
-function components() {
-  const found = screen.UNSAFE_root.findAll(({ type }) => typeof type !== 'string');
-  return new Map(found.map((node) => [node, [node.props, node._currentFiber().memoizedState]]));
+// A component that React has called has new props, a new list of hooks, or new context reads.
+function marksOf(node) {
+  const { memoizedState, dependencies } = node._currentFiber();
+  return [node.props, memoizedState, dependencies?.firstContext];
 }
 
-/** The names of the components, the libraries' too, that render during an action. */
-export async function rendersOf(action) {
+function components() {
+  const found = screen.UNSAFE_root.findAll(({ type }) => typeof type !== 'string');
+  return new Map(found.map((node) => [node, marksOf(node)]));
+}
+
+/** How many components, the libraries' too, render during an action. */
+export async function countRenders(action) {
   const before = components();
   await action();
-  return [...components()]
-    .filter(([node, marks]) => marks.some((mark, index) => mark !== before.get(node)?.[index]))
-    .map(([node]) => nameOf(node));
+  return [...components()].filter(([node, marks]) =>
+    marks.some((mark, index) => mark !== before.get(node)?.[index])
+  ).length;
 }

@@ -6,6 +6,7 @@ import { hermesIntl } from './hermes';
 import { wipeMemory } from './memory';
 import { resetPhone } from './phone';
 import { resetProvider } from './provider';
+import { resetRecognisers } from './recognisers';
 
 jest.mock('zustand', () => jest.requireActual('./memory').trackedZustand());
 jest.mock(
@@ -20,6 +21,10 @@ jest.mock('expo-background-fetch', () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-haptics', () => jest.requireActual('./nativeMocks').haptics);
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(async () => true),
+  hide: jest.fn(),
+}));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => ({
   __esModule: true,
@@ -51,7 +56,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 globalThis.Intl = hermesIntl;
 
-// Only the Undo bar asks where it is: over the fourth row.
+// Only the Undo bar and a toast ask where they are: over the fourth row.
 View.prototype.getBoundingClientRect = () => ({ x: 16, y: 338, width: 358, height: 44 });
 
 fc.configureGlobal({ seed: 974 });
@@ -64,5 +69,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   resetPhone();
   resetProvider();
+  resetRecognisers();
   wipeMemory();
 });

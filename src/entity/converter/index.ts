@@ -2,7 +2,6 @@ export { amountIn } from './lib/amountIn';
 export { selectAmount, swapBase, typeKey } from './model/amountActions';
 export {
   addCurrency,
-  clearPendingScroll,
   forgetRemoval,
   moveCurrency,
   removeCurrency,

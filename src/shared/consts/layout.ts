@@ -4,6 +4,9 @@ export const COLUMN_WIDTH = 600;
 /** The least width and height of anything that can be tapped. */
 export const LEAST_TARGET = 44;
 
+/** What a row spends on its parts. Its classes, its numbers' sizes and its touches all go by these. */
+export const ROW_WIDTHS = { margin: 16, flag: 46, handle: LEAST_TARGET };
+
 /** Below this window height, the pinned parts give up padding to the list. */
 export const COMPACT_HEIGHT = 700;
 

@@ -70,6 +70,8 @@ export const ar: Record<ArabicKey, string> = {
   // The card and the rows
   'card.spoken': 'التحويل من {{name}}، {{amount}}',
   'card.spokenHome': '{{from}}، يعادل {{amount}} {{name}}',
+  'card.noRate': 'لا سعر لعملة {{code}}',
+  'card.copyHome': 'نسخ المبلغ بعملة {{code}}',
   'row.spoken': '{{name}}، {{amount}}، 1 {{base}} يعادل {{rate}}',
   'row.unavailable': 'السعر غير متوفر',
   'row.noRate': 'لا يتوفر سعر لعملة {{code}}',

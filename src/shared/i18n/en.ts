@@ -44,6 +44,8 @@ export const en = {
   // The card and the rows
   'card.spoken': 'From {{name}}, {{amount}}',
   'card.spokenHome': '{{from}}, equals {{amount}} {{code}}',
+  'card.noRate': 'No rate for {{code}}',
+  'card.copyHome': 'Copy in {{code}}',
   'row.spoken': '{{name}}, {{amount}}, 1 {{base}} equals {{rate}}',
   'row.unavailable': 'Rate unavailable',
   'row.noRate': 'There is no rate for {{code}}',

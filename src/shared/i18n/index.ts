@@ -17,7 +17,7 @@ export const LANGUAGES = ['en', 'ar'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export type Translate = TFunction;
 
-function wordsOf(language: Language) {
+function loadLanguage(language: Language) {
   const i18next = createInstance();
   void i18next.init({
     lng: language,
@@ -33,10 +33,10 @@ function wordsOf(language: Language) {
 }
 
 /** The app's language, its direction and its messages. Outside a component, call getWords. */
-export const useWords = create(() => wordsOf('en'));
+export const useWords = create(() => loadLanguage('en'));
 
 export const getWords = useWords.getState;
 
 export function setLanguage(language: Language) {
-  if (language !== getWords().language) useWords.setState(wordsOf(language));
+  if (language !== getWords().language) useWords.setState(loadLanguage(language));
 }

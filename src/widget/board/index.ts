@@ -1,1 +1,2 @@
+export { showListAt } from './model/pendingScroll';
 export { Board } from './ui/Board';

@@ -10,12 +10,9 @@ export async function addCurrency(code: CurrencyCode) {
   if (code === baseCode || list.includes(code)) return false;
   return commit({
     list: [...list, code],
-    pendingScroll: 'end',
     removal: removal?.code === code ? null : removal,
   });
 }
-
-export const clearPendingScroll = () => useConverter.setState({ pendingScroll: null });
 
 export async function moveCurrency(code: CurrencyCode, position: number) {
   const { list } = useConverter.getState();
@@ -40,4 +37,4 @@ export async function undoRemoval() {
   return commit({ list: placeAt(list, code, place), removal: null });
 }
 
-export const resetList = () => commit({ ...STARTER_STATE, pendingScroll: 'top' });
+export const resetList = () => commit(STARTER_STATE);

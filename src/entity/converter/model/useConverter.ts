@@ -6,8 +6,6 @@ import { DEFAULT_BASE, STARTER_LIST, without, type Lineup } from '../lib/list';
 export interface ConverterState extends Amount, Lineup {
   /** The removal that Undo would reverse. Its currency is never in the lineup. */
   removal: { code: CurrencyCode; position: number; followed?: CurrencyCode } | null;
-  /** The end of the list that an add or a reset changed, until the list has shown it. */
-  pendingScroll: 'top' | 'end' | null;
 }
 
 export const STARTER_STATE = {
@@ -16,7 +14,6 @@ export const STARTER_STATE = {
   amountText: DEFAULT_AMOUNT,
   isSelected: true,
   removal: null,
-  pendingScroll: null,
 };
 
 export const useConverter = create<ConverterState>(() => STARTER_STATE);

@@ -16,5 +16,12 @@ export function Choice({ isChosen, ...props }: ChoiceProps) {
       props.onPress();
     },
   };
-  return <Touchable aria-checked={isChosen} {...spaceBar} {...props} />;
+  return (
+    <Touchable
+      aria-checked={isChosen}
+      isRepeatable={props.role === 'radio'}
+      {...spaceBar}
+      {...props}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useId, type Ref } from 'react';
+import { useEffect, useId, useState, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { afterPaint } from '../../lib/afterPaint';
 import { keepReadingOrder } from './keepReadingOrder';
 
 // With it on, FlashList would scroll to follow a row that is swapped or moved.
@@ -9,8 +10,8 @@ const SCROLL_STAYS_PUT = { disabled: true };
 // A screenful at once: FlashList's two rows a pass would lay the screen out five times over.
 const FIRST_DRAW = { initialDrawBatchSize: 20 };
 
-// Every drawn row is redrawn by a key, so only a few are kept ready beyond the edges.
-const DRAW_DISTANCE = 60;
+/** FlashList's own default. With much less, a fling on a phone outruns the rows. */
+const DRAW_DISTANCE = 250;
 
 /** A cell must not have a zIndex: iOS cancels a touch inside a view whose zIndex changes. */
 export type CellProps = ViewProps & { index: number };
@@ -27,13 +28,16 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'keyExtractor'> {
  */
 export function List<Item>(props: ListProps<Item>) {
   const id = useId();
+  // The rows in view are painted before those that wait beyond the edges are drawn.
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => afterPaint(() => setDrawDistance(DRAW_DISTANCE)), []);
   return (
     <FlashList
       id={id}
       CellRendererComponent={PlainCell}
       maintainVisibleContentPosition={SCROLL_STAYS_PUT}
       showsVerticalScrollIndicator={process.env.EXPO_OS !== 'web'}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       overrideProps={FIRST_DRAW}
       onCommitLayoutEffect={() => keepReadingOrder(id)}
       {...props}

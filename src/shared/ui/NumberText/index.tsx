@@ -1,17 +1,18 @@
 import { clsx } from 'clsx';
-import { createContext, memo, use } from 'react';
 import { Platform, Text } from 'react-native';
 import { FONT_LINE_HEIGHT, NUMBER_LINE_HEIGHT } from '../../consts/typography';
-import { useWords } from '../../i18n';
 import { TONES, type Tone } from '../AppText';
 
-interface FrameProps {
+interface NumberTextProps {
+  children: string;
   /** In points, with the text scale already in it. */
   fontSize: number;
   /** The size whose line it keeps as it shrinks, so that typing moves nothing around it. */
   lineSize?: number;
-  /** Given a width, new digits need no measuring. They stand at its end. */
+  /** Given a width, new digits need no measuring. */
   width?: number;
+  /** The side of that width at which they stand. */
+  side?: 'left' | 'right';
   tone?: Tone;
   isStrong?: boolean;
   className?: string;
@@ -20,6 +21,8 @@ interface FrameProps {
   prefix?: string;
   suffix?: string;
 }
+
+const SIDES = { left: 'text-left', right: 'text-right' };
 
 // Android takes a text's order from the first of these, and iOS and the browser from the second.
 const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
@@ -31,57 +34,45 @@ function lineOf(height: number, fontSize: number) {
   return { lineHeight: height, height: height + cut, paddingTop: cut, marginBottom: -cut };
 }
 
-const DigitsContext = createContext('');
-
-const Digits = () => use(DigitsContext);
-
-const Frame = memo(function Frame(props: FrameProps) {
-  const {
-    fontSize,
-    lineSize = fontSize,
-    width,
-    tone = 'ink',
-    isStrong = true,
-    className,
-    testID,
-    prefix,
-    suffix,
-  } = props;
+/**
+ * A number at the size that fitNumber found for it, left to right in either language, so it takes
+ * no start or end margin. On iOS its box hangs below its line, so it takes no background either.
+ */
+export function NumberText({
+  children,
+  fontSize,
+  lineSize = fontSize,
+  width,
+  side = 'right',
+  tone = 'ink',
+  isStrong = true,
+  className,
+  testID,
+  prefix,
+  suffix,
+}: NumberTextProps) {
   const hasWords = prefix !== undefined || suffix !== undefined;
-  const isRtl = useWords((words) => words.isRtl);
   const height = Math.round(lineSize * NUMBER_LINE_HEIGHT);
   return (
     <Text
       testID={hasWords ? undefined : testID}
       allowFontScaling={false}
       className={clsx(
-        isRtl ? 'text-left' : 'text-right',
+        SIDES[side],
         isStrong ? 'font-strong' : 'font-regular',
         TONES[tone],
         className
       )}
       style={{ fontSize, width, ...lineOf(height, fontSize), ...LEFT_TO_RIGHT }}>
-      {prefix}
       {hasWords ? (
-        <Text testID={testID}>
-          <Digits />
-        </Text>
+        <>
+          {prefix}
+          <Text testID={testID}>{children}</Text>
+          {suffix}
+        </>
       ) : (
-        <Digits />
+        children
       )}
-      {suffix}
     </Text>
-  );
-});
-
-/**
- * A number at the size that fitNumber found for it, left to right in either language, so it takes
- * no start or end margin. Most keys redraw its bare digits alone.
- */
-export function NumberText({ children, ...frame }: FrameProps & { children: string }) {
-  return (
-    <DigitsContext value={children}>
-      <Frame {...frame} />
-    </DigitsContext>
   );
 }

@@ -1,20 +1,45 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import { View } from 'react-native';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useCallback, useEffect, useRef } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SECOND } from '../../consts/time';
-import { motionDuration } from '../../lib/motion';
+import { easeOut } from '../../lib/motion';
+import { admitTouch, guardArea } from '../../lib/strayTouch';
 import { endToast, useToast, type ToastMessage } from '../../lib/toasts';
 import { Icon } from '../Icon';
 import { PinnedText } from '../PinnedText';
 
-function renderMessage({ props: { icon, title, detail } }: ToastConfigParams<ToastMessage>) {
+const FADE_DURATION = 150;
+
+const isMeant = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
+  admitTouch({ x: pageX, y: pageY });
+
+/** A tap or a swipe dismisses it, and reaches nothing beneath. */
+function Toast({ message }: { message: ToastMessage }) {
+  const { icon, title, detail } = message;
+  const ref = useRef<View>(null);
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, easeOut(FADE_DURATION))), [opacity]);
+
+  const dismiss = useCallback(() => {
+    // A finger may already be on its way to it.
+    if (ref.current) guardArea(ref.current.getBoundingClientRect());
+    endToast();
+  }, []);
+
+  useEffect(() => {
+    const timer = setTimeout(dismiss, (message.detail ? 5 : 3) * SECOND);
+    return () => clearTimeout(timer);
+  }, [message, dismiss]);
+
   return (
-    // The library's container hands touches to its children, even inside a parent that takes none.
-    <View pointerEvents="none" className="w-full px-4">
+    <Animated.View style={useAnimatedStyle(() => ({ opacity: opacity.get() }))}>
       <View
+        ref={ref}
         testID="toast"
-        className="min-h-11 flex-row items-center gap-2.5 rounded bg-inverse px-4 py-2">
+        className="min-h-11 select-none flex-row items-center gap-2.5 rounded bg-inverse px-4 py-1 web:touch-none"
+        onStartShouldSetResponder={isMeant}
+        onResponderRelease={dismiss}>
         <Icon name={icon} size="medium" tone="on-inverse" />
         <View className="flex-1">
           <PinnedText size="note" tone="on-inverse">
@@ -27,35 +52,19 @@ function renderMessage({ props: { icon, title, detail } }: ToastConfigParams<Toa
           ) : null}
         </View>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
-const LAYOUTS = { message: renderMessage, success: () => null };
-
-/**
- * Toasts show at the foot of its parent, and let touches through. Only the screen in front mounts
- * the library's Toast, which otherwise draws on whichever screen mounted it last.
- */
+/** Shows the message at the foot of its parent, while its screen is in front. */
 export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }) {
   const isInFront = useIsFocused();
   const message = useToast((state) => (isInFront ? state.message : null));
-
-  useEffect(() => {
-    if (!message) return;
-    Toast.show({
-      type: 'message',
-      props: message,
-      visibilityTime: (message.detail ? 5 : 3) * SECOND,
-      animationConfig: { type: 'timing', duration: motionDuration(180) },
-      onHide: endToast,
-    });
-  }, [message]);
-
   if (!message) return null;
   return (
-    <View aria-hidden pointerEvents="none" className="absolute inset-0 overflow-hidden">
-      <Toast config={LAYOUTS} position="bottom" bottomOffset={8 + bottomInset} swipeable={false} />
+    // It has been spoken already.
+    <View aria-hidden className="absolute inset-x-4" style={{ bottom: 8 + bottomInset }}>
+      <Toast message={message} />
     </View>
   );
 }

@@ -136,7 +136,8 @@ test.each([
   await type('1');
   expect(byId('amount-AED')).toHaveStyle({ color: ink, fontFamily: 'IBMPlexSansArabic-SemiBold' });
   expect(byId('unit-AED')).toHaveStyle({ fontSize: 12, flexGrow: 1 });
-  expect(byId('base-amount')).toHaveStyle({ backgroundColor: accent, fontSize: 36 });
+  expect(byId('base-amount')).toHaveStyle({ fontSize: 36 });
+  expect(byId('selection')).toHaveStyle({ backgroundColor: accent });
   expect(byId('key-5')).toHaveStyle({ backgroundColor: key, borderRadius: 12 });
   expect(byId('row-AED')).toHaveStyle({ marginStart: 16, paddingStart: 46, paddingEnd: 44 });
   expect(byId('handle-AED')).toHaveStyle({
@@ -152,7 +153,10 @@ test('iOS, which does not centre text in a low line, is given the missing space 
   const {
     paddingTop = 0,
     marginBottom = 0,
+    backgroundColor,
     height,
   } = StyleSheet.flatten(byId('base-amount').props.style);
   expect([paddingTop, height + marginBottom]).toEqual([Platform.OS === 'ios' ? 5.5 : 0, 43]);
+  // Its box hangs below its line, where a selection would cover the home line.
+  expect(backgroundColor).toBeUndefined();
 });

@@ -21,13 +21,14 @@ test('a price in another base shows in riyals on the card, key by key and after 
   expect(byId('base')).toHaveAccessibleName('From Turkish lira, 4,850 lira, equals 360.32 QAR');
 });
 
-test('the line needs no row, but is absent without a rate', async () => {
+test('the line needs no row, and says so without a rate', async () => {
   await launch(IN_DOLLARS);
   expect(byId('home-amount')).toHaveTextContent('364.00');
   screen.unmount();
   const snapshot = snapshotAt(NOW, { rates: { ...STAND_IN_RATES, OMR: undefined } });
   await launch({ ...IN_DOLLARS, snapshot, preferences: { home: 'OMR' } });
-  expect(screen.queryByTestId('home-amount')).toBeNull();
+  expect(screen.getByText('No rate for OMR')).toBeOnTheScreen();
+  expect(byId('base')).toHaveAccessibleName('From US dollar, 100 dollars, No rate for OMR');
 });
 
 test('Settings offers the six Gulf currencies as home, and a reset leaves the choice', async () => {

@@ -62,7 +62,7 @@ test("the question's grabber closes it when pulled far enough", async () => {
   ]) {
     const finger = await land('grabber', 195, 10);
     await finger.moveBy(0, distance);
-    await finger.lift();
+    await finger.release();
     expect(screen.queryAllByTestId('reset-confirm')).toHaveLength(buttons);
   }
 });

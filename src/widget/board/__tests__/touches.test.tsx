@@ -1,13 +1,24 @@
 import { setStringAsync } from 'expo-clipboard';
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { CURRENCY_CODES } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
-import { byId, launch, press, returnAfter, rows, STARTER_ROWS, wait } from '~/test-utils/app';
+import {
+  byId,
+  launch,
+  press,
+  pull,
+  returnAfter,
+  rows,
+  STARTER_ROWS,
+  toast,
+  wait,
+} from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
 import {
   landOnHandle,
+  landOnKey,
   landOnRow,
   liftedRow,
   PAUSE,
@@ -17,6 +28,9 @@ import {
   TOPS,
   type,
 } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
+import { WINDOW } from '~/test-utils/phone';
+import { scrolls, stuckGestures } from '~/test-utils/recognisers';
 
 const base = () => byId('base').props.accessibilityLabel;
 
@@ -31,7 +45,7 @@ describe('a touch that does nothing', () => {
     const finger = await land('EUR');
     await finger.moveBy(across, down);
     await wait(SECOND);
-    await finger.lift();
+    await finger.release();
     await wait(SECOND);
     expect([stored('list'), stored('converter'), liftedRow()]).toEqual([
       undefined,
@@ -39,6 +53,7 @@ describe('a touch that does nothing', () => {
       null,
     ]);
     expect(setStringAsync).not.toHaveBeenCalled();
+    expect(stuckGestures()).toEqual([]);
   });
 
   test('a press that travels inside a button', async () => {
@@ -57,8 +72,74 @@ test('a swiped row follows the finger', async () => {
   expect(getAnimatedStyle(liftedRow()).transform[0].translateX).toBeCloseTo(-80);
 });
 
+testInBothLanguages(
+  'a flick removes a row where the same swipe, made slowly, does not',
+  async (say) => {
+    await launch();
+    for (const [code, across, pause] of [
+      ['AED', say(-60, 60), SECOND],
+      ['SAR', say(60, -60), 0],
+      ['KWD', say(-60, 60), 0],
+    ]) {
+      const finger = await landOnRow(code);
+      await finger.moveBy(across, 0);
+      await wait(pause);
+      await finger.release();
+      await wait(SECOND);
+    }
+    expect(rows()).toBe(STARTER_ROWS.replace('KWD ', ''));
+  }
+);
+
 describe('a drag', () => {
   const cells = () => screen.getAllByTestId('cell');
+
+  testInBothLanguages('lifts its row under a finger that rests on the handle', async () => {
+    await launch();
+    const finger = await landOnHandle('AED');
+    await wait(600);
+    expect(liftedRow()).toHaveTextContent(/AED/);
+    await finger.moveBy(-20, 0);
+    await finger.moveBy(0, 120);
+    await finger.release();
+    expect(rows()).toMatch(/^SAR KWD AED/);
+    expect(setStringAsync).not.toHaveBeenCalled();
+  });
+
+  test('wins over the scroll on one fast move', async () => {
+    await launch();
+    const finger = await landOnHandle('AED');
+    await finger.moveBy(0, 120, 1);
+    await finger.release();
+    expect([rows().slice(0, 11), scrolls]).toEqual(['SAR KWD AED', 0]);
+  });
+
+  testInBothLanguages(
+    "is a scroll from the amount's last digits, and from the flag",
+    async (say) => {
+      await launch();
+      for (const x of say([WINDOW.width - 50, 22], [50, WINDOW.width - 22])) {
+        const finger = await landOnRow('AED', x);
+        await finger.moveBy(0, 120);
+        await finger.release();
+      }
+      expect([stored('list'), scrolls]).toEqual([undefined, 2]);
+    }
+  );
+
+  test('goes on when another finger brushes a row', async () => {
+    await launch();
+    const finger = await landOnHandle('AED');
+    await finger.moveBy(0, 60);
+    const other = await landOnRow('USD');
+    await other.moveBy(-5, 5);
+    await other.release();
+    await finger.moveBy(0, 60);
+    await finger.release();
+    await wait();
+    expect(rows()).toMatch(/^SAR KWD AED/);
+    expect(base()).toMatch(/^From Qatari riyal/);
+  });
 
   test('restacks no cell, which on iOS would cancel it', async () => {
     await launch({ list: CURRENCY_CODES });
@@ -72,7 +153,7 @@ describe('a drag', () => {
 
   test.each([
     ['the system cancels it', (finger) => finger.cancel()],
-    ['it never ends, and another finger lands', () => landOnRow('USD')],
+    ['it never ends, and a new touch begins', (finger) => finger.vanish() && landOnRow('USD')],
     ['it never ends, and the user leaves', () => returnAfter(SECOND)],
   ])('puts its row back when %s', async (_, interrupt) => {
     await launch();
@@ -126,6 +207,54 @@ describe('a double tap is one tap', () => {
     await type('12');
     expect(base()).toBe('From Qatari riyal, 2 riyals');
   });
+});
+
+test('what was already in view beside a tapped row counts at once', async () => {
+  await launch();
+  // In this window the eighth row ends just above the keys.
+  await (await landOnRow('EUR', 46, 0.99)).release();
+  await (await landOnRow('GBP', 46, 0.01)).release();
+  await (await landOnKey('key-1', 0)).release();
+  await wait();
+  expect(base()).toMatch(/^From British pound, 1 British pound/);
+});
+
+test('a key beside Undo counts at once', async () => {
+  await launch();
+  await swipe('AED');
+  await tapAt('undo', { x: 46, y: TOPS.keys - 10 });
+  await (await landOnKey('key-1', 0)).release();
+  expect(byId('base-amount')).toHaveTextContent('1');
+});
+
+test('Undo stays while a finger is on it', async () => {
+  await launch();
+  await swipe('AED');
+  await wait(3.8 * SECOND);
+  fireEvent(byId('undo'), 'touchStart');
+  await wait(10 * SECOND);
+  fireEvent(byId('undo'), 'touchEnd');
+  await press('undo');
+  expect(rows()).toBe(STARTER_ROWS);
+});
+
+test('a touch dismisses a toast, and its second half misses the row beneath', async () => {
+  await launch();
+  await pull();
+  const { onStartShouldSetResponder, onResponderRelease } = toast().props;
+  expect(onStartShouldSetResponder({ nativeEvent: { pageX: 195, pageY: 360 } })).toBe(true);
+  act(() => onResponderRelease());
+  await tapRow('BHD');
+  expect([toast(), stored('converter')]).toEqual([null, undefined]);
+});
+
+test('holding the home line copies it, and a screen reader can too', async () => {
+  await launch({ converter: { baseCode: 'TRY', amountText: '4850' } });
+  fireEvent(byId('home-line'), 'longPress');
+  fireEvent(byId('base'), 'accessibilityAction', { nativeEvent: { actionName: 'copyHome' } });
+  fireEvent(byId('base'), 'longPress');
+  await wait();
+  expect(setStringAsync.mock.calls.flat()).toEqual(['360.32', '360.32', '4850']);
 });
 
 test('a tap for Undo that comes just after it vanishes swaps nothing', async () => {

@@ -1,4 +1,4 @@
-import { createContext, useEffect, type ComponentProps, type RefObject } from 'react';
+import { useCallback, useEffect, type ComponentProps } from 'react';
 import type Animated from 'react-native-reanimated';
 import {
   useAnimatedStyle,
@@ -9,7 +9,6 @@ import {
 import { useConverter } from '~/entity/converter';
 import { useRates } from '~/entity/rates';
 import { easeOut, useReduceMotion } from '~/shared/lib/motion';
-import type { RowList } from './useRowTouch';
 
 const FADE = { from: 0.55, to: 1, duration: 120 };
 const SWAP_DURATION = 260;
@@ -21,8 +20,6 @@ function play(value: SharedValue<number>, { from, to, duration }: typeof FADE) {
 }
 
 export type AnimatedViewStyle = ComponentProps<typeof Animated.View>['style'];
-
-export const NumberFadeContext = createContext<AnimatedViewStyle>(null);
 
 /** One animated style that every amount shares, so a key starts one fade and not a dozen. */
 export function useNumberFade() {
@@ -42,18 +39,13 @@ export function useNumberFade() {
 }
 
 /** A swap happens at once. The card then rises from the tapped row, and uncovers the old base. */
-export function useCardRise(listRef: RefObject<RowList | null>, cardHeight: number) {
+export function useCardRise() {
   const drop = useSharedValue(0);
-  useEffect(
-    () =>
-      useConverter.subscribe(({ baseCode, list }, before) => {
-        const position = before.list.indexOf(baseCode);
-        const rows = listRef.current;
-        if (!rows || list[position] !== before.baseCode) return;
-        const rowTop = (rows.getLayout(position)?.y ?? 0) - rows.getAbsoluteLastScrollOffset();
-        play(drop, { from: cardHeight + rowTop, to: 0, duration: SWAP_DURATION });
-      }),
-    [drop, listRef, cardHeight]
-  );
-  return useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  return {
+    rise: useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] })),
+    riseFrom: useCallback(
+      (from: number) => play(drop, { from, to: 0, duration: SWAP_DURATION }),
+      [drop]
+    ),
+  };
 }

@@ -1,2 +1,2 @@
 /** On a phone a gesture takes its touch from the list; only the browser's twin has work to do. */
-export const preventFling = () => undefined;
+export const preventFling = () => () => undefined;

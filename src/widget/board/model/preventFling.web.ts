@@ -1,8 +1,9 @@
-import { useRowTouch } from './useRowTouch';
+import { useTouchedRow } from './useTouchedRow';
 
 function keepGestureMove(event: TouchEvent) {
   const isGesture =
-    useRowTouch.getState().lift || getComputedStyle(event.target as Element).touchAction === 'none';
+    useTouchedRow.getState().lift ||
+    getComputedStyle(event.target as Element).touchAction === 'none';
   if (isGesture && event.cancelable) event.preventDefault();
 }
 

@@ -14,19 +14,21 @@ import { clamp } from '~/shared/lib/clamp';
 import { copyAndTell } from '~/shared/lib/copyAndTell';
 import { announce, type SpokenAction } from '~/shared/lib/screenReader';
 import { showToast } from '~/shared/lib/toasts';
-import { useRowTouch } from './useRowTouch';
+import { focusRow } from './followingFocus';
 
 const reportFailure = (title: string, detail?: string) =>
   showToast({ icon: 'alert-circle-outline', title, detail });
 
 const nameOf = (code: CurrencyCode) => currencyName(code, getWords().language);
 
+/** Returns whether the currency has become the base. */
 export function swapRow(code: CurrencyCode) {
   const { t } = getWords();
-  if (!getRates()[code]) return reportFailure(t('row.noRate', { code }));
-  if (!swapBase(code, getRates())) return;
+  if (!getRates()[code]) reportFailure(t('row.noRate', { code }));
+  if (!swapBase(code, getRates())) return false;
   hapticTick();
   announce(t('row.swapped', { name: nameOf(code) }));
+  return true;
 }
 
 export async function copyAmount(code: CurrencyCode) {
@@ -50,25 +52,21 @@ async function nudgeRow(code: CurrencyCode, step: number) {
   const { list } = useConverter.getState();
   const position = clamp(list.indexOf(code) + step, 0, list.length - 1);
   const saving = moveCurrency(code, position);
-  useRowTouch.setState({ focusCode: code });
+  focusRow(code);
   const place = { name: nameOf(code), position: position + 1, total: list.length };
   if (await saving) announce(getWords().t('row.moved', place));
 }
 
-export interface RowAction extends Omit<SpokenAction, 'run'> {
-  run: (code: CurrencyCode) => unknown;
-}
-
 /** What the gestures do, for those who cannot make them. */
-export function actionsIn(t: Translate): Record<'base' | 'row', RowAction[]> {
-  const copy = { name: 'copy', label: t('row.copy'), run: copyAmount };
-  return {
-    base: [copy],
-    row: [
-      { name: 'remove', label: t('row.remove'), run: removeRow },
-      { name: 'moveUp', label: t('row.moveUp'), run: (code) => nudgeRow(code, -1) },
-      { name: 'moveDown', label: t('row.moveDown'), run: (code) => nudgeRow(code, 1) },
-      copy,
-    ],
-  };
+export const rowActions = (code: CurrencyCode, t: Translate): SpokenAction[] => [
+  { name: 'remove', label: t('row.remove'), run: () => removeRow(code) },
+  { name: 'moveUp', label: t('row.moveUp'), run: () => nudgeRow(code, -1) },
+  { name: 'moveDown', label: t('row.moveDown'), run: () => nudgeRow(code, 1) },
+  { name: 'copy', label: t('row.copy'), run: () => copyAmount(code) },
+];
+
+export function cardActions(base: CurrencyCode, home: CurrencyCode, t: Translate): SpokenAction[] {
+  const copy = { name: 'copy', label: t('row.copy'), run: () => copyAmount(base) };
+  const label = t('card.copyHome', { code: home });
+  return base === home ? [copy] : [copy, { name: 'copyHome', label, run: () => copyAmount(home) }];
 }

@@ -1,11 +1,9 @@
 import { moveCurrency } from '~/entity/converter';
 import { hapticTick } from '~/entity/preferences';
 import { clamp } from '~/shared/lib/clamp';
-import { edgeScrollSpeed, positionAt } from '../lib/reorder';
-import { useRowTouch, type Lift, type RowList } from './useRowTouch';
-
-export const positionUnder = (y: number, list: RowList) =>
-  positionAt(y, list.props.data?.map((position) => list.getLayout(position)?.y ?? Infinity) ?? []);
+import { edgeScrollSpeed } from '../lib/reorder';
+import { positionNear, type RowList } from './rowList';
+import { useTouchedRow, type Lift } from './useTouchedRow';
 
 /** Aims a dragged row each frame, and scrolls the list at its edges. Returns the end of the drag. */
 export function startReorder(lift: Lift, list: RowList) {
@@ -16,10 +14,10 @@ export function startReorder(lift: Lift, list: RowList) {
   const middle = (travelled: number) => clamp(top + travelled + height / 2, 0, windowHeight);
 
   function aim(travelled: number) {
-    const target = positionUnder(middle(travelled) + scrolled, list);
+    const target = positionNear(middle(travelled), list, scrolled);
     if (target === to) return;
     to = target;
-    useRowTouch.setState({ lift: { ...lift, to } });
+    useTouchedRow.setState({ lift: { ...lift, to } });
     hapticTick();
   }
 

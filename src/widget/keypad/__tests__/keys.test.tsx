@@ -1,9 +1,10 @@
-import { fireEvent } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { byId, launch, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
-import { landOnKey, tapRow, type } from '~/test-utils/fingers';
+import { holdRow, landOnKey, landOnRow, swipe, tapRow, type } from '~/test-utils/fingers';
 import { haptics } from '~/test-utils/nativeMocks';
+import { stuckGestures } from '~/test-utils/recognisers';
 
 const PRICE = { converter: { baseCode: 'QAR', amountText: '2450.75' } };
 
@@ -19,18 +20,69 @@ test('a digit acts as the finger lands, and an erasing key only on a clean relea
   await launch();
   const finger = await landOnKey('key-7');
   expectAmount('7');
-  expect(byId('key-7')).toHaveStyle({ backgroundColor: '#E4E5E8' });
+  expect(byId('pressed-7')).toHaveStyle({ left: byId('key-7').props.style.left });
   await finger.moveBy(100, 0);
-  await finger.lift();
+  await finger.release();
   for (const key of ['key-clear', 'key-backspace']) {
     const slipping = await landOnKey(key);
     await slipping.moveBy(-60, 0);
     await slipping.moveBy(60, 0);
-    await slipping.lift();
+    await slipping.release();
     await (await landOnKey(key)).cancel();
   }
   expectAmount('7');
-  expect(byId('key-7')).toHaveStyle({ backgroundColor: '#FFFFFF' });
+  expect(screen.queryByTestId(/^pressed-/)).toBeNull();
+});
+
+test.each(['release', 'cancel'])('the gesture ends on a %s, as iOS needs', async (ending) => {
+  await launch();
+  await (await landOnKey('key-7'))[ending]();
+  expect(stuckGestures()).toEqual([]);
+});
+
+async function scroll() {
+  const finger = await landOnRow('USD');
+  await finger.moveBy(0, -100);
+  await finger.release();
+}
+
+test.each([
+  ['scrolls the list', scroll],
+  ['swipes a row', () => swipe('USD')],
+  ['holds a row', () => holdRow('USD')],
+])(
+  'a held digit stays when the other thumb %s, even one that rolls at the edge',
+  async (_, other) => {
+    await launch();
+    await type('25');
+    const thumb = await landOnKey('key-4');
+    await thumb.moveBy(10, 0);
+    await other();
+    await thumb.cancel();
+    expectAmount('254');
+  }
+);
+
+test.each([
+  ['has not moved', 'key-4', 0, '254'],
+  ['is far from any edge', 'key-5', 80, '255'],
+])('a cancelled digit that %s stays', async (_, key, across, expected) => {
+  await launch();
+  await type('25');
+  const thumb = await landOnKey(key);
+  await thumb.moveBy(across, 0);
+  await thumb.cancel();
+  expectAmount(expected);
+});
+
+test('a cancelled digit takes nothing back after a swap, though the same digit is typed again', async () => {
+  await launch({ converter: { baseCode: 'KWD', amountText: '1.234' } });
+  const thumb = await landOnKey('key-4');
+  await thumb.moveBy(80, 0);
+  await tapRow('JPY');
+  await type('4');
+  await thumb.cancel();
+  expect(stored('converter')).toEqual({ baseCode: 'JPY', amountText: '4' });
 });
 
 test("the system's back swipe from a digit leaves the amount and its selection", async () => {
@@ -55,7 +107,7 @@ test('a cancelled digit takes back nothing that another finger did since', async
 test('thumbs that overlap all count, on one key too', async () => {
   await launch();
   const thumbs = [await landOnKey('key-5'), await landOnKey('key-0'), await landOnKey('key-0')];
-  for (const thumb of thumbs) await thumb.lift();
+  for (const thumb of thumbs) await thumb.release();
   expectAmount('500');
 });
 
@@ -66,7 +118,7 @@ test.each([
   await launch();
   await type('123');
   const thumbs = [await landOnKey(key), await landOnKey('key-7')];
-  for (const thumb of thumbs) await thumb.lift();
+  for (const thumb of thumbs) await thumb.release();
   expectAmount(expected);
 });
 

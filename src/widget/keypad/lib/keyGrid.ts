@@ -20,6 +20,10 @@ export const KEYS: AmountKey[] = [
   'clear',
 ];
 
+/** These wait for the release, so a swipe from the screen's edge erases nothing. */
+export const actsOnRelease = (key: AmountKey): key is 'backspace' | 'clear' =>
+  key === 'backspace' || key === 'clear';
+
 const DENSITIES = {
   regular: { margin: 9, gap: 6, keyHeight: 52 },
   compact: { margin: 3, gap: 3, keyHeight: 44 },
@@ -31,7 +35,13 @@ const LABEL_HEIGHT = 32;
 export function measureGrid({ isCompact, keypadWidth, pinnedScale }: WindowLayout) {
   const { margin, gap, keyHeight } = DENSITIES[isCompact ? 'compact' : 'regular'];
   const rowHeight = Math.max(keyHeight, Math.ceil(LABEL_HEIGHT * pinnedScale)) + gap;
-  return { margin, gap, width: keypadWidth - 2 * margin, height: SIDE * rowHeight };
+  return {
+    margin,
+    gap,
+    width: keypadWidth - 2 * margin,
+    height: SIDE * rowHeight,
+    textScale: pinnedScale,
+  };
 }
 
 export type Grid = ReturnType<typeof measureGrid>;

@@ -1,79 +1,92 @@
+import { Dimensions } from 'react-native';
 import type { TouchData } from 'react-native-gesture-handler';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import type { AmountKey } from '~/entity/currency';
-import { admitTouch, distanceBetween, type Spot } from '~/shared/lib/strayTouch';
-import { keyAt, type Grid } from '../lib/keyGrid';
+import { admitTouch, countLandings, distanceBetween, type Spot } from '~/shared/lib/strayTouch';
+import { actsOnRelease, keyAt, type Grid } from '../lib/keyGrid';
 import { pressKey, type OnKey } from './pressKey';
 
 /** Thumbs roll as they type, so a key allows more travel than a tap does. */
 const SLIP_DISTANCE = 24;
 
+// The system's swipe starts this near an edge, and has gone this far when it takes the touch.
+const EDGE_WIDTH = 60;
+const SWIPE_START = 6;
+
 interface Finger {
   id: number;
   key: AmountKey;
   landedAt: Spot;
+  landing: number;
   takeBack?: () => void;
 }
 
-/** The fingers that are on keys, in the order that they landed. */
-export const useFingers = create<Finger[]>(() => []);
+/** The fingers that are on one keypad's keys, in the order that they landed. */
+export const createFingers = () => createStore<Finger[]>(() => []);
 
-export const forgetFingers = () => void removeFingers(() => true);
+export type Fingers = ReturnType<typeof createFingers>;
 
-/** These wait for the release, so a swipe from the screen's edge erases nothing. */
-export const isErasing = (key: AmountKey): key is 'backspace' | 'clear' =>
-  key === 'backspace' || key === 'clear';
+const spotOf = ({ absoluteX, absoluteY }: TouchData) => ({ x: absoluteX, y: absoluteY });
 
-function removeFingers(isRemoved: (finger: Finger) => boolean) {
-  const removed = useFingers.getState().filter(isRemoved);
-  if (removed.length > 0) {
-    useFingers.setState((fingers) => fingers.filter((finger) => !removed.includes(finger)), true);
-  }
-  return removed;
+/** A touch is also cancelled when another finger scrolls, or a call comes in. */
+function isSwipeFromEdge({ landedAt, landing }: Finger, lastSpot: Spot) {
+  const { width, height } = Dimensions.get('window');
+  return (
+    Math.min(landedAt.x, width - landedAt.x, height - landedAt.y) <= EDGE_WIDTH &&
+    distanceBetween(landedAt, lastSpot) > SWIPE_START &&
+    landing === countLandings()
+  );
 }
 
-const isAmong = (touches: TouchData[]) => (finger: Finger) =>
-  touches.some(({ id }) => id === finger.id);
+interface Keys {
+  grid: Grid;
+  hasDecimals: boolean;
+  onKey: OnKey;
+}
 
-/** What the keypad does as each finger lands, moves, lifts or is taken by the system. */
-export function followFingers(onKey: OnKey, hasDecimals: boolean, grid: Grid) {
-  function release(isReleased: (finger: Finger) => boolean) {
-    for (const { key } of removeFingers(isReleased)) if (isErasing(key)) pressKey(key, onKey);
+/** What the keypad does as each finger lands, moves, is released or is taken by the system. */
+export function followFingers(fingers: Fingers, { grid, hasDecimals, onKey }: Keys) {
+  function remove(isRemoved: (finger: Finger) => boolean) {
+    const removed = fingers.getState().filter(isRemoved);
+    if (removed.length > 0)
+      fingers.setState((all) => all.filter((finger) => !removed.includes(finger)), true);
+    return removed;
   }
 
-  function land(touches: TouchData[]) {
+  function finish(isFinished: (finger: Finger) => boolean) {
+    for (const { key } of remove(isFinished)) if (actsOnRelease(key)) pressKey(key, onKey);
+  }
+
+  function land(touch: TouchData) {
     // An id is used again, and a finger whose end was never reported must not act for it.
-    removeFingers(isAmong(touches));
-    for (const { id, x, y, absoluteX, absoluteY } of touches) {
-      const key = keyAt({ x, y }, grid);
-      const isDisabled = key === 'decimal' && !hasDecimals;
-      if (!key || isDisabled || !admitTouch({ x: absoluteX, y: absoluteY })) continue;
-      // Keys count in the order that they landed, so one that waits for its release acts now.
-      release((finger) => isErasing(finger.key));
-      const takeBack = isErasing(key) ? undefined : pressKey(key, onKey);
-      useFingers.setState(
-        (fingers) => [...fingers, { id, key, landedAt: { x, y }, takeBack }],
-        true
-      );
-    }
+    remove(({ id }) => id === touch.id);
+    const [key, landedAt] = [keyAt(touch, grid), spotOf(touch)];
+    if (!key || (key === 'decimal' && !hasDecimals) || !admitTouch(landedAt, 'key')) return;
+    // Keys count in the order that they landed, so one that waits for its release acts now.
+    finish((finger) => actsOnRelease(finger.key));
+    const takeBack = actsOnRelease(key) ? undefined : pressKey(key, onKey);
+    const finger = { id: touch.id, key, landedAt, landing: countLandings(), takeBack };
+    fingers.setState((all) => [...all, finger], true);
   }
 
-  function move(touches: TouchData[]) {
-    removeFingers(
+  function move(touch: TouchData) {
+    remove(
       ({ id, key, landedAt }) =>
-        isErasing(key) &&
-        touches.some((touch) => touch.id === id && distanceBetween(landedAt, touch) > SLIP_DISTANCE)
+        id === touch.id &&
+        actsOnRelease(key) &&
+        distanceBetween(landedAt, spotOf(touch)) > SLIP_DISTANCE
     );
   }
 
-  function lift(touches: TouchData[]) {
-    move(touches);
-    release(isAmong(touches));
+  function release(touch: TouchData) {
+    move(touch);
+    finish(({ id }) => id === touch.id);
   }
 
-  function cancel(touches: TouchData[]) {
-    for (const { takeBack } of removeFingers(isAmong(touches)).reverse()) takeBack?.();
+  function cancel(touch: TouchData) {
+    const [finger] = remove(({ id }) => id === touch.id);
+    if (finger && isSwipeFromEdge(finger, spotOf(touch))) finger.takeBack?.();
   }
 
-  return { land, move, lift, cancel };
+  return { land, move, release, cancel };
 }

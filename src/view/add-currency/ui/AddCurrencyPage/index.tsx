@@ -3,10 +3,12 @@ import { currencyName, type CurrencyCode } from '~/entity/currency';
 import { getWords, useWords } from '~/shared/i18n';
 import { backToConverter } from '~/shared/lib/backToConverter';
 import { announce } from '~/shared/lib/screenReader';
+import { showListAt } from '~/widget/board';
 import { CurrencyPicker } from '~/widget/currency-picker';
 
 async function add(code: CurrencyCode) {
   const saving = addCurrency(code);
+  showListAt('end');
   backToConverter();
   const { t, language } = getWords();
   if (await saving) announce(t('add.done', { name: currencyName(code, language) }));

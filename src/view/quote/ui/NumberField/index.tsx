@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { selectField, type Field } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { actionProps } from '~/shared/lib/screenReader';
@@ -46,23 +47,26 @@ export const NumberField = memo(function NumberField(props: NumberFieldProps) {
         isActive ? 'border-accent-ink' : edge
       )}
       style={{ width, height: rowHeight, borderWidth: FIELD_BORDER, paddingHorizontal: PADDING }}
+      isRepeatable
       onFocus={() => isActive || select()}
       onPress={select}
       onLongPress={copy}>
       <PinnedText size="caption" tone="muted" className="px-1">
         {t(`quote.${field}`)}
       </PinnedText>
-      <QuoteNumber
-        testID={`quote-${field}-number`}
-        room={width - 2 * (FIELD_BORDER + PADDING + NUMBER_PADDING)}
-        size="title"
-        tone={digits === '' ? 'muted' : 'ink'}
+      <View
         className={clsx(
           'self-start rounded-sm px-1',
           isSelected && digits !== '' ? 'bg-accent-soft' : fill
         )}>
-        {text}
-      </QuoteNumber>
+        <QuoteNumber
+          testID={`quote-${field}-number`}
+          room={width - 2 * (FIELD_BORDER + PADDING + NUMBER_PADDING)}
+          size="title"
+          tone={digits === '' ? 'muted' : 'ink'}>
+          {text}
+        </QuoteNumber>
+      </View>
     </Touchable>
   );
 });

@@ -13,7 +13,6 @@ interface QuoteNumberProps {
   size: FontSize;
   isStrong?: boolean;
   tone?: Tone;
-  className?: string;
   testID?: string;
 }
 

@@ -3,6 +3,7 @@ import { resetList } from '~/entity/converter';
 import { useWords } from '~/shared/i18n';
 import { showToast } from '~/shared/lib/toasts';
 import { AppText, Button, Sheet } from '~/shared/ui';
+import { showListAt } from '~/widget/board';
 
 export function ResetButton() {
   const { t } = useWords();
@@ -11,6 +12,7 @@ export function ResetButton() {
 
   async function reset() {
     close();
+    showListAt('top');
     if (await resetList()) showToast({ icon: 'checkmark-circle-outline', title: t('reset.done') });
   }
 

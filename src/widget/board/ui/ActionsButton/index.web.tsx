@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { currencyName } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { Button, Sheet } from '~/shared/ui';
 import type { ActionsButtonProps } from '.';
 
 /** A browser has no screen-reader actions, so they sit behind a button that pointers pass through. */
-export function ActionsButton({ code, actions }: ActionsButtonProps) {
+export const ActionsButton = memo(function ActionsButton({ code, actions }: ActionsButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { t, language } = useWords();
   const name = currencyName(code, language);
@@ -16,7 +16,7 @@ export function ActionsButton({ code, actions }: ActionsButtonProps) {
         type="button"
         aria-label={t('row.actions', { name })}
         aria-haspopup="dialog"
-        className="pointer-events-none absolute inset-y-0 end-0 w-11 rounded -outline-offset-2"
+        className="pointer-events-none absolute inset-y-0 end-0 w-row-handle rounded -outline-offset-2"
         onClick={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -36,4 +36,4 @@ export function ActionsButton({ code, actions }: ActionsButtonProps) {
       )}
     </>
   );
-}
+});

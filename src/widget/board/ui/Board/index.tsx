@@ -1,22 +1,28 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
+import type { CurrencyCode } from '~/entity/currency';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { List, ToastHost } from '~/shared/ui';
-import { NumberFadeContext, useNumberFade } from '../../model/boardMotion';
+import { measureCard } from '../../lib/fitCard';
+import { useCardRise, useNumberFade } from '../../model/boardMotion';
 import { noteScroll } from '../../model/coasting';
-import { preventFling } from '../../model/preventFling';
-import { SpokenLabels } from '../../model/spokenLabels';
-import { usePendingScroll } from '../../model/usePendingScroll';
-import type { RowList } from '../../model/useRowTouch';
+import { usePendingScroll } from '../../model/pendingScroll';
+import { swapRow } from '../../model/rowActions';
+import { placeOf, type RowList } from '../../model/rowList';
+import { useFollowConversion } from '../../model/useConversion';
 import { BaseCard } from '../BaseCard';
 import { CurrencyRow } from '../CurrencyRow';
+import { EmptyList } from '../EmptyList';
 import { LiftedRow } from '../LiftedRow';
 import { RowCell } from '../RowCell';
-import { ListFootContext, RowScroller } from '../RowScroller';
+import { TouchWindow } from '../TouchWindow';
 import { UndoBar } from '../UndoBar';
 
-const renderRow = ({ item }: { item: number }) => <CurrencyRow position={item} />;
+// The edge that rows scroll under, and what covers it while the list is at its top.
+const EDGE = <View className="absolute inset-x-0 top-0 h-[1px] bg-pressed" />;
+const EDGE_COVER = <View className="absolute inset-x-0 top-0 h-[1px] bg-ground" />;
 
 interface BoardProps extends Pick<FlashListProps<number>, 'refreshControl'> {
   foot: ReactElement;
@@ -26,37 +32,54 @@ export function Board({ refreshControl, foot }: BoardProps) {
   const length = useConverter((state) => state.list.length);
   const positions = useMemo(() => Array.from({ length }, (_, position) => position), [length]);
   const listRef = useRef<RowList>(null);
+  const cardHeight = measureCard(useWindowLayout()).height;
+  const fade = useNumberFade();
+  const { rise, riseFrom } = useCardRise();
+  useFollowConversion(listRef);
   usePendingScroll(listRef);
-  useEffect(() => preventFling(), []);
+
+  const swap = useCallback(
+    (code: CurrencyCode) => {
+      const position = useConverter.getState().list.indexOf(code);
+      const place = listRef.current && placeOf(position, listRef.current);
+      if (swapRow(code) && place) riseFrom(cardHeight + place.top);
+    },
+    [cardHeight, riseFrom]
+  );
+
+  const renderRow = useCallback(
+    ({ item }: { item: number }) => <CurrencyRow position={item} fade={fade} onSwap={swap} />,
+    [fade, swap]
+  );
 
   return (
-    <NumberFadeContext value={useNumberFade()}>
-      <SpokenLabels>
-        <BaseCard listRef={listRef} />
-        <View className="flex-1 overflow-hidden">
-          {/* The edge that rows scroll under. The list's content covers it while at its top. */}
-          <View className="absolute inset-x-0 top-0 h-[1px] bg-pressed" />
-          <ListFootContext value={foot}>
-            <List
-              ref={listRef}
-              testID="list"
-              data={positions}
-              renderItem={renderRow}
-              CellRendererComponent={RowCell}
-              renderScrollComponent={RowScroller}
-              refreshControl={refreshControl}
-              onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
-            />
-          </ListFootContext>
-          <LiftedRow />
-          <View pointerEvents="box-none" className="absolute inset-0">
-            <View pointerEvents="none" className="flex-1">
-              <ToastHost />
-            </View>
-            <UndoBar />
+    <>
+      <BaseCard fade={fade} rise={rise} />
+      <View className="flex-1 overflow-hidden">
+        {EDGE}
+        <TouchWindow listRef={listRef} onSwap={swap}>
+          <List
+            ref={listRef}
+            testID="list"
+            data={positions}
+            renderItem={renderRow}
+            CellRendererComponent={RowCell}
+            ListHeaderComponent={EDGE_COVER}
+            ListEmptyComponent={EmptyList}
+            ListFooterComponent={foot}
+            refreshControl={refreshControl}
+            scrollEventThrottle={1}
+            onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
+          />
+        </TouchWindow>
+        <LiftedRow />
+        <View pointerEvents="box-none" className="absolute inset-0">
+          <View pointerEvents="box-none" className="flex-1">
+            <ToastHost />
           </View>
+          <UndoBar />
         </View>
-      </SpokenLabels>
-    </NumberFadeContext>
+      </View>
+    </>
   );
 }

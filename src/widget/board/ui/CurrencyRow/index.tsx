@@ -1,63 +1,46 @@
-import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
-import { afterPaint } from '~/shared/lib/afterPaint';
-import { buttonProps, moveFocusTo, type SpokenAction } from '~/shared/lib/screenReader';
+import { useWords } from '~/shared/i18n';
+import { buttonProps } from '~/shared/lib/screenReader';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { swapRow } from '../../model/rowActions';
-import { useActions, useRowLabel } from '../../model/spokenLabels';
-import { useRowTouch } from '../../model/useRowTouch';
+import type { AnimatedViewStyle } from '../../model/boardMotion';
+import { useFollowingFocus } from '../../model/followingFocus';
+import { rowActions } from '../../model/rowActions';
+import { rowLabel } from '../../model/spokenLabels';
+import { usePaintedConversion } from '../../model/useConversion';
 import { ActionsButton } from '../ActionsButton';
 import { rowClassName, RowContent } from '../RowContent';
 
-/** Cells stay where they are, so a screen reader's focus has to follow a row that it moved. */
-function useFollowingFocus(code: CurrencyCode) {
-  const ref = useRef<View>(null);
-  const isWanted = useRowTouch(({ focusCode }) => focusCode === code);
-  useEffect(() => {
-    if (!isWanted) return;
-    return afterPaint(() => {
-      if (ref.current) moveFocusTo(ref.current);
-      useRowTouch.setState({ focusCode: null });
-    });
-  }, [isWanted]);
-  return ref;
+interface RowProps {
+  position: number;
+  fade: AnimatedViewStyle;
+  onSwap: (code: CurrencyCode) => void;
 }
 
-interface SpokenRowProps extends PropsWithChildren {
-  code: CurrencyCode;
-  actions: SpokenAction[];
-}
-
-/** The row as a screen reader meets it. It stands apart so that a key redraws none of its children. */
-function SpokenRow({ code, actions, children }: SpokenRowProps) {
-  const button = useMemo(() => buttonProps(() => swapRow(code), actions), [code, actions]);
-  return (
-    <View
-      ref={useFollowingFocus(code)}
-      testID={`row-${code}`}
-      aria-label={useRowLabel(code)}
-      className={rowClassName(useWindowLayout())}
-      {...button}>
-      {children}
-    </View>
-  );
-}
-
-function Row({ code }: { code: CurrencyCode }) {
-  const actions = useActions('row', code);
+/** Its label, actions and fade cannot be seen in its first frame, so they follow that. */
+function Row({ code, position, fade, onSwap }: RowProps & { code: CurrencyCode }) {
+  const { t } = useWords();
+  const painted = usePaintedConversion();
+  const isPainted = painted !== null;
+  const actions = useMemo(() => (isPainted ? rowActions(code, t) : []), [isPainted, code, t]);
   return (
     <>
-      <SpokenRow code={code} actions={actions}>
-        <RowContent code={code} />
-      </SpokenRow>
-      <ActionsButton code={code} actions={actions} />
+      <View
+        ref={useFollowingFocus(code)}
+        testID={`row-${code}`}
+        aria-label={painted ? rowLabel(code, painted) : undefined}
+        className={rowClassName(useWindowLayout())}
+        {...buttonProps(() => onSwap(code), actions)}>
+        <RowContent code={code} position={position} fade={isPainted ? fade : undefined} />
+      </View>
+      {isPainted && <ActionsButton code={code} actions={actions} />}
     </>
   );
 }
 
-export function CurrencyRow({ position }: { position: number }) {
-  const code = useConverter(({ list }) => list[position]);
-  return code && <Row code={code} />;
+export function CurrencyRow(props: RowProps) {
+  const code = useConverter(({ list }) => list[props.position]);
+  return code && <Row code={code} {...props} />;
 }

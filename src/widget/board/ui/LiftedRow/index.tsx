@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Icon } from '~/shared/ui';
-import { useRowTouch, type Lift } from '../../model/useRowTouch';
+import { useTouchedRow, type Lift } from '../../model/useTouchedRow';
 import { rowClassName, RowContent } from '../RowContent';
 
 const FILLS = { swipe: 'bg-ground', drag: 'rounded bg-accent-soft' };
@@ -24,7 +24,7 @@ function Following({ kind, code, top, height, windowHeight, travel }: Lift) {
       <Animated.View testID="lifted-row" style={follow}>
         <View className={FILLS[kind]}>
           <View className={rowClassName(useWindowLayout())}>
-            <RowContent code={code} isCopy />
+            <RowContent code={code} />
           </View>
         </View>
       </Animated.View>
@@ -34,6 +34,6 @@ function Following({ kind, code, top, height, windowHeight, travel }: Lift) {
 
 /** The copy of a row that follows a swipe or a drag, over the list. Its own cell may be recycled. */
 export function LiftedRow() {
-  const lift = useRowTouch((state) => state.lift);
+  const lift = useTouchedRow((state) => state.lift);
   return lift && <Following key={`${lift.kind} ${lift.code}`} {...lift} />;
 }

@@ -2,7 +2,7 @@ import Animated from 'react-native-reanimated';
 import { motionDuration } from '~/shared/lib/motion';
 import { usePalette, type CellProps } from '~/shared/ui';
 import { sidestep } from '../../lib/reorder';
-import { useRowTouch } from '../../model/useRowTouch';
+import { useTouchedRow } from '../../model/useTouchedRow';
 
 const SIDESTEP_DURATION = 160;
 
@@ -11,9 +11,9 @@ const HIDDEN = { opacity: 0 };
 /** Shows what a finger is doing to the row at its position. At rest it animates nothing. */
 export function RowCell({ index, style, ...props }: CellProps) {
   const { surface } = usePalette();
-  const isPressed = useRowTouch(({ pressedPosition }) => pressedPosition === index);
-  const isLifted = useRowTouch(({ lift }) => lift?.from === index);
-  const step = useRowTouch(({ lift }) => (lift?.kind === 'drag' ? sidestep(index, lift) : null));
+  const isPressed = useTouchedRow(({ pressedPosition }) => pressedPosition === index);
+  const isLifted = useTouchedRow(({ lift }) => lift?.from === index);
+  const step = useTouchedRow(({ lift }) => (lift?.kind === 'drag' ? sidestep(index, lift) : null));
   return (
     <Animated.View
       testID="cell"

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { use } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
@@ -7,38 +7,51 @@ import { useWords } from '~/shared/i18n';
 import { useWindowLayout, type WindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Flag, Icon, NumberText } from '~/shared/ui';
 import { fitRowAmount, fitUnitLine, rowsHaveFlags } from '../../lib/fitRow';
-import { NumberFadeContext } from '../../model/boardMotion';
-import { showAmount, showUnitRate, useConversion, usePricing } from '../../model/shownNumbers';
+import type { AnimatedViewStyle } from '../../model/boardMotion';
+import { showAmount, showUnitRate } from '../../model/shownNumbers';
+import { useConversion, useFromConversion } from '../../model/useConversion';
 
 /** The box that RowContent is laid out for. */
 export const rowClassName = (layout: WindowLayout) =>
   clsx(
-    'ms-4 justify-center border-b border-line pe-11 web:cursor-pointer web:-outline-offset-2',
+    'ms-row-margin flex-row flex-wrap content-center items-center justify-between border-b border-line pe-row-handle web:cursor-pointer web:touch-pan-y web:-outline-offset-2',
     layout.isCompact ? 'min-h-13 py-0.5' : 'min-h-[60px] py-2',
-    rowsHaveFlags(layout) && 'ps-[46px]'
+    rowsHaveFlags(layout) && 'ps-row-flag'
   );
 
 interface NumberProps {
   code: CurrencyCode;
+  position?: number;
+  layout: WindowLayout;
+  side: 'left' | 'right';
   testID?: string;
 }
 
-function Amount({ code, testID }: NumberProps) {
-  const text = showAmount(code, useConversion()) ?? '—';
+/** The one part of a row that a key redraws. */
+function Amount({ code, position, layout, ...props }: NumberProps) {
+  const text = showAmount(code, useConversion(position)) ?? '—';
   return (
-    <NumberText testID={testID} {...fitRowAmount(text, useWindowLayout())}>
+    <NumberText {...fitRowAmount(text, layout)} {...props}>
       {text}
     </NumberText>
   );
 }
 
-function UnitLine({ code, testID }: NumberProps) {
-  const [pricing, layout] = [usePricing(), useWindowLayout()];
+function UnitLine({ code, position, layout, ...props }: NumberProps) {
   const { t } = useWords();
+  const pricing = useFromConversion(
+    ({ baseCode, rates, style }) => ({ baseCode, rates, style }),
+    position
+  );
   const rate = showUnitRate(code, pricing);
   if (rate === null) {
     return (
-      <AppText testID={testID} size="caption" tone="muted" align="end" className="shrink grow">
+      <AppText
+        testID={props.testID}
+        size="caption"
+        tone="muted"
+        align="end"
+        className="shrink grow">
         {t('row.unavailable')}
       </AppText>
     );
@@ -46,11 +59,11 @@ function UnitLine({ code, testID }: NumberProps) {
   const text = `1 ${pricing.baseCode} = ${rate} ${code}`;
   return (
     <NumberText
-      testID={testID}
       tone="muted"
       isStrong={false}
       className="grow"
-      {...fitUnitLine(text, layout)}>
+      {...fitUnitLine(text, layout)}
+      {...props}>
       {text}
     </NumberText>
   );
@@ -58,32 +71,39 @@ function UnitLine({ code, testID }: NumberProps) {
 
 const HANDLE_ICON = <Icon name="reorder-two-outline" size="medium" tone="outline" />;
 
-/** The lifted row is a copy, which carries no test ids. */
-export function RowContent({ code, isCopy }: { code: CurrencyCode; isCopy?: boolean }) {
-  const { language } = useWords();
-  const idOf = (part: string) => (isCopy ? undefined : `${part}-${code}`);
+interface RowContentProps {
+  code: CurrencyCode;
+  /** The lifted row is a copy, which has no position, fade or test ids. */
+  position?: number;
+  fade?: AnimatedViewStyle;
+}
+
+export const RowContent = memo(function RowContent({ code, position, fade }: RowContentProps) {
+  const { language, isRtl } = useWords();
+  const layout = useWindowLayout();
+  const idOf = (part: string) => (position === undefined ? undefined : `${part}-${code}`);
+  const number = { code, position, layout, side: isRtl ? 'left' : 'right' } as const;
+  const amount = <Amount testID={idOf('amount')} {...number} />;
   return (
     <>
-      {rowsHaveFlags(useWindowLayout()) && (
-        <Flag emoji={CURRENCIES[code].flag} className="absolute start-0" />
-      )}
-      <View className="flex-row flex-wrap items-center justify-between">
-        <AppText isStrong>{code}</AppText>
-        <Animated.View style={use(NumberFadeContext)}>
-          <Amount code={code} testID={idOf('amount')} />
-        </Animated.View>
-      </View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <AppText size="caption" tone="muted" className="shrink">
-          {currencyName(code, language)}
-        </AppText>
-        <UnitLine code={code} testID={idOf('unit')} />
-      </View>
-      <View
-        testID={idOf('handle')}
-        className="absolute inset-y-0 end-0 w-11 items-center justify-center web:cursor-grab web:touch-none">
-        {HANDLE_ICON}
-      </View>
+      <AppText isStrong>{code}</AppText>
+      {fade ? <Animated.View style={fade}>{amount}</Animated.View> : amount}
+      <>
+        {rowsHaveFlags(layout) && (
+          <Flag emoji={CURRENCIES[code].flag} className="absolute start-0 top-1/2 -mt-[18px]" />
+        )}
+        <View className="w-full flex-row flex-wrap items-center gap-x-2">
+          <AppText size="caption" tone="muted" className="shrink">
+            {currencyName(code, language)}
+          </AppText>
+          <UnitLine testID={idOf('unit')} {...number} />
+        </View>
+        <View
+          testID={idOf('handle')}
+          className="absolute inset-y-0 end-0 w-row-handle items-center justify-center web:cursor-grab web:touch-none">
+          {HANDLE_ICON}
+        </View>
+      </>
     </>
   );
-}
+});

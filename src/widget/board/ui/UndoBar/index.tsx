@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { forgetRemoval, useConverter } from '~/entity/converter';
+import type { CurrencyCode } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
 import { useWords } from '~/shared/i18n';
 import { guardArea } from '~/shared/lib/strayTouch';
@@ -9,37 +10,46 @@ import { restoreRow } from '../../model/rowActions';
 
 const UNDO_TIME = 4 * SECOND;
 
-/** A bar of its own rather than a toast, so no other message cuts its time short. */
-export function UndoBar() {
+function Bar({ code }: { code: CurrencyCode }) {
   const { t } = useWords();
-  const removal = useConverter((state) => state.removal);
   const barRef = useRef<View>(null);
+  const [isHeld, setIsHeld] = useState(false);
 
+  // Its time starts again when a finger leaves it.
   useEffect(() => {
-    if (!removal) return;
+    if (isHeld) return;
     const timer = setTimeout(() => {
       // A finger may already be on its way to Undo.
       if (barRef.current) guardArea(barRef.current.getBoundingClientRect());
       forgetRemoval();
     }, UNDO_TIME);
     return () => clearTimeout(timer);
-  }, [removal]);
-
-  if (!removal) return null;
+  }, [isHeld]);
 
   return (
-    <View ref={barRef} className="mx-4 mb-2 flex-row items-center rounded bg-inverse ps-4">
+    <View
+      ref={barRef}
+      className="mx-4 mb-2 flex-row items-center rounded bg-inverse ps-4"
+      onTouchStart={() => setIsHeld(true)}
+      onTouchEnd={() => setIsHeld(false)}
+      onTouchCancel={() => setIsHeld(false)}>
       <PinnedText size="note" tone="on-inverse" className="flex-1">
-        {t('row.removed', { code: removal.code })}
+        {t('row.removed', { code })}
       </PinnedText>
       <Touchable
         testID="undo"
         className="min-h-11 justify-center px-4 active:opacity-60"
-        onPress={() => restoreRow(removal.code)}>
+        onPress={() => restoreRow(code)}>
         <PinnedText size="note" tone="on-inverse" isStrong className="underline">
           {t('row.undo')}
         </PinnedText>
       </Touchable>
     </View>
   );
+}
+
+/** A bar of its own rather than a toast, so no other message cuts its time short. */
+export function UndoBar() {
+  const code = useConverter(({ removal }) => removal?.code);
+  return code && <Bar key={code} code={code} />;
 }

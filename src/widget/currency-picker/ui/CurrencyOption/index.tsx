@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
@@ -11,7 +12,12 @@ interface CurrencyOptionProps {
   onPick: (code: CurrencyCode) => void;
 }
 
-export function CurrencyOption({ code, isTaken, isCurrent, onPick }: CurrencyOptionProps) {
+export const CurrencyOption = memo(function CurrencyOption({
+  code,
+  isTaken,
+  isCurrent,
+  onPick,
+}: CurrencyOptionProps) {
   const { t, language } = useWords();
   const name = currencyName(code, language);
   const notes = [isTaken && t('heading.taken'), isCurrent && t('picker.current')];
@@ -20,20 +26,18 @@ export function CurrencyOption({ code, isTaken, isCurrent, onPick }: CurrencyOpt
       testID={`option-${code}`}
       aria-label={[name, code, ...notes].filter(Boolean).join(t('app.comma'))}
       disabled={isTaken}
-      className="ps-4 active:bg-surface"
+      className="ms-4 min-h-14 flex-row items-center gap-2.5 border-b border-line py-1.5 pe-4 active:opacity-60"
       onPress={() => onPick(code)}>
-      <View className="min-h-14 flex-row items-center gap-2.5 border-b border-line py-1.5 pe-4">
-        <Flag emoji={CURRENCIES[code].flag} />
-        <View className="flex-1">
-          <AppText tone={isTaken ? 'muted' : 'ink'} isStrong>
-            {name}
-          </AppText>
-          <AppText size="note" tone="muted">
-            {code}
-          </AppText>
-        </View>
-        {(isTaken || isCurrent) && <Icon name="checkmark" tone="accent-ink" />}
+      <Flag emoji={CURRENCIES[code].flag} />
+      <View className="flex-1">
+        <AppText tone={isTaken ? 'muted' : 'ink'} isStrong>
+          {name}
+        </AppText>
+        <AppText size="note" tone="muted">
+          {code}
+        </AppText>
       </View>
+      {(isTaken || isCurrent) && <Icon name="checkmark" tone="accent-ink" />}
     </Touchable>
   );
-}
+});

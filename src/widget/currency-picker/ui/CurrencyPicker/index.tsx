@@ -85,6 +85,7 @@ export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPic
           testID="options"
           data={matches ?? everyItem}
           renderItem={renderItem}
+          getItemType={(item) => (isCurrencyCode(item) ? 'option' : 'heading')}
           ListEmptyComponent={NoMatch}
           contentContainerStyle={{ paddingBottom: bottom }}
           keyboardShouldPersistTaps="handled"

@@ -2,20 +2,19 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { AmountKey } from '~/entity/currency';
-import { useNumberStyle } from '~/entity/preferences';
 import { FONT_SIZES } from '~/shared/consts/typography';
-import { useWords, type Translate } from '~/shared/i18n';
+import type { Translate } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/screenReader';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Icon, NumberText } from '~/shared/ui';
-import { frameOf, type Grid } from '../../lib/keyGrid';
-import { isErasing, useFingers } from '../../model/fingers';
+import { actsOnRelease, frameOf, type Grid } from '../../lib/keyGrid';
 
 interface KeyProps {
   name: AmountKey;
   grid: Grid;
+  decimalSign: string;
+  t: Translate;
   isDisabled: boolean;
-  /** A covered screen's keys show no press, and leave their test ids to the keys in front. */
+  /** A covered screen's keys leave their test ids to the keys in front. */
   isInFront: boolean;
   /** A screen reader's or a keyboard's press. Fingers are the keypad's. */
   onPress: (key: AmountKey) => void;
@@ -24,46 +23,42 @@ interface KeyProps {
 /** As on calculators in both languages. */
 const CLEAR_SIGN = 'C';
 
-const Face = memo(function Face({ name }: { name: AmountKey }) {
-  const decimalSign = useNumberStyle((style) => style.decimalSeparator);
-  const { pinnedScale } = useWindowLayout();
+function faceOf({ name, grid, decimalSign }: KeyProps) {
   if (name === 'backspace') return <Icon name="backspace-outline" tone="accent-ink" />;
   if (name === 'clear') {
     return (
-      <NumberText fontSize={FONT_SIZES.title * pinnedScale} tone="accent-ink">
+      <NumberText fontSize={FONT_SIZES.title * grid.textScale} tone="accent-ink">
         {CLEAR_SIGN}
       </NumberText>
     );
   }
   return (
-    <NumberText fontSize={FONT_SIZES.large * pinnedScale} isStrong={false}>
+    <NumberText fontSize={FONT_SIZES.large * grid.textScale} isStrong={false}>
       {name === 'decimal' ? decimalSign : name}
     </NumberText>
   );
-});
-
-function labelOf(name: AmountKey, decimalSign: string, t: Translate) {
-  if (name === 'decimal') return t(decimalSign === ',' ? 'key.comma' : 'key.point');
-  return isErasing(name) ? t(`key.${name}`) : name;
 }
 
-export const Key = memo(function Key({ name, grid, isDisabled, isInFront, onPress }: KeyProps) {
-  const isPressed = useFingers((fingers) => isInFront && fingers.some(({ key }) => key === name));
-  const decimalSign = useNumberStyle((style) => style.decimalSeparator);
-  const fill = isErasing(name) ? 'bg-accent-soft' : 'bg-raised';
+function labelOf({ name, decimalSign, t }: KeyProps) {
+  if (name === 'decimal') return t(decimalSign === ',' ? 'key.comma' : 'key.point');
+  return actsOnRelease(name) ? t(`key.${name}`) : name;
+}
+
+export const Key = memo(function Key(props: KeyProps) {
+  const { name, grid, isDisabled, isInFront, onPress } = props;
   return (
     <View
       testID={isInFront ? `key-${name}` : undefined}
-      aria-label={labelOf(name, decimalSign, useWords().t)}
+      aria-label={labelOf(props)}
       aria-disabled={isDisabled}
       {...buttonProps(() => !isDisabled && onPress(name))}
       className={clsx(
         'absolute items-center justify-center rounded web:cursor-pointer',
-        isPressed ? 'bg-pressed' : fill,
+        actsOnRelease(name) ? 'bg-accent-soft' : 'bg-raised',
         isDisabled && 'opacity-40'
       )}
       style={frameOf(name, grid)}>
-      <Face name={name} />
+      {faceOf(props)}
     </View>
   );
 });

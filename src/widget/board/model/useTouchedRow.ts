@@ -1,10 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import type { SharedValue } from 'react-native-reanimated';
 import { create } from 'zustand';
 import type { CurrencyCode } from '~/entity/currency';
-
-/** The list's items are positions. Each row looks up its own currency, so a swap redraws no list. */
-export type RowList = FlashListRef<number>;
 
 /** A row that has left its cell to follow a finger. */
 export interface Lift {
@@ -20,15 +16,10 @@ export interface Lift {
   travel: SharedValue<number>;
 }
 
-interface RowTouchState {
+interface TouchedRow {
   pressedPosition: number | null;
   lift: Lift | null;
-  /** The row that a screen reader has moved, until its focus has followed. */
-  focusCode: CurrencyCode | null;
 }
 
-export const useRowTouch = create<RowTouchState>(() => ({
-  pressedPosition: null,
-  lift: null,
-  focusCode: null,
-}));
+/** What the list's finger has done to a row, for the cells to draw. */
+export const useTouchedRow = create<TouchedRow>(() => ({ pressedPosition: null, lift: null }));

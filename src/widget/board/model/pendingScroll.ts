@@ -1,20 +1,27 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, type RefObject } from 'react';
-import { clearPendingScroll, useConverter } from '~/entity/converter';
+import { createStore } from 'zustand';
 import { useReduceMotion } from '~/shared/lib/motion';
-import type { RowList } from './useRowTouch';
+import type { RowList } from './rowList';
 
-/** Once the converter is back on screen, shows an added row, or the top of a reset list. */
+type End = 'top' | 'end';
+
+const pending = createStore<End | null>(() => null);
+
+/** For another screen that has changed one end of the list. */
+export const showListAt = (end: End) => pending.setState(end);
+
+/** Once the converter is back on screen, scrolls to the end that was asked for. */
 export function usePendingScroll(listRef: RefObject<RowList | null>) {
   const navigation = useNavigation();
   useEffect(() => {
     function scroll() {
-      const { pendingScroll } = useConverter.getState();
-      if (!pendingScroll) return;
-      clearPendingScroll();
+      const end = pending.getState();
+      if (!end) return;
+      pending.setState(null, true);
       // By the next frame the list has been laid out with its new rows.
       requestAnimationFrame(() => {
-        if (pendingScroll === 'top') listRef.current?.scrollToTop();
+        if (end === 'top') listRef.current?.scrollToTop();
         else listRef.current?.scrollToEnd({ animated: !useReduceMotion.getState() });
       });
     }

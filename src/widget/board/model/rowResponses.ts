@@ -1,0 +1,149 @@
+import type { RefObject } from 'react';
+import { withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useConverter } from '~/entity/converter';
+import type { CurrencyCode } from '~/entity/currency';
+import { hapticTick } from '~/entity/preferences';
+import { easeOut } from '~/shared/lib/motion';
+import { admitTouch, fingertipAt, guardArea, type Spot } from '~/shared/lib/strayTouch';
+import { isCoasting } from './coasting';
+import { copyAmount, removeRow } from './rowActions';
+import type { RowFinger, Stroke } from './rowGesture';
+import { placeOf, positionNear, type RowList } from './rowList';
+import { startReorder } from './startReorder';
+import { useTouchedRow, type Lift } from './useTouchedRow';
+
+const HOLD_TO_LIFT = 250;
+const HOLD_TO_COPY = 500;
+const RETURN_DURATION = 160;
+const REMOVE_DISTANCE = 96;
+/** A flick counts as far as it would coast in this many milliseconds, up to doubling its length. */
+const COAST = 80;
+
+interface Landing {
+  spot: Spot;
+  /** How far down the list's window. */
+  y: number;
+  isOnHandle: boolean;
+}
+
+interface Touched extends Landing {
+  code: CurrencyCode;
+  position: number;
+  top: number;
+  height: number;
+}
+
+interface Board {
+  listRef: RefObject<RowList | null>;
+  finger: SharedValue<RowFinger | null>;
+  travel: SharedValue<number>;
+  onSwap: (code: CurrencyCode) => void;
+}
+
+function rowUnder(landing: Landing, list: RowList): Touched | null {
+  const position = positionNear(landing.y, list, list.getAbsoluteLastScrollOffset());
+  const [code, place] = [useConverter.getState().list[position], placeOf(position, list)];
+  const isOnRow = code && place && landing.y >= place.top && landing.y <= place.top + place.height;
+  return isOnRow ? { ...landing, ...place, code, position } : null;
+}
+
+/** What the list does, to the row on which its finger landed. */
+export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
+  let touched: Touched | null = null;
+  let holding: ReturnType<typeof setTimeout> | undefined;
+  let liftedAt = 0;
+  let endReorder: ((isDropped: boolean) => void) | null = null;
+
+  function putDown(isDropped = false) {
+    endReorder?.(isDropped);
+    endReorder = null;
+    useTouchedRow.setState({ lift: null });
+  }
+
+  /** A touch does one thing, so whatever comes first takes its row. */
+  function takeRow() {
+    const row = touched;
+    touched = null;
+    clearTimeout(holding);
+    useTouchedRow.setState({ pressedPosition: null });
+    return row;
+  }
+
+  function lift(kind: Lift['kind']) {
+    const [row, list] = [takeRow(), listRef.current];
+    if (!row || !list) return;
+    const { code, position, top, height } = row;
+    const windowHeight = list.getWindowSize().height;
+    const lifted = { kind, code, from: position, to: position, top, height, windowHeight, travel };
+    useTouchedRow.setState({ lift: lifted });
+    liftedAt = Date.now();
+    if (kind === 'swipe') return;
+    endReorder = startReorder(lifted, list);
+    hapticTick();
+  }
+
+  function hold() {
+    const resting = finger.get();
+    // The UI thread may have seen a move or a release that is still on its way here.
+    if (resting?.stroke !== 'resting') return;
+    if (resting.isOnHandle) {
+      finger.set({ ...resting, hasLifted: true });
+      return lift('drag');
+    }
+    const row = takeRow();
+    if (row) void copyAmount(row.code);
+  }
+
+  function tap({ spot, y, top, height, code }: Touched) {
+    // Only this row changes under the finger, so the rows and keys beside it count at once.
+    guardArea({ ...fingertipAt(spot), y: spot.y - (y - top), height });
+    onSwap(code);
+  }
+
+  function endSwipe(code: CurrencyCode) {
+    const distance = Math.abs(travel.get());
+    if (distance + Math.min(COAST / (Date.now() - liftedAt), 1) * distance > REMOVE_DISTANCE) {
+      void removeRow(code);
+      return putDown();
+    }
+    travel.set(
+      withTiming(0, easeOut(RETURN_DURATION), (isHome) => {
+        if (isHome) scheduleOnRN(putDown);
+      })
+    );
+  }
+
+  function cancel() {
+    takeRow();
+    putDown();
+  }
+
+  return {
+    cancel,
+
+    land(landing: Landing) {
+      // Whatever the last touch left lifted, should the system have taken it without a word.
+      cancel();
+      const row = listRef.current && rowUnder(landing, listRef.current);
+      if (!row || !admitTouch(landing.spot) || isCoasting()) return;
+      touched = row;
+      holding = setTimeout(hold, row.isOnHandle ? HOLD_TO_LIFT : HOLD_TO_COPY);
+      if (!row.isOnHandle) useTouchedRow.setState({ pressedPosition: row.position });
+    },
+
+    move(stroke: Stroke) {
+      if (stroke === 'swipe' || stroke === 'drag') lift(stroke);
+      else takeRow();
+    },
+
+    release() {
+      const [row, lifted] = [takeRow(), useTouchedRow.getState().lift];
+      if (lifted?.kind === 'swipe') endSwipe(lifted.code);
+      else if (lifted) putDown(true);
+      else if (row && !row.isOnHandle) tap(row);
+    },
+  };
+}
+
+export type RowResponses = ReturnType<typeof rowResponses>;

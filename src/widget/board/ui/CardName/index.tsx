@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { CURRENCIES } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { Flag, PinnedText } from '~/shared/ui';
+import { measureCard } from '../../lib/fitCard';
+import { cardFaceOf } from '../../model/cardFace';
+import { useFromConversion } from '../../model/useConversion';
+
+export function CardName() {
+  const [{ language }, layout] = [useWords(), useWindowLayout()];
+  const { nameSize } = measureCard(layout);
+  const { code, name, hasFlag, hasName } = useFromConversion((conversion) => {
+    const { name, hasFlag, hasName } = cardFaceOf(conversion, layout, language);
+    return { code: conversion.baseCode, name, hasFlag, hasName };
+  });
+  return (
+    <>
+      {/* On a plate, as a flag may be of the card's own colour. */}
+      {hasFlag && (
+        <View className="me-2 size-11 items-center justify-center rounded bg-flag-plate">
+          <Flag emoji={CURRENCIES[code].flag} />
+        </View>
+      )}
+      <View className="flex-1 items-start">
+        <PinnedText testID="base-code" size="heading" tone="on-accent" isStrong>
+          {code}
+        </PinnedText>
+        {hasName && (
+          <PinnedText testID="base-name" size={nameSize} tone="on-accent-muted">
+            {name}
+          </PinnedText>
+        )}
+      </View>
+    </>
+  );
+}
