@@ -2,6 +2,7 @@ import seed from '../src/entity/rates/model/seedRates.json';
 import { BAD_ANSWERS, dated, loginPage, noAnswer, success } from '../src/mocks/answers';
 import { snapshotAt } from '../src/mocks/records';
 import { DAY, HOUR, MINUTE, SECOND } from '../src/shared/consts/time';
+import { App } from './support/App';
 import { expect, test } from './support/test';
 
 const [OLD_EUROS, NEW_EUROS] = ['25.00', '24.18'];
@@ -10,6 +11,7 @@ test('check 6: a return after two hours makes one request; one after 59 minutes,
   say,
   app,
   page,
+  log,
 }) => {
   await app.launch();
   await app.returnAfter(59 * MINUTE);
@@ -22,6 +24,7 @@ test('check 6: a return after two hours makes one request; one after 59 minutes,
   await expect(page.getByRole('status')).toHaveText(say('Rates updated', 'تم تحديث الأسعار'));
   await expect(app.id('toast')).toHaveCount(0);
   expect(app.standIn.calls).toBe(1);
+  expect(log).toEqual([]);
 });
 
 test('check 7: a pull with the provider unreachable says so and changes no number', async ({
@@ -65,6 +68,7 @@ test('back offline, the rates freshen with no touch when the connection returns'
   expect(app.standIn.calls).toBe(0);
   await context.setOffline(false);
   await expect(app.id('amount-EUR')).toHaveText(NEW_EUROS);
+  await expect(app.id('toast')).toHaveCount(0);
   expect(app.standIn.calls).toBe(1);
 });
 
@@ -98,6 +102,54 @@ test('a dropped request is made again 5 seconds later', async ({ app }) => {
   await app.wait(5 * SECOND);
   await expect(app.id('amount-EUR')).toHaveText(NEW_EUROS);
   expect(app.standIn.calls).toBe(2);
+});
+
+test('behind a login page the label says so until the same Wi-Fi works @both', async ({
+  say,
+  app,
+  log,
+}) => {
+  await app.launch();
+  app.standIn.answerWith(loginPage);
+  await app.returnAfter(2 * HOUR);
+  for (const [tries, span] of [5 * SECOND, 30 * SECOND, 2 * MINUTE, 0].entries()) {
+    await expect.poll(() => log).toHaveLength(tries + 1);
+    await app.wait(span);
+  }
+  expect(log[0]).toBe('[gulf-converter] A refresh (return) failed: invalid (text/html, bad body)');
+  await expect(app.id('freshness')).toContainText(say("Couldn't update", 'تعذّر التحديث'));
+  app.standIn.answerWith(success());
+  await app.wait(15 * MINUTE);
+  await expect(app.id('freshness')).toHaveText(say('Updated just now', 'تم التحديث الآن'));
+  expect(app.standIn.calls).toBe(5);
+});
+
+test('with the clock set back, a refresh in one of two tabs is one write, which both show', async ({
+  app,
+  context,
+}) => {
+  await app.launch();
+  const other = await App.attach(await context.newPage(), app.url);
+  await other.page.goto(app.url);
+  await expect(other.id('amount-EUR')).toHaveText(OLD_EUROS);
+  for (const tab of [app, other]) {
+    await tab.shiftClock(-30 * SECOND);
+    await tab.page.evaluate(() => {
+      const { setItem } = Storage.prototype;
+      window.written = [];
+      Storage.prototype.setItem = function (key, value) {
+        window.written.push(key);
+        setItem.call(this, key, value);
+      };
+    });
+  }
+  await other.id('freshness').tap();
+  for (const tab of [other, app]) await expect(tab.id('amount-EUR')).toHaveText(NEW_EUROS);
+  await app.pause();
+  const written = await Promise.all(
+    [app, other].map((tab) => tab.page.evaluate(() => window.written))
+  );
+  expect(written).toEqual([[], ['gulf-converter/snapshot']]);
 });
 
 test('a pull that is left for five minutes brings fresh rates on the return', async ({ app }) => {
@@ -138,10 +190,15 @@ test('neither an answer from next year nor a clock set back hides the warning', 
   await expect(app.id('freshness')).toHaveText("Rates may be out of dateCheck this phone's date");
 });
 
-test('a listed currency that the provider drops is named, with the cure', async ({ app }) => {
-  app.standIn.answerWith(success({ EGP: undefined }));
+test('a listed currency that the provider drops is named, and removing it updates the rest', async ({
+  app,
+}) => {
+  app.standIn.answerWith(success({ SAR: undefined }));
   await app.launch({ snapshot: snapshotAt(app.now() - 2 * HOUR) });
-  await expect(app.id('toast')).toContainText('No valid rate for EGP. Remove it from your list');
+  await expect(app.id('toast')).toContainText('No valid rate for SAR. Remove it from your list');
+  await app.finger.slide(app.id('row-SAR'), -260, 0);
+  await expect(app.id('amount-EUR')).toHaveText(NEW_EUROS);
+  await expect(app.id('toast')).toHaveCount(0);
 });
 
 test('new rates land under a drag in a scrolled list, and disturb neither', async ({

@@ -5,7 +5,7 @@ import { App } from './App';
 export { expect };
 
 export const test = base.extend<
-  { app: App; say: <Value>(english: Value, arabic: Value) => Value },
+  { app: App; log: string[]; say: <Value>(english: Value, arabic: Value) => Value },
   { siteUrl: string }
 >({
   siteUrl: [
@@ -22,12 +22,18 @@ export const test = base.extend<
   say: ({ locale }, provide) =>
     provide((english, arabic) => (locale?.startsWith('ar') ? arabic : english)),
 
-  app: async ({ page, siteUrl }, provide) => {
+  /** The failures that the app has logged. Any other output, a logged bug included, fails the test. */
+  // eslint-disable-next-line no-empty-pattern -- as above
+  log: ({}, provide) => provide([]),
+
+  app: async ({ page, siteUrl, log }, provide) => {
     const complaints: string[] = [];
     page.on('pageerror', (error) => complaints.push(error.message));
     page.on('console', (message) => {
+      const text = message.text();
+      if (message.type() === 'warning' && text.startsWith('[gulf-converter]')) log.push(text);
       // The browser itself logs each request that the stand-in refuses.
-      if (!message.text().startsWith('Failed to load resource')) complaints.push(message.text());
+      else if (!text.startsWith('Failed to load resource')) complaints.push(text);
     });
     await provide(await App.attach(page, siteUrl));
     expect(complaints).toEqual([]);

@@ -43,6 +43,11 @@ export const dated =
   (now) =>
     json(successBody(now + offset, rates));
 
+const everyRate = (change: (rate: number) => number) =>
+  success(
+    Object.fromEntries(Object.entries(STAND_IN_RATES).map(([code, rate]) => [code, change(rate)]))
+  );
+
 /** Every kind of reply that must leave the old rates in place. */
 export const BAD_ANSWERS: Record<string, Answer> = {
   'an error with HTTP 200': () => json('{"result":"error","error-type":"unknown-code"}'),
@@ -58,7 +63,10 @@ export const BAD_ANSWERS: Record<string, Answer> = {
   'a listed rate that is zero': success({ EUR: 0 }),
   'a listed rate that is negative': success({ EUR: -0.88 }),
   'a listed rate of 1e-300': success({ EUR: 1e-300 }),
-  'a listed rate over a billion': success({ EUR: 1e9 + 1 }),
+  'a euro at 999,999,999': success({ EUR: 999_999_999 }),
+  'a table of ones': everyRate(() => 1),
+  'an inverted table': everyRate((rate) => 1 / rate),
+  'a riyal at 36.4': success({ QAR: 36.4 }),
   'a dollar worth 7 dollars': success({ USD: 7 }),
   'an answer 40 days old': dated(-40 * DAY),
   'a listed rate that is text': success({ EUR: '0.88' }),

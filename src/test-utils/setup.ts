@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { server } from '~/mocks/server';
 import { NOW } from './clock';
 import { hermesIntl } from './hermes';
+import { captureLog } from './log';
 import { wipeMemory } from './memory';
 import { resetPhone } from './phone';
 import { resetProvider } from './provider';
@@ -60,6 +61,7 @@ globalThis.Intl = hermesIntl;
 View.prototype.getBoundingClientRect = () => ({ x: 16, y: 338, width: 358, height: 44 });
 
 fc.configureGlobal({ seed: 974 });
+captureLog();
 
 beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 afterAll(() => server.close());

@@ -1,14 +1,8 @@
 export { onConnection } from './api/connection';
 export { ATTRIBUTION } from './api/provider';
-export { isOfflineFailure, type RefreshFailure } from './lib/failure';
-export {
-  freshnessOf,
-  isAgeUnknown,
-  publishedAt,
-  untilFreshnessChanges,
-  type Freshness,
-} from './lib/freshness';
-export { loadLastReturn, loadSnapshot, updateLastReturn } from './model/persistence';
-export { dropRequest, interruptRequest, isRefreshDue, refreshRates } from './model/refreshRates';
+export { failureKind, type RefreshFailure } from './lib/failure';
+export { freshnessOf, publishedAt, untilFreshnessChanges, type Freshness } from './lib/freshness';
+export { loadLastReturn, useLastReturn } from './model/lastReturn';
+export { connectRefresh, loadSnapshot, refreshOn, type RefreshReport } from './model/refresh';
 export { getRates, useRates } from './model/useRates';
-export { useRefresh, type Asker, type RefreshOutcome } from './model/useRefresh';
+export { useRefresh } from './model/useRefresh';

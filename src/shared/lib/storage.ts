@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod/v3';
 import { createStore } from 'zustand';
-
-const FORMAT_VERSION = 1;
+import { logFailure } from './log';
 
 export type RecordName =
   'converter' | 'list' | 'preferences' | 'offers' | 'snapshot' | 'lastReturn';
@@ -41,7 +40,10 @@ async function save(name: RecordName, text: string) {
   setStateOf(name, saving);
   const status = await AsyncStorage.setItem(keyOf(name), text).then(
     () => 'saved' as const,
-    () => 'unsaved' as const
+    (error) => {
+      logFailure(`Writing the ${name} record failed`, error);
+      return 'unsaved' as const;
+    }
   );
   if (stateOf(name) === saving) setStateOf(name, { text, status });
   return status === 'saved' ? null : status;
@@ -54,10 +56,16 @@ export function retryFailedWrites() {
   }
 }
 
+/**
+ * `formats` has a schema for each version that the record has ever had, and each gives today's
+ * data. The highest version is the one written.
+ */
 export function defineRecord<Data>(
   name: RecordName,
-  schema: z.ZodType<Data, z.ZodTypeDef, unknown>
+  formats: Record<number, z.ZodType<Data, z.ZodTypeDef, unknown>>
 ) {
+  const version = Math.max(...Object.keys(formats).map(Number));
+
   function lock(): Lock | null {
     const { status } = stateOf(name);
     if (status === 'unread') return 'unreadable';
@@ -67,16 +75,20 @@ export function defineRecord<Data>(
   return {
     lock,
 
+    isUnsaved: () => stateOf(name).status === 'unsaved',
+
     /** Reads the record. Resolves to whether it held anything that this app had not seen. */
     async load() {
       const before = stateOf(name);
-      const text = await AsyncStorage.getItem(keyOf(name)).catch(() => undefined);
+      const text = await AsyncStorage.getItem(keyOf(name)).catch((error) =>
+        logFailure(`Reading the ${name} record failed`, error)
+      );
       const now = stateOf(name);
       if (text === undefined) {
         if (now.status === 'unread') setStateOf(name, { text: null, status: 'unreadable' });
         return false;
       }
-      if ((unwrap(text)?.version ?? 0) > FORMAT_VERSION) {
+      if ((unwrap(text)?.version ?? 0) > version) {
         setStateOf(name, { text: now.text, status: 'newer' });
         return false;
       }
@@ -90,14 +102,16 @@ export function defineRecord<Data>(
 
     /** What was last read or written; undefined when that is absent or damaged. */
     data() {
-      const envelope = unwrap(stateOf(name).text);
-      return envelope?.version === FORMAT_VERSION
-        ? schema.safeParse(envelope.data).data
-        : undefined;
+      const { text } = stateOf(name);
+      const envelope = unwrap(text);
+      const data = envelope && formats[envelope.version]?.safeParse(envelope.data).data;
+      if (text !== null && data === undefined)
+        logFailure(`Reading the ${name} record failed`, 'it is damaged');
+      return data;
     },
 
     /** Resolves to what kept the data from being stored, if anything did. */
     write: async (data: Data): Promise<StorageTrouble | null> =>
-      lock() ?? save(name, JSON.stringify({ version: FORMAT_VERSION, data })),
+      lock() ?? save(name, JSON.stringify({ version, data })),
   };
 }

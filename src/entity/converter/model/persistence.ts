@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { shallow } from 'zustand/shallow';
 import { CURRENCIES, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { defineRecord } from '~/shared/lib/storage';
 import { noteTrouble, saveChange } from '~/shared/lib/storageTrouble';
@@ -6,19 +7,17 @@ import { DEFAULT_AMOUNT, isValidAmount } from '../lib/amount';
 import { promote } from '../lib/list';
 import { STARTER_STATE, useConverter, type ConverterState } from './useConverter';
 
-const converterRecord = defineRecord(
-  'converter',
-  z.object({
+const converterRecord = defineRecord('converter', {
+  1: z.object({
     baseCode: z.custom<CurrencyCode>(isCurrencyCode),
     amountText: z.string().catch(DEFAULT_AMOUNT),
-  })
-);
+  }),
+});
 
 /** The base leads the stored list, so losing the other record loses no currency. */
-const listRecord = defineRecord(
-  'list',
-  z.array(z.unknown()).transform((codes) => [...new Set(codes.filter(isCurrencyCode))])
-);
+const listRecord = defineRecord('list', {
+  1: z.array(z.unknown()).transform((codes) => [...new Set(codes.filter(isCurrencyCode))]),
+});
 
 /** The two records make one lineup, so neither is written while the other cannot be. */
 export const getLineupLock = () => converterRecord.lock() ?? listRecord.lock();
@@ -41,15 +40,20 @@ export async function loadConverter() {
   });
 }
 
-/** Applies a change and stores the records that it touches. Resolves to whether they are stored. */
+const amountOf = ({ baseCode, amountText }: ConverterState) => ({ baseCode, amountText });
+const codesOf = ({ baseCode, list }: ConverterState) => [baseCode, ...list];
+
+/** Applies a change and stores each record that it alters. Resolves to whether both are stored. */
 export function commit(change: Partial<ConverterState>) {
+  const before = useConverter.getState();
   useConverter.setState(change);
-  const { baseCode, amountText, list } = useConverter.getState();
-  const isTyping = !('list' in change);
+  const after = useConverter.getState();
+  const isSameList = shallow(codesOf(before), codesOf(after));
   const lock = getLineupLock();
-  if (lock) return saveChange([Promise.resolve(lock)], isTyping);
+  if (lock) return saveChange([Promise.resolve(lock)], isSameList);
   const writes = [];
-  if ('amountText' in change) writes.push(converterRecord.write({ baseCode, amountText }));
-  if (!isTyping) writes.push(listRecord.write([baseCode, ...list]));
-  return saveChange(writes, isTyping);
+  if (!shallow(amountOf(before), amountOf(after)) || converterRecord.isUnsaved())
+    writes.push(converterRecord.write(amountOf(after)));
+  if (!isSameList || listRecord.isUnsaved()) writes.push(listRecord.write(codesOf(after)));
+  return saveChange(writes, isSameList);
 }

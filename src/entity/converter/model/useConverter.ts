@@ -19,7 +19,10 @@ export const STARTER_STATE = {
 export const useConverter = create<ConverterState>(() => STARTER_STATE);
 
 /** The currencies that a fresh set of rates has to cover, and those of them that the user can remove. */
-export function getListedCodes() {
+export function getListedCodes(home: CurrencyCode) {
   const { baseCode, list } = useConverter.getState();
-  return { needed: [DEFAULT_BASE, baseCode, ...list], removable: without(list, DEFAULT_BASE) };
+  return {
+    needed: [DEFAULT_BASE, home, baseCode, ...list],
+    removable: without(without(list, DEFAULT_BASE), home),
+  };
 }

@@ -24,7 +24,7 @@ const preferencesSchema = z.object({
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-const preferencesRecord = defineRecord('preferences', preferencesSchema);
+const preferencesRecord = defineRecord('preferences', { 1: preferencesSchema });
 
 export const usePreferences = create<Preferences>(() => preferencesSchema.parse({}));
 

@@ -4,23 +4,24 @@ import {
   refresh,
   type NetInfoState,
 } from '@react-native-community/netinfo';
+import { logFailure } from '~/shared/lib/log';
 
 // Left on, NetInfo would probe a third-party host.
 configure({ reachabilityShouldRun: () => false });
 
 // Phones report a connection that they cannot name as not connected, so only its type is telling.
 // Chromium is the other way round: offline, its type is "unknown".
-const isNone = (state: NetInfoState | null) =>
-  process.env.EXPO_OS === 'web' ? state?.isConnected === false : state?.type === 'none';
+const isNone = (state: NetInfoState) =>
+  process.env.EXPO_OS === 'web' ? state.isConnected === false : state.type === 'none';
 
 let checksUnderWay = 0;
 
 /** Asks afresh, as a suspended app hears of no changes. Unknown does not count as offline. */
 export async function isOffline() {
   checksUnderWay += 1;
-  const state = await refresh().catch(() => null);
+  const state = await refresh().catch((error) => logFailure('NetInfo failed', error));
   checksUnderWay -= 1;
-  return isNone(state);
+  return state ? isNone(state) : false;
 }
 
 /**

@@ -1,8 +1,10 @@
 import axios, { AxiosError, HttpStatusCode, isAxiosError } from 'axios';
 import { z } from 'zod/v3';
 import { RatesError, type RequestFailure } from '../lib/failure';
-import { epochSecondsSchema, ratesSchema, type RateSnapshot } from '../model/snapshot';
-import { RATES_URL, REQUEST_TIMEOUT } from './provider';
+import { validRates } from '../lib/judge';
+import { epochSecondsSchema, type RateSnapshot } from '../model/snapshot';
+import { isOffline } from './connection';
+import { isLive, RATES_URL, REQUEST_TIMEOUT } from './provider';
 
 // The provider's errors can come with HTTP 200, so the body has to say "success" itself.
 const answerSchema = z.object({
@@ -12,42 +14,47 @@ const answerSchema = z.object({
   rates: z.record(z.unknown()),
 });
 
-function causeOf(error: unknown): RequestFailure {
-  if (!isAxiosError(error)) return 'invalid';
-  if (error.code === AxiosError.ETIMEDOUT) return 'timeout';
-  if (!error.response) return 'noAnswer';
-  return error.response.status === HttpStatusCode.TooManyRequests ? 'rateLimited' : 'server';
+function causeOf({ code, response }: AxiosError, isInTime: boolean): RequestFailure {
+  if (response)
+    return response.status === HttpStatusCode.TooManyRequests ? 'rateLimited' : 'server';
+  // Android can report its own timeout as a plain network error.
+  return isInTime && code !== AxiosError.ETIMEDOUT ? 'noAnswer' : 'timeout';
 }
 
-async function request(signal?: AbortSignal) {
-  try {
-    const response = await axios.get<unknown>(RATES_URL, {
+/** The app's only request. Whatever it rejects with but a RatesError is a bug. */
+export async function fetchRates(signal?: AbortSignal): Promise<RateSnapshot> {
+  const startedAt = Date.now();
+  // Offline, the system's cache could answer and pass old rates off as new.
+  if (await isOffline()) throw new RatesError({ cause: 'noConnection' }, 'no request was made');
+
+  const { data, headers } = await axios
+    .get(RATES_URL, {
       signal,
       timeout: REQUEST_TIMEOUT,
       transitional: { clarifyTimeoutError: true },
       // React Native sends cookies, and axios its own Accept header, unless told not to.
       withCredentials: false,
       headers: { Accept: false },
+    })
+    .catch((error: unknown) => {
+      if (!isAxiosError(error)) throw error;
+      // Axios says only "Network Error". React Native leaves the system's own words in the body.
+      const evidence = (!error.response && error.request?.responseText) || error.message;
+      throw new RatesError({ cause: causeOf(error, isLive(startedAt, Date.now())) }, evidence);
     });
-    return answerSchema.parse(response.data);
-  } catch (error) {
-    throw new RatesError({ cause: causeOf(error) });
-  }
-}
+  const fetchedAt = Date.now();
+  if (!isLive(startedAt, fetchedAt)) throw new RatesError({ cause: 'timeout' }, 'a late answer');
 
-/** The app's only request. It rejects with a RatesError. */
-export async function fetchRates(signal?: AbortSignal): Promise<RateSnapshot> {
-  const answer = await request(signal);
-  const rates = ratesSchema.parse(answer.rates);
-  // A table whose dollar is not worth a dollar is wrong throughout, whoever lists the dollar.
-  if ('USD' in answer.rates && !rates.USD) {
-    throw new RatesError({ cause: 'missingRates', codes: ['USD'], isCuredByRemoval: false });
+  const { data: answer, error } = answerSchema.safeParse(data);
+  if (!answer) {
+    const fault = data?.['error-type'] ?? `bad ${error.issues[0]?.path[0] ?? 'body'}`;
+    throw new RatesError({ cause: 'invalid' }, `${headers['content-type']}, ${fault}`);
   }
   return {
     base: 'USD',
-    rates,
+    rates: validRates(answer.rates),
     providerUpdatedAt: answer.time_last_update_unix,
-    fetchedAt: Date.now(),
+    fetchedAt,
     source: 'network',
   };
 }

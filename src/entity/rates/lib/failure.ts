@@ -1,17 +1,21 @@
 import type { CurrencyCode } from '~/entity/currency';
 
-export type RequestFailure = 'noAnswer' | 'timeout' | 'rateLimited' | 'server' | 'invalid';
+export type RequestFailure = 'noConnection' | 'noAnswer' | 'timeout' | 'rateLimited' | 'server';
 
 /** Why a refresh brought no rates. */
 export type RefreshFailure =
-  | { cause: RequestFailure | 'noConnection' | 'older' }
+  | { cause: RequestFailure | 'invalid' | 'implausible' | 'older' | 'bug' }
   | { cause: 'missingRates'; codes: CurrencyCode[]; isCuredByRemoval: boolean };
 
-export const isOfflineFailure = (failure?: RefreshFailure | null) =>
-  failure?.cause === 'noConnection' || failure?.cause === 'noAnswer';
+export const failureKind = ({ cause }: RefreshFailure) =>
+  cause === 'noConnection' || cause === 'noAnswer' ? 'failedOffline' : 'failedError';
 
+/** A failure that is no fault of the app's. Its message is for the log. */
 export class RatesError extends Error {
-  constructor(readonly failure: RefreshFailure) {
-    super(`Rates request failed: ${failure.cause}`);
+  constructor(
+    readonly failure: RefreshFailure,
+    evidence: string
+  ) {
+    super(`${failure.cause} (${evidence})`);
   }
 }

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
+import { isWithin } from '~/shared/lib/isWithin';
 import type { RateSnapshot } from '../model/snapshot';
 
 /** Clocks are corrected by this much in everyday use. */
@@ -18,6 +19,10 @@ export const publishedAt = ({ providerUpdatedAt, fetchedAt }: RateSnapshot) =>
 
 export const isAgeUnknown = ({ fetchedAt }: RateSnapshot, now: number) =>
   fetchedAt - now > CLOCK_TOLERANCE;
+
+/** Whether a return should refresh. `futureDownload` is a download once seen ahead of the clock. */
+export const isDue = ({ fetchedAt }: RateSnapshot, futureDownload: number | null, now: number) =>
+  !isWithin(HOUR, fetchedAt, now) || fetchedAt === futureDownload;
 
 function inWholeUnits(age: number): Pick<Freshness, 'count' | 'unit'> {
   if (age < HOUR) return { count: Math.max(Math.floor(age / MINUTE), 0), unit: 'minute' };

@@ -1,42 +1,48 @@
 import type { CurrencyCode } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
-import type { RateSnapshot } from '../model/snapshot';
-import type { RefreshFailure } from './failure';
+import { SEED } from '../model/seed';
+import { pickRates, type RateSnapshot } from '../model/snapshot';
+import { RatesError } from './failure';
 
 export interface ListedCodes {
   needed: readonly CurrencyCode[];
   removable: readonly CurrencyCode[];
 }
 
-/** The built-in rates bar nothing, nor do rates whose date cannot be right. */
-function goesBackInTime(next: RateSnapshot, inHand: RateSnapshot) {
-  const isBarring =
-    inHand.source === 'network' && inHand.providerUpdatedAt * SECOND <= inHand.fetchedAt;
-  return isBarring && next.providerUpdatedAt < inHand.providerUpdatedAt;
+/** Wide enough for a sudden tenfold devaluation. */
+const GREATEST_DRIFT = 50;
+
+/** The built-in rate is the yardstick, because no bad answer can move it. */
+function isNearBuiltIn(rate: unknown, code: CurrencyCode, factor: number) {
+  const builtIn = Number(SEED.rates[code]);
+  return typeof rate === 'number' && rate >= builtIn / factor && rate <= builtIn * factor;
 }
 
-/** Why an answer may not replace the rates in hand, if it may not. */
-export function judgeAnswer(
-  answer: RateSnapshot,
-  inHand: RateSnapshot,
-  listed: ListedCodes
-): RefreshFailure | null {
-  if (goesBackInTime(answer, inHand)) return { cause: 'older' };
+/** An answer's valid rates. It throws if the dollar or the pegged riyal shows it wrong throughout. */
+export function validRates(table: Record<string, unknown>) {
+  const { USD = 1, QAR = SEED.rates.QAR } = table;
+  if (USD !== 1 || !isNearBuiltIn(QAR, 'QAR', 3))
+    throw new RatesError({ cause: 'implausible' }, JSON.stringify({ USD, QAR }));
+  return pickRates(table, (rate, code) => isNearBuiltIn(rate, code, GREATEST_DRIFT));
+}
+
+/** Only a download counts, and only if its date can be right: not after it, nor after the present. */
+export const goesBackInTime = (next: RateSnapshot, inHand: RateSnapshot, now: number) =>
+  inHand.source === 'network' &&
+  inHand.providerUpdatedAt * SECOND <= Math.min(inHand.fetchedAt, now) &&
+  next.providerUpdatedAt < inHand.providerUpdatedAt;
+
+/** Gives the answer back, or throws if it may not replace the rates in hand. */
+export function checkAnswer(answer: RateSnapshot, inHand: RateSnapshot, listed: ListedCodes) {
+  if (goesBackInTime(answer, inHand, answer.fetchedAt)) {
+    const dates = `dated ${answer.providerUpdatedAt}, before ${inHand.providerUpdatedAt}`;
+    throw new RatesError({ cause: 'older' }, dates);
+  }
   // A listed currency that has no rate already must not hold up the others.
   const codes = [...new Set(listed.needed)].filter(
     (code) => inHand.rates[code] && !answer.rates[code]
   );
-  if (codes.length === 0) return null;
-  return {
-    cause: 'missingRates',
-    codes,
-    isCuredByRemoval: codes.every((code) => listed.removable.includes(code)),
-  };
+  if (codes.length === 0) return answer;
+  const isCuredByRemoval = codes.every((code) => listed.removable.includes(code));
+  throw new RatesError({ cause: 'missingRates', codes, isCuredByRemoval }, codes.join(' '));
 }
-
-/** Whether stored rates came after those in hand, as the background task's do. */
-export const isLaterDownload = (stored: RateSnapshot, inHand: RateSnapshot, now: number) =>
-  inHand.source === 'seed' ||
-  (stored.fetchedAt > inHand.fetchedAt &&
-    stored.fetchedAt <= now &&
-    !goesBackInTime(stored, inHand));

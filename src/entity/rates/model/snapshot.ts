@@ -11,24 +11,13 @@ export interface RateSnapshot {
   source: 'seed' | 'network';
 }
 
-const LEAST_RATE = 1e-6;
-const GREATEST_RATE = 1e9;
-
-const isValidRate = (code: CurrencyCode, rate: unknown) =>
-  code === 'USD'
-    ? rate === 1
-    : typeof rate === 'number' && rate >= LEAST_RATE && rate <= GREATEST_RATE;
-
-/** Keeps the catalogue's codes that have a valid rate, and drops all else. */
-export const ratesSchema = z
-  .record(z.unknown())
-  .transform((table): Rates =>
-    Object.fromEntries(
-      CURRENCY_CODES.filter((code) => isValidRate(code, table[code])).map((code) => [
-        code,
-        table[code],
-      ])
-    )
+/** Keeps the catalogue's codes that pass the test, and drops all else. */
+export const pickRates = (
+  table: Record<string, unknown>,
+  isValid: (rate: unknown, code: CurrencyCode) => boolean
+): Rates =>
+  Object.fromEntries(
+    CURRENCY_CODES.filter((code) => isValid(table[code], code)).map((code) => [code, table[code]])
   );
 
 // The bound turns away milliseconds, which would read as a date that never goes stale.

@@ -6,49 +6,43 @@ export const ASKERS = ['background', 'retry', 'return', 'pull'] as const;
 
 export type Asker = (typeof ASKERS)[number];
 
-export interface RefreshOutcome {
-  /** Null when the rates were replaced. */
-  failure: RefreshFailure | null;
-  asker: Asker;
-  /** It failed with the app off the screen, or perhaps because it was. It is owed another try. */
-  isUnfinished: boolean;
-}
+/** Waiting and parked both owe a refresh: on screen by a timer, and off it at the return. */
+type Phase =
+  | { name: 'idle' }
+  | { name: 'refreshing'; asker: Asker; request: RatesRequest; wasLeft: boolean }
+  | { name: 'waiting'; timer: ReturnType<typeof setTimeout> }
+  | { name: 'parked'; asker: Asker };
 
-interface Request {
+interface RatesRequest {
   startedAt: number;
   controller: AbortController;
-  /** Of all who have joined it, the one who hears most. */
-  asker: Asker;
-  wasInterrupted: boolean;
-  done: Promise<RefreshOutcome | null>;
+  done: Promise<RefreshFailure | void>;
 }
 
-/** The part that is stored. */
-export interface LastReturn {
-  lastForegroundCheck: number | null;
-  /** The failure that the user was last told of, until a refresh succeeds. */
-  toldFailure: 'failedOffline' | 'failedError' | null;
-  /** The fetchedAt of a download that a return found lying in the future. */
-  futureDownload: number | null;
-}
-
-interface RefreshState extends LastReturn {
-  /** The one request under way. */
-  request: Request | null;
-  /** How the last one ended. Each request sets it once, so each is reported once. */
-  outcome: RefreshOutcome | null;
-  retriesMade: number;
-  /** When the provider last answered HTTP 429. */
+export interface Refresh {
+  phase: Phase;
+  /** The last one, until a success. */
+  failure: RefreshFailure | null;
+  /** Timed tries since anything else last asked. */
+  retries: number;
   rateLimitedAt: number | null;
 }
 
-/** All that the app knows of refreshing, but for the rates themselves. */
-export const useRefresh = create<RefreshState>(() => ({
-  request: null,
-  outcome: null,
-  retriesMade: 0,
+export const IDLE: Refresh = {
+  phase: { name: 'idle' },
+  failure: null,
+  retries: 0,
   rateLimitedAt: null,
-  lastForegroundCheck: null,
-  toldFailure: null,
-  futureDownload: null,
-}));
+};
+
+export const useRefresh = create<Refresh>(() => IDLE);
+
+export const requestOf = (phase: Phase) => (phase.name === 'refreshing' ? phase.request : null);
+
+/** The only way that the state changes. The phase that ends takes its timer or request with it. */
+export function enter(next: Partial<Refresh> & { phase: Phase }) {
+  const { phase } = useRefresh.getState();
+  if (phase.name === 'waiting') clearTimeout(phase.timer);
+  if (requestOf(phase) !== requestOf(next.phase)) requestOf(phase)?.controller.abort();
+  useRefresh.setState(next);
+}

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from 'expo-router/testing-library';
 import { useConverter } from '~/entity/converter';
+import { commit } from '~/entity/converter/model/persistence';
 import { usePreferences } from '~/entity/preferences';
-import { useRates } from '~/entity/rates';
-import { storageKey } from '~/mocks/records';
+import { loadSnapshot, useRates } from '~/entity/rates';
+import { snapshotAt, storageKey } from '~/mocks/records';
+import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { SECOND } from '~/shared/consts/time';
 import {
   add,
@@ -17,18 +19,27 @@ import {
   toast,
   wait,
 } from '~/test-utils/app';
+import { NOW, shiftClock } from '~/test-utils/clock';
 import { swipe, tapRow, type } from '~/test-utils/fingers';
 import { store, stored } from '~/test-utils/disk';
 import { phone, setAppState, spoken } from '~/test-utils/phone';
 
-// Format version 1, to the letter. Every later release has to open these.
-const VERSION_1 = {
+// What each release stored, to the letter. Every later one has to open these.
+const RELEASE_1_0 = {
   converter: '{"version":1,"data":{"baseCode":"KWD","amountText":"12.5"}}',
   list: '{"version":1,"data":["KWD","INR","QAR"]}',
   preferences: '{"version":1,"data":{"theme":"dark","accent":"teal","haptics":false}}',
   snapshot:
     '{"version":1,"data":{"base":"USD","rates":{"QAR":3.64,"KWD":0.307,"INR":96},"providerUpdatedAt":1799193720,"fetchedAt":1799225400000,"source":"network"}}',
   lastReturn: '{"version":1,"data":{"lastForegroundCheck":1799225400000,"toldFailure":null}}',
+};
+
+const RELEASE_1_1 = {
+  ...RELEASE_1_0,
+  preferences:
+    '{"version":1,"data":{"theme":"dark","accent":"teal","language":"en","haptics":false,"home":"AED","quoteTarget":"PHP"}}',
+  lastReturn:
+    '{"version":1,"data":{"lastForegroundCheck":1799225400000,"toldFailure":"failedOffline","futureDownload":1799225400000}}',
 };
 
 const WHOLE = { amount: '12.5 KWD', list: 'INR QAR', theme: 'dark', source: 'network' };
@@ -41,8 +52,8 @@ function opened() {
 
 beforeEach(() => (phone.isConnected = false));
 
-test('records in format version 1 open whole', async () => {
-  await launch(VERSION_1);
+test('the records of 1.0.0 open whole', async () => {
+  await launch(RELEASE_1_0);
   expect(opened()).toEqual(WHOLE);
   expect(usePreferences.getState()).toMatchObject({
     theme: 'dark',
@@ -53,6 +64,52 @@ test('records in format version 1 open whole', async () => {
   });
   expect(byId('amount-INR')).toHaveTextContent('3,908.79');
   expect(byId('freshness')).toHaveTextContent('Updated 10 minutes ago');
+});
+
+test('the records of 1.1.0 open whole', async () => {
+  await launch(RELEASE_1_1);
+  expect(opened()).toEqual(WHOLE);
+  expect(usePreferences.getState()).toMatchObject(JSON.parse(RELEASE_1_1.preferences).data);
+  expect(byId('freshness')).toHaveTextContent(/Check this phone's date/);
+  // The offline toast had been shown ten minutes before.
+  expect(toast()).toBeNull();
+});
+
+test('each record has a version of its own', async () => {
+  await launch({ ...RELEASE_1_0, preferences: '{"version":2,"data":{}}' });
+  expect(opened()).toEqual({ ...WHOLE, theme: 'system' });
+  await type('5');
+  const versionOf = (name) => JSON.parse(phone.disk.get(storageKey(name))).version;
+  expect([versionOf('converter'), versionOf('lastReturn')]).toEqual([1, 2]);
+});
+
+test.each([
+  [{ baseCode: 'USD' }, ['converter', 'list']],
+  [{ amountText: '7' }, ['converter']],
+  [{ list: ['QAR'], amountText: '12.5' }, ['list']],
+  [{ list: ['INR', 'QAR'], isSelected: false }, []],
+])('a commit of %j writes %j', async (change, names) => {
+  await launch(RELEASE_1_0);
+  AsyncStorage.setItem.mockClear();
+  await act(() => commit(change));
+  expect(AsyncStorage.setItem.mock.calls.map(([key]) => key)).toEqual(names.map(storageKey));
+});
+
+test('a commit that repeats an unsaved one claims no success', async () => {
+  await launch(RELEASE_1_0);
+  phone.isDiskFull = true;
+  for (const change of [{ list: ['QAR'] }, { list: ['QAR'] }])
+    expect(await act(() => commit(change))).toBe(false);
+});
+
+test('rates that another copy stored with the clock set back are adopted, with no write', async () => {
+  await launch({ snapshot: snapshotAt(NOW) });
+  AsyncStorage.setItem.mockClear();
+  shiftClock(-30 * SECOND);
+  store({ snapshot: snapshotAt(Date.now(), { rates: STAND_IN_RATES }) });
+  await act(loadSnapshot);
+  expect(byId('amount-EUR')).toHaveTextContent('24.18');
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 test('base, amount and list are remembered, and the amount comes back selected', async () => {
@@ -73,7 +130,7 @@ describe.each(['{"version":1,"da', 'null', '{"version":1,"data":7}'])('the damag
     ['snapshot', { source: 'seed' }],
     ['lastReturn', {}],
   ])('costs the %s record alone', async (name, lost) => {
-    await launch({ ...VERSION_1, [name]: damage });
+    await launch({ ...RELEASE_1_0, [name]: damage });
     expect(opened()).toEqual({ ...WHOLE, ...lost });
   });
 });
@@ -92,7 +149,7 @@ test('a failed read is reported, and never leads to defaults over the data', asy
   ['converter', 'list', 'preferences'].forEach((name) =>
     phone.unreadableKeys.add(storageKey(name))
   );
-  await launch(VERSION_1);
+  await launch(RELEASE_1_0);
   expect(toast()).toHaveTextContent(/Couldn't read your saved data/);
   await type('5');
   await swipe('AED');
@@ -158,19 +215,19 @@ test.each(['list', 'converter'])(
   'when the read of the %s record fails, a swap touches neither',
   async (name) => {
     phone.unreadableKeys.add(storageKey(name));
-    await launch({ ...VERSION_1, snapshot: null });
+    await launch({ ...RELEASE_1_0, snapshot: null });
     await tapRow('INR');
     phone.unreadableKeys.clear();
     await returnAfter(SECOND);
     expect(opened()).toEqual({ ...WHOLE, source: 'seed' });
-    expect(phone.disk.get(storageKey('converter'))).toBe(VERSION_1.converter);
-    expect(phone.disk.get(storageKey('list'))).toBe(VERSION_1.list);
+    expect(phone.disk.get(storageKey('converter'))).toBe(RELEASE_1_0.converter);
+    expect(phone.disk.get(storageKey('list'))).toBe(RELEASE_1_0.list);
   }
 );
 
 test('offline, the warning of a failed read stays for its whole time, and then the offline toast', async () => {
   phone.unreadableKeys.add(storageKey('list'));
-  await launch({ ...VERSION_1, snapshot: null });
+  await launch({ ...RELEASE_1_0, snapshot: null });
   await wait(4 * SECOND);
   expect(toast()).toHaveTextContent(/Couldn't read your saved data/);
   await wait(SECOND);
@@ -179,7 +236,7 @@ test('offline, the warning of a failed read stays for its whole time, and then t
 
 test('records of a newer format are left alone, and the user is told', async () => {
   const newer = Object.fromEntries(
-    Object.keys(VERSION_1).map((name) => [name, '{"version":2,"data":{}}'])
+    Object.keys(RELEASE_1_0).map((name) => [name, '{"version":99,"data":{}}'])
   );
   phone.isConnected = true;
   await launch(newer);
@@ -206,10 +263,10 @@ test('nothing shows and nothing is written until the read ends', async () => {
   AsyncStorage.getItem.mockImplementationOnce(
     () => new Promise((resolve) => (finishRead = resolve))
   );
-  await launch(VERSION_1);
+  await launch(RELEASE_1_0);
   expect(screen.queryByTestId('base-code')).toBeNull();
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
-  finishRead(VERSION_1.converter);
+  finishRead(RELEASE_1_0.converter);
   await wait();
   expect(opened()).toEqual(WHOLE);
 });

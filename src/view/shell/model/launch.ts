@@ -6,6 +6,7 @@ import { loadLastReturn, loadSnapshot } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
 import { afterPaint } from '~/shared/lib/afterPaint';
 import { loadArabicFonts, loadFonts } from '~/shared/lib/loadFonts';
+import { logFailure } from '~/shared/lib/log';
 import { followReduceMotion } from '~/shared/lib/motion';
 import { onAbsence } from '~/shared/lib/onAbsence';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
@@ -20,14 +21,19 @@ import { reportStorageTrouble } from './reportStorageTrouble';
 
 let reading: Promise<unknown> | undefined;
 
+const attempt = (name: string, work: Promise<unknown>) =>
+  work.catch((error) => logFailure(`The launch step "${name}" failed`, error));
+
 /** Step 1. Whatever fails here has a default, and must not keep the numbers away. */
 export function beginLaunch() {
-  void preventAutoHideAsync();
-  reading = Promise.allSettled([
-    loadFonts(),
-    loadUsersRecords().then(() => getWords().language === 'ar' && loadArabicFonts()),
-    loadSnapshot(),
-    loadLastReturn(),
+  void attempt('splash screen', preventAutoHideAsync());
+  reading = Promise.all([
+    attempt('fonts', loadFonts()),
+    attempt('records', loadUsersRecords()).then(
+      () => getWords().language === 'ar' && attempt('Arabic fonts', loadArabicFonts())
+    ),
+    attempt('rates', loadSnapshot()),
+    attempt('last return', loadLastReturn()),
   ]);
 }
 

@@ -48,3 +48,10 @@ test('it gives up when that list cannot be read', async () => {
   expect(await runBackgroundTask()).toBe(BackgroundFetchResult.Failed);
   expect(standIn.calls).toBe(0);
 });
+
+test('it holds the answer to the stored home currency', async () => {
+  store({ preferences: { home: 'OMR' } });
+  standIn.answerWith(success({ OMR: undefined }));
+  expect(await runBackgroundTask()).toBe(BackgroundFetchResult.Failed);
+  expect(stored('snapshot')).toEqual(OLD);
+});

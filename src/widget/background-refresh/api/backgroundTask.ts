@@ -1,6 +1,7 @@
 import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
 import { defineTask } from 'expo-task-manager';
 import { HOUR, SECOND } from '~/shared/consts/time';
+import { logFailure } from '~/shared/lib/log';
 import { refreshInBackground } from '../model/refreshInBackground';
 
 const TASK = 'refresh-rates';
@@ -21,5 +22,7 @@ export function scheduleBackgroundRefresh() {
     startOnBoot: true,
   };
   // Expo Go and restricted phones refuse; the refresh on return covers them.
-  registerTaskAsync(TASK, options).catch(() => undefined);
+  registerTaskAsync(TASK, options).catch((error) =>
+    logFailure('Registering the background task failed', error)
+  );
 }

@@ -1,14 +1,12 @@
 import { getLineupLock, getListedCodes, loadConverter } from '~/entity/converter';
-import { isOfflineFailure, isRefreshDue, loadSnapshot, refreshRates } from '~/entity/rates';
+import { loadPreferences, usePreferences } from '~/entity/preferences';
+import { connectRefresh, loadSnapshot, refreshOn } from '~/entity/rates';
 
 /** Runs with or without a screen, says nothing, and writes no record but the snapshot. */
-export async function refreshInBackground(): Promise<'updated' | 'skipped' | 'failed'> {
-  await Promise.all([loadConverter(), loadSnapshot()]);
+export async function refreshInBackground() {
+  await Promise.all([loadConverter(), loadPreferences(), loadSnapshot()]);
   // Without the user's list there is no telling whether an answer covers it.
   if (getLineupLock()) return 'failed';
-  if (!isRefreshDue(Date.now())) return 'skipped';
-
-  const outcome = await refreshRates('background', getListedCodes);
-  if (!outcome || isOfflineFailure(outcome.failure)) return 'skipped';
-  return outcome.failure ? 'failed' : 'updated';
+  connectRefresh({ getListedCodes: () => getListedCodes(usePreferences.getState().home) });
+  return refreshOn.backgroundTask();
 }

@@ -1,8 +1,10 @@
 import { act } from 'expo-router/testing-library';
 import { addCurrency, removeCurrency } from '~/entity/converter';
+import { changePreferences } from '~/entity/preferences';
 import { useRates } from '~/entity/rates';
 import { BAD_ANSWERS, dated, noAnswer, success } from '~/mocks/answers';
 import { snapshotAt, storageKey } from '~/mocks/records';
+import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { DAY, HOUR, SECOND } from '~/shared/consts/time';
 import { byId, launch, pull, relaunch, returnAfter, toast, wait } from '~/test-utils/app';
 import { NOW, shiftClock } from '~/test-utils/clock';
@@ -13,6 +15,8 @@ import { standIn } from '~/test-utils/provider';
 
 const OLD = snapshotAt(NOW - 2 * HOUR);
 const FEW_ROWS = ['QAR', 'AED', 'EUR'];
+const IMPLAUSIBLE = 'The rates in the answer cannot be right';
+const NO_EURO = 'No valid rate for EUR. Remove it from your list to update the rest';
 
 function expectOldRatesKept() {
   expect(toast()).toHaveTextContent(/Couldn't update rates/);
@@ -51,7 +55,7 @@ test('a timeout that the system reports as a network error is still a timeout', 
 });
 
 test('the message names the rate that was refused, and the riyal counts even off the list', async () => {
-  standIn.answerWith(success({ QAR: 0, EUR: null }));
+  standIn.answerWith(success({ QAR: undefined, EUR: null }));
   await launch({
     snapshot: OLD,
     converter: { baseCode: 'AED', amountText: '1' },
@@ -62,24 +66,77 @@ test('the message names the rate that was refused, and the riyal counts even off
 
 test.each([
   ['an answer 40 days old', 'The answer was older than the rates you have'],
-  ['a dollar worth 7 dollars', 'No valid rate for USD'],
-  ['a listed rate of 1e-300', 'No valid rate for EUR. Remove it from your list to update the rest'],
-  [
-    'a listed rate that is missing',
-    'No valid rate for EUR. Remove it from your list to update the rest',
-  ],
+  ['a dollar worth 7 dollars', IMPLAUSIBLE],
+  ['a table of ones', IMPLAUSIBLE],
+  ['an inverted table', IMPLAUSIBLE],
+  ['a riyal at 36.4', IMPLAUSIBLE],
+  ['a euro at 999,999,999', NO_EURO],
+  ['a listed rate of 1e-300', NO_EURO],
+  ['a listed rate that is missing', NO_EURO],
 ])('%s is refused with "%s"', async (kind, cause) => {
   standIn.answerWith(BAD_ANSWERS[kind]);
   await launch({ snapshot: OLD, list: FEW_ROWS });
   expect(spoken()).toEqual([`Couldn't update rates. ${cause}`]);
 });
 
-test('the cure that the message names works', async () => {
-  standIn.answerWith(success({ AED: undefined }));
-  await launch({ snapshot: OLD, list: FEW_ROWS });
-  act(() => void removeCurrency('AED'));
-  await pull();
+test.each([
+  ['EGP', 8, 'accepted'],
+  ['EGP', 49.9, 'accepted'],
+  ['EGP', 50.1, 'refused'],
+  ['EGP', 1 / 49.9, 'accepted'],
+  ['EGP', 1 / 50.1, 'refused'],
+  ['QAR', 2.9, 'accepted'],
+  ['QAR', 3.1, 'refused'],
+])('%s at %d times its built-in rate is %s', async (code, factor, verdict) => {
+  const rate = STAND_IN_RATES[code] * factor;
+  standIn.answerWith(success({ [code]: rate }));
+  await launch({ snapshot: OLD, list: ['QAR', 'EGP'] });
+  expect(stored('snapshot').rates[code]).toBe(verdict === 'accepted' ? rate : OLD.rates[code]);
+});
+
+test('stored rates open as they are, however wrong, and keep no good answer out', async () => {
+  const snapshot = snapshotAt(NOW, { rates: { QAR: 3.64, EUR: 364 } });
+  await launch({ snapshot, list: FEW_ROWS });
+  expect(byId('amount-EUR')).toHaveTextContent('10,000.00');
+  await returnAfter(2 * HOUR);
   expect(byId('amount-EUR')).toHaveTextContent('24.18');
+});
+
+test('removing the row that the toast named updates the rest, and removing another asks nothing', async () => {
+  standIn.answerWith(success({ AED: undefined }));
+  await launch({ snapshot: OLD, list: [...FEW_ROWS, 'GBP'] });
+  act(() => void removeCurrency('GBP'));
+  await wait();
+  expect(standIn.calls).toBe(1);
+  act(() => void removeCurrency('AED'));
+  await wait();
+  expect(byId('amount-EUR')).toHaveTextContent('24.18');
+  expect(toast()).toBeNull();
+});
+
+test.each([
+  ['unlisted', ['QAR', 'EUR']],
+  ['a row, whose removal would cure nothing', FEW_ROWS],
+])('an answer without the home currency is refused when that is %s', async (_, list) => {
+  standIn.answerWith(success({ AED: undefined }));
+  await launch({ snapshot: OLD, list, preferences: { home: 'AED' } });
+  expect(spoken()).toEqual(["Couldn't update rates. No valid rate for AED"]);
+  expect(byId('home-amount')).toHaveTextContent('100.89');
+});
+
+test('choosing another home currency frees the answer that lacked the last', async () => {
+  standIn.answerWith(success({ AED: undefined }));
+  await launch({ snapshot: OLD, list: ['QAR', 'EUR'], preferences: { home: 'AED' } });
+  expectOldRatesKept();
+  act(() => changePreferences({ home: 'SAR' }));
+  await wait();
+  expect(byId('amount-EUR')).toHaveTextContent('24.18');
+});
+
+test('rates downloaded while the clock was 300 days ahead keep none out once it is right', async () => {
+  await launch({ snapshot: snapshotAt(NOW + 300 * DAY), list: FEW_ROWS });
+  expect(byId('amount-EUR')).toHaveTextContent('24.18');
+  expect(byId('freshness')).toHaveTextContent('Updated just now');
 });
 
 test.each([
@@ -88,7 +145,7 @@ test.each([
     'rates dated after their own download',
     snapshotAt(NOW - 2 * HOUR, { providerUpdatedAt: (NOW + 365 * DAY) / SECOND }),
   ],
-])('%s bar no older answer', async (_, snapshot) => {
+])('%s do not keep out an older answer', async (_, snapshot) => {
   standIn.answerWith(dated(-400 * DAY));
   await launch({ snapshot, list: FEW_ROWS });
   expect(stored('snapshot').rates.EUR).toBe(0.880226);

@@ -1,8 +1,12 @@
 import { act } from 'expo-router/testing-library';
 import { loginPage, noAnswer, rateLimited, serverError, success } from '~/mocks/answers';
+import { snapshotAt } from '~/mocks/records';
 import { HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import { byId, isSpinning, launch, pull, returnAfter, toast, wait } from '~/test-utils/app';
-import { shiftClock } from '~/test-utils/clock';
+import { NOW, shiftClock } from '~/test-utils/clock';
+import { store } from '~/test-utils/disk';
+import { testInBothLanguages } from '~/test-utils/languages';
+import { runBackgroundTask } from '~/test-utils/nativeMocks';
 import { phone, setAppState, setConnected, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 
@@ -49,7 +53,7 @@ test('a report of the same connection leaves a slow request to finish', async ()
   expect(standIn.calls).toBe(1);
 });
 
-test('a return behind a login page finishes on a working network, long after its retries', async () => {
+test('a return behind a login page finishes on a working network, between two retries', async () => {
   await launch();
   standIn.answerWith(loginPage);
   await returnAfter(2 * HOUR);
@@ -71,27 +75,131 @@ test('when the first request after reconnecting is dropped, another follows in 5
   expect(standIn.calls).toBe(2);
 });
 
-test('a failed request is repeated in silence after 5 s, 30 s and 2 minutes, then no more', async () => {
+test('a failed request is repeated in silence after 5 s, 30 s and 2 minutes, then every 15', async () => {
   await launch();
   standIn.answerWith(serverError);
   await returnAfter(2 * HOUR);
   await wait(5 * SECOND - 100);
   const calls = [standIn.calls];
-  for (const span of [100, 30 * SECOND - 1, 1, 2 * MINUTE - 1, 1, HOUR]) {
+  for (const span of [
+    100,
+    30 * SECOND - 1,
+    1,
+    2 * MINUTE - 1,
+    1,
+    15 * MINUTE - 1,
+    1,
+    15 * MINUTE,
+  ]) {
     await wait(span);
     calls.push(standIn.calls);
   }
-  expect(calls).toEqual([1, 2, 2, 3, 3, 4, 4]);
+  expect(calls).toEqual([1, 2, 2, 3, 3, 4, 4, 5, 6]);
   expect(spoken()).toHaveLength(1);
 });
 
-test('no try follows a 429', async () => {
+testInBothLanguages(
+  'behind a login page the label says so, and rates come untouched once the same Wi-Fi works',
+  async (say) => {
+    await launch();
+    standIn.answerWith(loginPage);
+    await returnAfter(2 * HOUR);
+    for (const span of [5 * SECOND, 30 * SECOND, 2 * MINUTE, 145 * SECOND]) await wait(span);
+    expect(byId('freshness')).toHaveTextContent(
+      say("Updated 2 hours agoCouldn't update", 'تم التحديث قبل ساعتينتعذّر التحديث')
+    );
+    standIn.answerWith(success());
+    await wait(15 * MINUTE - 145 * SECOND);
+    expectFreshRates();
+    expect(byId('freshness')).toHaveTextContent(say('Updated just now', 'تم التحديث الآن'));
+  }
+);
+
+test('after a 429 one try follows in 20 minutes, and no return or network brings it forward', async () => {
   standIn.answerWith(rateLimited);
   await launch({ snapshot: null });
   await wait(5 * MINUTE);
   await switchNetwork();
-  await wait(HOUR);
+  await returnAfter(MINUTE);
+  await wait(14 * MINUTE - SECOND);
   expect(standIn.calls).toBe(1);
+  await wait(SECOND);
+  expectFreshRates();
+  await wait(HOUR);
+  expect(standIn.calls).toBe(2);
+});
+
+describe('with rates 10 minutes old: pull offline, leave, turn data on and return', () => {
+  async function pullOfflineThenReturn() {
+    await launch({ snapshot: snapshotAt(NOW - 10 * MINUTE) });
+    phone.isConnected = false;
+    await pull();
+    act(() => setAppState('background'));
+    act(() => setConnected(true));
+    await returnAfter(20 * SECOND);
+  }
+
+  test('"Offline" goes', async () => {
+    await pullOfflineThenReturn();
+    expect(byId('freshness')).toHaveTextContent('Updated just now');
+    expect(standIn.calls).toBe(1);
+  });
+
+  test('a refused connection is silent, and tried again 5 seconds later', async () => {
+    standIn.answerWith(noAnswer);
+    await pullOfflineThenReturn();
+    standIn.answerWith(success());
+    await wait(5 * SECOND);
+    expect(byId('freshness')).toHaveTextContent('Updated just now');
+    expect(standIn.calls).toBe(2);
+    expect(spoken()).toEqual([OFFLINE, 'Rates updated']);
+  });
+});
+
+test('a stale "none" on a return is checked again 5 seconds later', async () => {
+  await launch();
+  phone.isConnected = false;
+  await returnAfter(2 * HOUR);
+  phone.isConnected = true;
+  await wait(5 * SECOND);
+  expectFreshRates();
+});
+
+test.each([
+  ['the connection returns', switchNetwork],
+  [
+    'a return finds rates stored elsewhere',
+    async () => {
+      store({ snapshot: snapshotAt(Date.now()) });
+      await returnAfter(0);
+    },
+  ],
+])('the offline toast goes when %s, and nothing more is owed', async (_, succeed) => {
+  await launch();
+  phone.isConnected = false;
+  await returnAfter(2 * HOUR);
+  expect(toast()).toHaveTextContent(/Offline/);
+  await succeed();
+  expect(toast()).toBeNull();
+  expect(byId('freshness')).toHaveTextContent('Updated just now');
+  const { calls } = standIn;
+  phone.isConnected = true;
+  await wait(HOUR);
+  expect(standIn.calls).toBe(calls);
+});
+
+test("the background task's failure sets no timer and leaves the label alone", async () => {
+  await launch();
+  act(() => setAppState('background'));
+  shiftClock(6 * HOUR);
+  standIn.answerWith(noAnswer);
+  await act(runBackgroundTask);
+  await wait();
+  expect(jest.getTimerCount()).toBe(0);
+  standIn.holdNext();
+  await returnAfter(0);
+  expect(standIn.calls).toBe(2);
+  expect(byId('freshness')).toHaveTextContent('Updated 6 hours ago');
 });
 
 test('no retry waits in the background', async () => {
@@ -123,7 +231,7 @@ describe('a pull that is left hanging is made again on the return', () => {
   });
 
   test('when the system cut it during a glance elsewhere', async () => {
-    await launch();
+    await launch({ snapshot: snapshotAt(NOW - MINUTE) });
     standIn.answerWith(noAnswer);
     const release = standIn.holdNext();
     await pull();

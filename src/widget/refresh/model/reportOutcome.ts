@@ -1,13 +1,7 @@
-import {
-  isOfflineFailure,
-  updateLastReturn,
-  useRefresh,
-  type RefreshFailure,
-  type RefreshOutcome,
-} from '~/entity/rates';
+import type { RefreshFailure, RefreshReport } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/screenReader';
-import { showToast, type ToastMessage } from '~/shared/lib/toasts';
+import { showToast, withdrawToast, type ToastMessage } from '~/shared/lib/toasts';
 
 function messageFor(failure: RefreshFailure): ToastMessage {
   const { t } = getWords();
@@ -21,18 +15,13 @@ function messageFor(failure: RefreshFailure): ToastMessage {
   return { ...error, detail: failure.isCuredByRemoval ? `${missing}. ${cure}` : missing };
 }
 
-/** A pull always shows its outcome. Otherwise a success is only spoken, and a failure shown once. */
-export function reportOutcome({ failure, asker }: RefreshOutcome) {
-  const isPull = asker === 'pull';
-  if (!failure) {
-    updateLastReturn({ toldFailure: null });
-    const title = getWords().t('refresh.done');
-    return isPull ? showToast({ icon: 'checkmark-circle-outline', title }) : announce(title);
-  }
-
-  const toldFailure = isOfflineFailure(failure) ? 'failedOffline' : 'failedError';
-  const isNews = asker === 'return' && toldFailure !== useRefresh.getState().toldFailure;
-  if (!isPull && !isNews) return;
-  updateLastReturn({ toldFailure });
-  showToast(messageFor(failure));
+/** Puts a report into words. */
+export function reportOutcome(report: RefreshReport) {
+  if ('failure' in report) return showToast({ ...messageFor(report.failure), topic: 'refresh' });
+  withdrawToast('refresh');
+  const { t } = getWords();
+  const title = t('refresh.done');
+  const detail = report.hasNothingNewer ? t('refresh.nothingNewer') : null;
+  if (report.success === 'shown') showToast({ icon: 'checkmark-circle-outline', title, detail });
+  if (report.success === 'spoken') announce(title);
 }

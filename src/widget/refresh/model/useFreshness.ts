@@ -1,10 +1,11 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/shallow';
 import {
+  failureKind,
   freshnessOf,
-  isOfflineFailure,
   publishedAt,
   untilFreshnessChanges,
+  useLastReturn,
   useRates,
   useRefresh,
 } from '~/entity/rates';
@@ -14,7 +15,9 @@ import { isOnScreen, onPresenceChange } from '~/shared/lib/appState';
 /** The rates' freshness, kept true to the clock by a timer that runs only on screen. */
 function useFreshness() {
   const snapshot = useRates((state) => state.snapshot);
-  const wasClockSetBack = useRefresh(({ futureDownload }) => futureDownload === snapshot.fetchedAt);
+  const wasClockSetBack = useLastReturn(
+    ({ futureDownload }) => futureDownload === snapshot.fetchedAt
+  );
 
   const followClock = useCallback(
     (onTick: () => void) => {
@@ -46,11 +49,13 @@ export function useRatesDate() {
   return `${date.getUTCDate()} ${month} ${date.getUTCFullYear()}`;
 }
 
+const FAILURE_LINES = { failedOffline: 'age.offline', failedError: 'age.failed' } as const;
+
 /** The label's two lines. */
 export function useFreshnessWords() {
   const { t } = useWords();
   const { kind, isStale, count, unit } = useFreshness();
-  const isOffline = useRefresh(({ outcome }) => isOfflineFailure(outcome?.failure));
+  const failed = useRefresh(({ failure }) => failure && failureKind(failure));
   const date = useRatesDate();
   const age = () => t(`age.${unit}`, { count });
 
@@ -64,6 +69,6 @@ export function useFreshnessWords() {
   return {
     isStale,
     headline: line,
-    detail: kind === 'updated' && isOffline ? t('age.offline') : null,
+    detail: kind === 'updated' && failed ? t(FAILURE_LINES[failed]) : null,
   };
 }
