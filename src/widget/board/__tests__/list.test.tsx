@@ -126,6 +126,7 @@ test('no change of focus can cut off "removed", "added" or the result of a refre
   await launch();
   await swipe('AED');
   await add('AED');
+  await wait(SECOND);
   await pull();
   expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual(
     ['UAE dirham removed. Undo is available', 'UAE dirham added', 'Rates updated'].map((words) => [
