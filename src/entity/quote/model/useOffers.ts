@@ -18,12 +18,11 @@ const offerSchema = z.object({
 });
 
 // A damaged offer is dropped alone.
-const offersRecord = defineRecord(
-  'offers',
-  z
+const offersRecord = defineRecord('offers', {
+  1: z
     .array(z.unknown())
-    .transform((all) => all.flatMap((one) => offerSchema.safeParse(one).data ?? []))
-);
+    .transform((all) => all.flatMap((one) => offerSchema.safeParse(one).data ?? [])),
+});
 
 export const useOffers = create<{ offers: readonly Offer[] }>(() => ({ offers: [] }));
 
