@@ -1,5 +1,6 @@
 import { CURRENCY_CODES } from '../src/entity/currency';
 import { noAnswer } from '../src/mocks/answers';
+import { findLayoutFaults } from './support/findLayoutFaults';
 import { expect, test } from './support/test';
 
 const SMALLEST = { width: 320, height: 568 };
@@ -21,7 +22,7 @@ test("a traveller's price is in riyals on the card after a relaunch, second only
   await app.type('4850');
   await app.relaunch();
   await expect(app.id('home-amount')).toHaveText('360.32');
-  await expect(app.id('base')).toContainText('= 360.32 QAR');
+  await expect(app.id('card')).toContainText('= 360.32 QAR');
   const [base, home, row] = await Promise.all(
     ['base-amount', 'home-amount', 'amount-AED'].map((id) => fontSize(app.id(id)))
   );
@@ -32,6 +33,8 @@ test("a traveller's price is in riyals on the card after a relaunch, second only
 for (const [viewport, scale] of [
   [SMALLEST, 1],
   [SMALLEST, 2],
+  [{ width: 360, height: 640 }, 1],
+  [{ width: 360, height: 640 }, 1.25],
   [{ width: 390, height: 844 }, 1],
   [{ width: 390, height: 844 }, 2],
 ]) {
@@ -50,6 +53,46 @@ for (const [viewport, scale] of [
   });
 }
 
+test("a swap leaves the tapped row in place, whatever it does to the others' unit lines @both", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 780 });
+  for (const scale of [1, 1.25]) {
+    await app.setTextScale(scale);
+    const converter = { baseCode: 'QAR', amountText: '100' };
+    await app.launch({ converter, list: ['QAR', 'NZD', 'KWD', 'BHD', 'LBP'] });
+    const { y } = await app.id('row-LBP').boundingBox();
+    await app.tapAndPause('row-LBP');
+    expect((await app.id('row-QAR').boundingBox()).y).toBe(y);
+    expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+  }
+});
+
+for (const [viewport, scale] of [
+  [SMALLEST, 1],
+  [SMALLEST, 2],
+  [{ width: 390, height: 844 }, 2],
+  [{ width: 412, height: 400 }, 1],
+]) {
+  test(`up to seven digits, no row outgrows the card's lines at ${viewport.width} points and ${scale * 100}% text`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.setTextScale(scale);
+    await app.launch({ converter: { baseCode: 'KWD', amountText: '1' }, list: ['KWD', 'BHD'] });
+    for (const key of '9999999.999') {
+      await app.type(key);
+      await page.waitForTimeout(50);
+      const [base, home, row] = await Promise.all(
+        ['base-amount', 'home-amount', 'amount-BHD'].map((id) => fontSize(app.id(id)))
+      );
+      expect(row).toBeLessThanOrEqual(Math.min(base, home));
+    }
+  });
+}
+
 test.describe('at 320 points', () => {
   test.use({ viewport: SMALLEST });
 
@@ -58,6 +101,16 @@ test.describe('at 320 points', () => {
     expect(await fontSize(app.id('base-amount'))).toBeGreaterThan(
       await fontSize(app.id('amount-KWD'))
     );
+  });
+
+  test("the selection keeps clear of the card's corner", async ({ app }) => {
+    await app.launch({ converter: { baseCode: 'TRY', amountText: '4850' } });
+    const [card, box] = [
+      await app.id('card').boundingBox(),
+      await app.id('selection').boundingBox(),
+    ];
+    expect(box.y - card.y).toBeGreaterThanOrEqual(4);
+    expect(card.x + card.width - box.x - box.width).toBeGreaterThanOrEqual(10);
   });
 
   test("no currency's name wraps on the card @both", async ({ app }) => {

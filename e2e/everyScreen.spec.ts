@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { noAnswer } from '../src/mocks/answers';
+import { findAxeFaults } from './support/findAxeFaults';
 import { findLayoutFaults } from './support/findLayoutFaults';
 import { expect, test } from './support/test';
 
@@ -84,13 +84,7 @@ test('every length of amount fits a 320-point screen @both', async ({ app, page 
 
 for (const theme of ['light', 'dark']) {
   test(`axe finds nothing on any screen in ${theme} @both`, async ({ say, app, page }) => {
-    async function expectAccessible() {
-      await page.waitForTimeout(400);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(
-        violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`)
-      ).toEqual([]);
-    }
+    const expectAccessible = async () => expect(await findAxeFaults(page)).toEqual([]);
 
     app.standIn.answerWith(noAnswer);
     await app.launch({ snapshot: null, preferences: { theme }, list: ['QAR', 'AED'] });
@@ -104,6 +98,13 @@ for (const theme of ['light', 'dark']) {
     await app.id('open-add').tap();
     await expectAccessible();
     await app.id('search').fill('zzz');
+    await expectAccessible();
+    await app.id('back').tap();
+    await page.keyboard.type(`${'1250+'.repeat(9)}-99999`);
+    await expectAccessible();
+    await page.keyboard.press('Escape');
+    await app.type('100');
+    await app.id('open-base').tap();
     await expectAccessible();
     await app.id('back').tap();
     await app.id('open-quote').tap();

@@ -106,7 +106,7 @@ test('Space works the radios and the switch', async ({ app }) => {
     .toMatchObject({ theme: 'light', accent: 'teal', haptics: false });
 });
 
-for (const path of ['/add', '/settings', '/quote']) {
+for (const path of ['/add', '/base', '/settings', '/quote']) {
   test(`${path}, opened directly, leads back to the converter`, async ({ app }) => {
     await app.launch({}, path);
     await app.id('back').tap();

@@ -1,5 +1,14 @@
 export { amountIn } from './lib/amountIn';
-export { selectAmount, swapBase, typeKey } from './model/amountActions';
+export {
+  isBelowZero,
+  isSumKey,
+  MAX_NUMBERS,
+  numberTyped,
+  type SumKey,
+  type SumRefusal,
+} from './lib/entry';
+export type { Sign, Step, Sum } from './lib/sum';
+export { selectAfterAbsence, selectAmount, swapBase, typeKey } from './model/amountActions';
 export {
   addCurrency,
   forgetRemoval,

@@ -4,6 +4,7 @@ export {
   editAmount,
   isAboveZero,
   MAX_WHOLE_DIGITS,
+  wholeDigitsOf,
   type Amount,
   type AmountKey,
   type Digit,

@@ -10,10 +10,14 @@ export const ROW_WIDTHS = { margin: 16, flag: 46, handle: LEAST_TARGET };
 /** Below this window height, the pinned parts give up padding to the list. */
 export const COMPACT_HEIGHT = 700;
 
+/** Below this one, a keypad under the list leaves little else, and every part is at its smallest. */
+export const TIGHT_HEIGHT = 420;
+
+/** The lowest window in which the header, the card and all keys are whole. */
+export const LEAST_HEIGHT = 280;
+
 /** A window's width over its text scale, below which choices stack. */
 export const CROWDED_WIDTH = 280;
 
-/** In a window lower than this, the keypad stands beside the list. */
-export const LOW_HEIGHT = 460;
-
-export const SIDE_KEYPAD_WIDTH = 240;
+/** From this width, a window that is wider than it is tall has the keypad beside the list. */
+export const WIDE_WIDTH = 560;

@@ -28,6 +28,7 @@ const NEUTRALS = {
     ground: WHITE,
     surface: '#F5F6F8',
     raised: WHITE,
+    quiet: '#E7E8EB',
     pressed: '#E4E5E8',
     line: '#EFF0F2',
     outline: '#828387',
@@ -44,6 +45,7 @@ const NEUTRALS = {
     ground: '#121214',
     surface: '#1C1C1E',
     raised: '#2C2C30',
+    quiet: '#242427',
     pressed: '#3C3C3E',
     line: '#242427',
     outline: '#828387',
@@ -85,8 +87,7 @@ export function paletteFor(scheme: Scheme, accentId: AccentId) {
       isDark ? 0.72 : 0.87
     ),
     'accent-ink': isDark ? mix(fill, WHITE, deep ? 0.25 : 0.62) : (deep ?? fill),
-    // Apart from the accent and from white, both of which flags are made of.
-    'flag-plate': mix(fill, WHITE, 0.68),
+    'flag-plate': WHITE,
     'on-accent': onAccent,
     'on-accent-muted': mix(fill, onAccent, 0.88),
   };

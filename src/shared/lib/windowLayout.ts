@@ -3,26 +3,39 @@ import {
   COLUMN_WIDTH,
   COMPACT_HEIGHT,
   CROWDED_WIDTH,
-  LOW_HEIGHT,
-  SIDE_KEYPAD_WIDTH,
+  LEAST_HEIGHT,
+  TIGHT_HEIGHT,
+  WIDE_WIDTH,
 } from '../consts/layout';
+import { clamp } from './clamp';
 
-/** How a window of this size is shared out, and how large its text should be. */
+function densityOf(height: number, hasSideKeypad: boolean) {
+  if (height < TIGHT_HEIGHT && !hasSideKeypad) return 'tight';
+  return height < COMPACT_HEIGHT ? 'compact' : 'regular';
+}
+
+/** How the safe part of a window is shared out, and how large its text should be. */
 export function layoutFor(width: number, height: number, textScale: number) {
-  const columnWidth = Math.min(width, COLUMN_WIDTH);
-  const hasSideKeypad = height < LOW_HEIGHT && width > height;
-  const pinnedLimit = Math.max(1.25, Math.min(width / 260, height / 500));
+  const hasSideKeypad = width > height && width >= WIDE_WIDTH;
+  const sideWidth = hasSideKeypad ? Math.round(clamp(width * 0.4, 248, 400)) : 0;
+  const listWidth = Math.min(width - sideWidth, COLUMN_WIDTH);
+  const density = densityOf(height, hasSideKeypad);
+  const pinnedLimit =
+    density === 'tight'
+      ? clamp(height / LEAST_HEIGHT, 1, 1.25)
+      : Math.max(1.25, Math.min(listWidth / 260, height / 500));
   return {
+    height,
     hasSideKeypad,
-    keypadWidth: hasSideKeypad ? SIDE_KEYPAD_WIDTH : columnWidth,
-    listWidth: columnWidth - (hasSideKeypad ? SIDE_KEYPAD_WIDTH : 0),
-    isCompact: height < COMPACT_HEIGHT,
+    listWidth,
+    keypadWidth: sideWidth || listWidth,
+    density,
     /** Large text on a phone leaves no room for labels side by side. */
     isCrowded: width / textScale < CROWDED_WIDTH,
     textScale,
     /** Parts that cannot scroll stop growing where they would squeeze the list out. */
     pinnedScale: Math.min(textScale, pinnedLimit),
-  };
+  } as const;
 }
 
 export type WindowLayout = ReturnType<typeof layoutFor>;

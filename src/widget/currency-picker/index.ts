@@ -1,1 +1,2 @@
+export { ownCurrencies } from './model/ownCurrencies';
 export { CurrencyPicker } from './ui/CurrencyPicker';

@@ -1,2 +1,3 @@
+export { SIGNS } from './lib/signs';
 export { Keypad } from './ui/Keypad';
-export { WithKeypad } from './ui/WithKeypad';
+export { KeypadScreen } from './ui/KeypadScreen';

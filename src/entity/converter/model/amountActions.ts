@@ -1,39 +1,44 @@
-import {
-  CURRENCIES,
-  editAmount,
-  type AmountKey,
-  type CurrencyCode,
-  type KeyResult,
-  type Rates,
-} from '~/entity/currency';
+import type { AmountKey, CurrencyCode, KeyResult, Rates, Refusal } from '~/entity/currency';
 import { DEFAULT_AMOUNT } from '../lib/amount';
 import { amountIn } from '../lib/amountIn';
+import { withKey, type SumKey, type SumRefusal } from '../lib/entry';
 import { promote } from '../lib/list';
 import { commit } from './persistence';
 import { useConverter } from './useConverter';
 
-export function typeKey(key: AmountKey): KeyResult {
-  const { amountText, isSelected, baseCode } = useConverter.getState();
-  const { decimals } = CURRENCIES[baseCode];
-  const edit = editAmount({ amountText, isSelected }, key, decimals);
-  if ('limit' in edit) return { refusal: { limit: edit.limit, subject: baseCode, decimals } };
+export function typeKey(key: AmountKey | SumKey): KeyResult<Refusal | SumRefusal> {
+  const { amountText, isSelected, sum, baseCode } = useConverter.getState();
+  const before = { amountText, isSelected, sum };
+  const change = withKey(before, key, baseCode);
+  if ('refusal' in change) return change;
 
-  void commit({ amountText: edit.text, isSelected: false });
+  void commit(change);
   const typed = useConverter.getState();
   return {
     takeBack() {
-      if (useConverter.getState() === typed) void commit({ amountText, isSelected });
+      if (useConverter.getState() === typed) void commit(before);
     },
   };
 }
 
-export const selectAmount = () => useConverter.setState({ isSelected: true });
+/** It ends a sum too, whose result is the amount already. */
+export const selectAmount = () => useConverter.setState({ isSelected: true, sum: null });
 
-/** Makes a listed currency the base, with the value that its row shows. Returns whether it did. */
+/** A sum that ends in a sign waits for its shopper to walk to the next shelf. */
+export function selectAfterAbsence() {
+  if (useConverter.getState().sum?.last !== '') selectAmount();
+}
+
+/** Makes another currency the base, with the value that it shows. Returns whether it did. */
 export function swapBase(code: CurrencyCode, rates: Rates) {
   const state = useConverter.getState();
-  if (!state.list.includes(code) || !rates[code]) return false;
-  const amountText = amountIn(code, state, rates) ?? DEFAULT_AMOUNT;
-  void commit({ ...promote(state, code), amountText, isSelected: true });
+  if (code === state.baseCode || !rates[code]) return false;
+  void commit({
+    ...promote(state, code),
+    amountText: amountIn(code, state, rates) ?? DEFAULT_AMOUNT,
+    isSelected: true,
+    sum: null,
+    removal: state.removal?.code === code ? null : state.removal,
+  });
   return true;
 }

@@ -36,6 +36,7 @@ export async function loadConverter() {
       ? amountText
       : DEFAULT_AMOUNT,
     isSelected: true,
+    sum: null,
     removal: null,
   });
 }

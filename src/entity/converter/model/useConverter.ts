@@ -1,9 +1,10 @@
 import { create } from 'zustand';
-import type { Amount, CurrencyCode } from '~/entity/currency';
+import type { CurrencyCode } from '~/entity/currency';
 import { DEFAULT_AMOUNT } from '../lib/amount';
+import type { Entry } from '../lib/entry';
 import { DEFAULT_BASE, STARTER_LIST, without, type Lineup } from '../lib/list';
 
-export interface ConverterState extends Amount, Lineup {
+export interface ConverterState extends Entry, Lineup {
   /** The removal that Undo would reverse. Its currency is never in the lineup. */
   removal: { code: CurrencyCode; position: number; followed?: CurrencyCode } | null;
 }
@@ -13,6 +14,7 @@ export const STARTER_STATE = {
   list: STARTER_LIST,
   amountText: DEFAULT_AMOUNT,
   isSelected: true,
+  sum: null,
   removal: null,
 };
 

@@ -3,7 +3,7 @@ import type { CurrencyCode } from '../model/catalogue';
 export const MAX_WHOLE_DIGITS = 12;
 
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type AmountKey = Digit | 'decimal' | 'backspace' | 'clear';
+export type AmountKey = Digit | '000' | 'decimal' | 'backspace' | 'clear';
 export type Limit = 'wholeDigits' | 'decimals' | 'secondDecimalSign';
 
 export interface Amount {
@@ -16,11 +16,11 @@ export interface Amount {
 /** The limit that a key met, and the number that it was typed into. */
 export interface Refusal {
   limit: Limit;
-  subject: CurrencyCode | 'rate';
+  subject: CurrencyCode | 'rate' | 'factor';
   decimals: number;
 }
 
-export type KeyResult = { refusal: Refusal } | { takeBack: () => void };
+export type KeyResult<Why = Refusal> = { refusal: Why } | { takeBack: () => void };
 
 type Edit = { text: string } | { limit: Limit };
 
@@ -34,11 +34,14 @@ export function editAmount(amount: Amount, key: AmountKey, decimals: number): Ed
     if (decimals === 0) return { limit: 'decimals' };
     return fraction === undefined ? { text: `${whole || '0'}.` } : { limit: 'secondDecimalSign' };
   }
+  // Three zeros go in together or not at all.
   if (fraction !== undefined) {
-    return fraction.length < decimals ? { text: text + key } : { limit: 'decimals' };
+    return fraction.length + key.length <= decimals ? { text: text + key } : { limit: 'decimals' };
   }
-  if (whole.length >= MAX_WHOLE_DIGITS) return { limit: 'wholeDigits' };
-  return { text: whole === '0' ? key : whole + key };
+  const digits = (whole + key).replace(/^0+(?=\d)/, '');
+  return digits.length > MAX_WHOLE_DIGITS ? { limit: 'wholeDigits' } : { text: digits };
 }
+
+export const wholeDigitsOf = (text: string) => text.replace(/\..*/, '').length;
 
 export const isAboveZero = (text: string) => /[1-9]/.test(text);

@@ -6,7 +6,7 @@ const TEXT_ON = {
   muted: ['ground', 'surface', 'accent-soft'],
   warning: ['ground', 'warning-soft'],
   success: ['success-soft'],
-  'accent-ink': ['ground', 'surface', 'accent-soft', 'pressed', 'raised'],
+  'accent-ink': ['ground', 'surface', 'accent-soft', 'pressed', 'raised', 'quiet'],
   'on-accent': ['accent', 'accent-selected'],
   'on-danger': ['danger'],
   'on-accent-muted': ['accent'],

@@ -26,7 +26,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'keyExtractor'> {
  * A FlashList that is read in the order shown. Its cells are known by position: given keys that
  * move, FlashList can leave a spare cell lying on a row as its double.
  */
-export function List<Item>(props: ListProps<Item>) {
+export function List<Item>({ onCommitLayoutEffect, ...props }: ListProps<Item>) {
   const id = useId();
   // The rows in view are painted before those that wait beyond the edges are drawn.
   const [drawDistance, setDrawDistance] = useState(0);
@@ -39,7 +39,10 @@ export function List<Item>(props: ListProps<Item>) {
       showsVerticalScrollIndicator={process.env.EXPO_OS !== 'web'}
       drawDistance={drawDistance}
       overrideProps={FIRST_DRAW}
-      onCommitLayoutEffect={() => keepReadingOrder(id)}
+      onCommitLayoutEffect={() => {
+        keepReadingOrder(id);
+        onCommitLayoutEffect?.();
+      }}
       {...props}
     />
   );

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { Platform, Text } from 'react-native';
 import { FONT_LINE_HEIGHT, NUMBER_LINE_HEIGHT } from '../../consts/typography';
 import { TONES, type Tone } from '../AppText';
 
 interface NumberTextProps {
-  children: string;
+  children: ReactNode;
   /** In points, with the text scale already in it. */
   fontSize: number;
   /** The size whose line it keeps as it shrinks, so that typing moves nothing around it. */

@@ -3,15 +3,17 @@ import { useIsFocused } from 'expo-router';
 import { useLayoutEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH } from '../../consts/layout';
 import { guardKeysToo } from '../../lib/strayTouch';
 
 interface ScreenProps extends PropsWithChildren {
   /** A sheet that the system presents already sits below the status bar. */
   isSystemSheet?: boolean;
+  maxWidth?: number;
 }
 
 /** The ground and the centred column. Each screen keeps clear of the bottom inset itself. */
-export function Screen({ isSystemSheet, children }: ScreenProps) {
+export function Screen({ isSystemSheet, maxWidth = COLUMN_WIDTH, children }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   // Hidden from a browser's Tab key and screen readers, but still laid out.
   const isCovered = !useIsFocused();
@@ -20,7 +22,9 @@ export function Screen({ isSystemSheet, children }: ScreenProps) {
     <View
       className={clsx('flex-1 items-center bg-ground', isCovered && 'web:invisible')}
       style={{ paddingTop: isSystemSheet ? 0 : top, paddingLeft: left, paddingRight: right }}>
-      <View className="w-full max-w-column flex-1">{children}</View>
+      <View className="w-full flex-1" style={{ maxWidth }}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -18,9 +18,9 @@ interface TitleBarProps {
 
 export function TitleBar({ title, note, action, onBack = backToConverter }: TitleBarProps) {
   const { t, isRtl } = useWords();
-  const { isCompact } = useWindowLayout();
+  const { density } = useWindowLayout();
   return (
-    <View className={clsx('flex-row items-center px-2', isCompact ? 'py-0.5' : 'py-2')}>
+    <View className={clsx('flex-row items-center px-2', density === 'regular' ? 'py-2' : 'py-0.5')}>
       <IconButton
         testID="back"
         icon={isRtl ? 'chevron-forward' : 'chevron-back'}

@@ -6,6 +6,7 @@ import { SECOND } from '../../consts/time';
 import { easeOut } from '../../lib/motion';
 import { admitTouch, guardArea } from '../../lib/strayTouch';
 import { endToast, useToast, type ToastMessage } from '../../lib/toasts';
+import { useWindowLayout } from '../../lib/windowLayout';
 import { Icon } from '../Icon';
 import { PinnedText } from '../PinnedText';
 
@@ -56,14 +57,18 @@ function Toast({ message }: { message: ToastMessage }) {
   );
 }
 
-/** Shows the message at the foot of its parent, while its screen is in front. */
+/**
+ * Shows the message while its screen is in front: at the foot of its parent, or over the header in
+ * a window that leaves no room there.
+ */
 export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }) {
   const isInFront = useIsFocused();
   const message = useToast((state) => (isInFront ? state.message : null));
+  const place = useWindowLayout().density === 'tight' ? { top: 0 } : { bottom: 8 + bottomInset };
   if (!message) return null;
   return (
     // It has been spoken already.
-    <View aria-hidden className="absolute inset-x-4" style={{ bottom: 8 + bottomInset }}>
+    <View aria-hidden className="absolute inset-x-4" style={place}>
       <Toast message={message} />
     </View>
   );

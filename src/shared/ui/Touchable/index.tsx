@@ -32,10 +32,13 @@ export function Touchable({ onPress, onPressIn, isRepeatable, ...props }: Toucha
   function release(event: GestureResponderEvent) {
     const [start, spot] = [landing.current, spotOf(event)];
     landing.current = null;
-    if (start && spot) {
+    if (spot) {
+      // A browser sends a tap's click, with no landing, to whatever that tap has uncovered.
+      const isMeant = start
+        ? !start.isStray && distanceBetween(start.spot, spot) <= TAP_SLOP
+        : admitTouch(spot);
       // Its default is what a link does in a browser.
-      if (start.isStray || distanceBetween(start.spot, spot) > TAP_SLOP)
-        return event.preventDefault();
+      if (!isMeant) return event.preventDefault();
       if (!isRepeatable) guardArea(fingertipAt(spot));
     }
     onPress?.(event);

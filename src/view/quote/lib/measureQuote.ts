@@ -9,8 +9,8 @@ const DENSITIES = {
 export const FIELD_BORDER = 2;
 
 /** Three rows, each of a wide field and a narrow one. No key changes any of these measures. */
-export function measureQuote({ isCompact, isCrowded, listWidth, pinnedScale }: WindowLayout) {
-  const { margin, gap, leastHeight } = DENSITIES[isCompact ? 'compact' : 'regular'];
+export function measureQuote({ density, isCrowded, listWidth, pinnedScale }: WindowLayout) {
+  const { margin, gap, leastHeight } = DENSITIES[density === 'regular' ? 'regular' : 'compact'];
   const width = listWidth - 2 * margin;
   // Room for the fee's label, or for a flag, a code and a chevron.
   const narrow = Math.round(isCrowded ? 24 + 62 * pinnedScale : 72 + 40 * pinnedScale);

@@ -18,8 +18,9 @@ describe.each([
   [844, 'en-QA'],
   [568, 'en-QA'],
   [568, 'ar-QA'],
+  [280, 'en-QA'],
 ])('in a window %d points tall, in %s', (height, languageTag) => {
-  test.each(['/', '/add', '/settings', '/quote'])(
+  test.each(['/', '/add', '/base', '/settings', '/quote'])(
     "every target on %s is at least 44 of the phone's points",
     async (path) => {
       phone.languageTag = languageTag;

@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { selectAmount } from '~/entity/converter';
+import { selectAfterAbsence } from '~/entity/converter';
 import { followNumberStyle } from '~/entity/preferences';
 import { loadLastReturn, loadSnapshot } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
@@ -43,7 +43,7 @@ function startServices() {
   return [
     followReduceMotion(),
     followNumberStyle(),
-    onAbsence(selectAmount),
+    onAbsence(selectAfterAbsence),
     followStorage(),
     reportStorageTrouble(),
     startAutoRefresh(),

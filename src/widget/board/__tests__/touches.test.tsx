@@ -17,6 +17,7 @@ import {
 } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
 import {
+  land,
   landOnHandle,
   landOnKey,
   landOnRow,
@@ -40,9 +41,9 @@ describe('a touch that does nothing', () => {
     ['a short swipe', landOnRow, -40, 0],
     ['a scroll', landOnRow, -5, -120],
     ['a tap on the handle', landOnHandle, 0, 0],
-  ])('%s', async (_, land, across, down) => {
+  ])('%s', async (_, landOn, across, down) => {
     await launch();
-    const finger = await land('EUR');
+    const finger = await landOn('EUR');
     await finger.moveBy(across, down);
     await wait(SECOND);
     await finger.release();
@@ -126,6 +127,21 @@ describe('a drag', () => {
       expect([stored('list'), scrolls]).toEqual([undefined, 2]);
     }
   );
+
+  test('is a scroll from below the last handle', async () => {
+    await launch({ list: ['QAR', 'AED'] });
+    const finger = await land('rows', WINDOW.width - 22, 200);
+    await finger.moveBy(0, 120);
+    expect(scrolls).toBe(1);
+  });
+
+  test('keeps its resting row while another finger tries to scroll', async () => {
+    await launch();
+    await landOnHandle('AED');
+    await wait(600);
+    await (await landOnRow('USD')).moveBy(0, -100);
+    expect(liftedRow()).toHaveTextContent(/AED/);
+  });
 
   test('goes on when another finger brushes a row', async () => {
     await launch();

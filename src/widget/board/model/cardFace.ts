@@ -1,10 +1,14 @@
 import memoizeOne from 'memoize-one';
-import { currencyName } from '~/entity/currency';
+import { currencyName, wholeDigitsOf } from '~/entity/currency';
 import type { Language } from '~/shared/i18n';
 import type { WindowLayout } from '~/shared/lib/windowLayout';
 import { fitCard } from '../lib/fitCard';
+import { leastAmountSize } from '../lib/fitRow';
 import { showAmount } from './shownNumbers';
 import type { Conversion } from './useConversion';
+
+/** Up to this many digits the card's lines are the largest. Beyond it, the rows stay readable. */
+const EVERYDAY_DIGITS = 7;
 
 /** What the card shows and how large, worked out once for all who ask. */
 export const cardFaceOf = memoizeOne(
@@ -14,6 +18,9 @@ export const cardFaceOf = memoizeOne(
     const homeAmount = homeCode === baseCode ? null : showAmount(homeCode, conversion);
     const homeLine = homeAmount && `= ${homeAmount} ${homeCode}`;
     const name = currencyName(baseCode, language);
-    return { amount, homeAmount, name, ...fitCard({ name, amount, homeLine }, layout) };
+    const fit = fitCard({ name, amount, homeLine }, layout);
+    const isLong = wholeDigitsOf(conversion.amountText) > EVERYDAY_DIGITS;
+    const largestRowSize = Math.max(fit.homeSize, isLong ? leastAmountSize(layout) : 0);
+    return { amount, homeAmount, name, largestRowSize, ...fit };
   }
 );

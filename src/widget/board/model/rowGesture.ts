@@ -23,6 +23,7 @@ export interface RowFinger extends Spot {
   /** It has rested on the handle until the row lifted, so any move drags. */
   hasLifted?: boolean;
   stroke: Stroke;
+  strokeStartedAt: number;
 }
 
 /** `across` counts towards a row's start, which is the way that removes it. */
@@ -42,6 +43,8 @@ function ownTouch({ changedTouches }: GestureTouchEvent, finger: RowFinger | nul
 interface RowGestureSetting {
   finger: SharedValue<RowFinger | null>;
   travel: SharedValue<number>;
+  /** How far down the window the last row ends. */
+  rowsEnd: SharedValue<number>;
   width: number;
   isRtl: boolean;
 }
@@ -52,19 +55,22 @@ interface RowGestureSetting {
  */
 export function rowGesture(responses: RowResponses, setting: RowGestureSetting) {
   const { land, move, release, cancel } = responses;
-  const { finger, travel, width, isRtl } = setting;
+  const { finger, travel, rowsEnd, width, isRtl } = setting;
   const towardsStart = isRtl ? 1 : -1;
   const handleWidth = ROW_WIDTHS.handle;
 
   return Gesture.Manual()
     .onTouchesDown(({ changedTouches, numberOfTouches, pointerType }, gesture) => {
       const [touch] = changedTouches;
+      const isFirst = numberOfTouches === changedTouches.length;
+      // A second finger must not scroll the list from under a handle that the first is holding.
+      if (!isFirst && !CLAIMS_HANDLE_ON_LANDING && finger.get()?.isOnHandle) gesture.activate();
       // Enter presses the row that has the focus, which may not be the one at this point.
-      if (!touch || numberOfTouches > changedTouches.length || pointerType === KEYBOARD_POINTER)
-        return;
+      if (!touch || !isFirst || pointerType === KEYBOARD_POINTER) return;
       const spot = { x: touch.absoluteX, y: touch.absoluteY };
-      const isOnHandle = (isRtl ? touch.x : width - touch.x) <= handleWidth;
-      finger.set({ ...spot, id: touch.id, isOnHandle, stroke: 'resting' });
+      const isOnHandle =
+        (isRtl ? touch.x : width - touch.x) <= handleWidth && touch.y <= rowsEnd.get();
+      finger.set({ ...spot, id: touch.id, isOnHandle, stroke: 'resting', strokeStartedAt: 0 });
       travel.set(0);
       if (isOnHandle && CLAIMS_HANDLE_ON_LANDING) gesture.activate();
       scheduleOnRN(land, { spot, y: touch.y, isOnHandle });
@@ -81,15 +87,17 @@ export function rowGesture(responses: RowResponses, setting: RowGestureSetting) 
       if (stroke === 'swipe') travel.set(towardsStart * Math.max(across, 0));
       if (stroke === 'drag') travel.set(down);
       if (stroke === start.stroke) return;
-      finger.set({ ...start, stroke });
+      finger.set({ ...start, stroke, strokeStartedAt: Date.now() });
       const isClaimed = start.isOnHandle && CLAIMS_HANDLE_ON_LANDING;
       if (stroke !== 'stray' && !isClaimed) gesture.activate();
       scheduleOnRN(move, stroke);
     })
     .onTouchesUp((event, gesture) => {
-      if (ownTouch(event, finger.get())) {
+      const start = finger.get();
+      if (start && ownTouch(event, start)) {
         finger.set(null);
-        scheduleOnRN(release);
+        // As they are now: by the time that the other thread hears, a new touch may have begun.
+        scheduleOnRN(release, travel.get(), Date.now() - start.strokeStartedAt);
       }
       if (event.numberOfTouches === 0) gesture.fail();
     })

@@ -52,11 +52,10 @@ function rowUnder(landing: Landing, list: RowList): Touched | null {
 export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
   let touched: Touched | null = null;
   let holding: ReturnType<typeof setTimeout> | undefined;
-  let liftedAt = 0;
-  let endReorder: ((isDropped: boolean) => void) | null = null;
+  let endReorder: ReturnType<typeof startReorder> | null = null;
 
-  function putDown(isDropped = false) {
-    endReorder?.(isDropped);
+  function putDown(droppedAfter?: number) {
+    endReorder?.(droppedAfter);
     endReorder = null;
     useTouchedRow.setState({ lift: null });
   }
@@ -77,7 +76,6 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
     const windowHeight = list.getWindowSize().height;
     const lifted = { kind, code, from: position, to: position, top, height, windowHeight, travel };
     useTouchedRow.setState({ lift: lifted });
-    liftedAt = Date.now();
     if (kind === 'swipe') return;
     endReorder = startReorder(lifted, list);
     hapticTick();
@@ -101,9 +99,8 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
     onSwap(code);
   }
 
-  function endSwipe(code: CurrencyCode) {
-    const distance = Math.abs(travel.get());
-    if (distance + Math.min(COAST / (Date.now() - liftedAt), 1) * distance > REMOVE_DISTANCE) {
+  function endSwipe(code: CurrencyCode, distance: number, duration: number) {
+    if (distance + Math.min(COAST / duration, 1) * distance > REMOVE_DISTANCE) {
       void removeRow(code);
       return putDown();
     }
@@ -137,10 +134,10 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
       else takeRow();
     },
 
-    release() {
+    release(travelled: number, duration: number) {
       const [row, lifted] = [takeRow(), useTouchedRow.getState().lift];
-      if (lifted?.kind === 'swipe') endSwipe(lifted.code);
-      else if (lifted) putDown(true);
+      if (lifted?.kind === 'swipe') endSwipe(lifted.code, Math.abs(travelled), duration);
+      else if (lifted) putDown(travelled);
       else if (row && !row.isOnHandle) tap(row);
     },
   };

@@ -39,10 +39,11 @@ export function startReorder(lift: Lift, list: RowList) {
     frame = requestAnimationFrame(follow);
   });
 
-  return function endReorder(isDropped: boolean) {
+  /** Without a distance, the row goes back to where it was. */
+  return function endReorder(droppedAfter?: number) {
     cancelAnimationFrame(frame);
-    if (!isDropped) return;
-    aim(travel.get());
+    if (droppedAfter === undefined) return;
+    aim(droppedAfter);
     if (to !== from) void moveCurrency(code, to);
   };
 }

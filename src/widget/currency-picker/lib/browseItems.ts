@@ -5,7 +5,7 @@ export type Heading = Region | 'own' | 'taken';
 
 type Item = Heading | CurrencyCode;
 
-const section = (heading: Heading, codes: CurrencyCode[]): Item[] =>
+const section = (heading: Heading, codes: readonly CurrencyCode[]): Item[] =>
   codes.length > 0 ? [heading, ...codes] : [];
 
 /** All 60: the user's own in their order, the rest by region and name, and the taken last. */
@@ -20,7 +20,7 @@ export function browseItems(
     );
   const isUnlisted = (code: CurrencyCode) => !own.includes(code) && !taken.includes(code);
   return [
-    ...section('own', [...new Set(own)]),
+    ...section('own', own),
     ...(Object.keys(REGIONS) as Region[]).flatMap((region) =>
       section(region, byName(REGIONS[region]).filter(isUnlisted))
     ),

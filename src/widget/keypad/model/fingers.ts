@@ -1,10 +1,8 @@
 import { Dimensions } from 'react-native';
 import type { TouchData } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
-import type { AmountKey } from '~/entity/currency';
 import { admitTouch, countLandings, distanceBetween, type Spot } from '~/shared/lib/strayTouch';
-import { actsOnRelease, keyAt, type Grid } from '../lib/keyGrid';
-import { pressKey, type OnKey } from './pressKey';
+import { actsOnRelease, keyAt, type Grid, type KeyName } from '../lib/keyGrid';
 
 /** Thumbs roll as they type, so a key allows more travel than a tap does. */
 const SLIP_DISTANCE = 24;
@@ -15,7 +13,7 @@ const SWIPE_START = 6;
 
 interface Finger {
   id: number;
-  key: AmountKey;
+  key: KeyName;
   landedAt: Spot;
   landing: number;
   takeBack?: () => void;
@@ -41,11 +39,12 @@ function isSwipeFromEdge({ landedAt, landing }: Finger, lastSpot: Spot) {
 interface Keys {
   grid: Grid;
   hasDecimals: boolean;
-  onKey: OnKey;
+  /** Returns what takes the key back. */
+  press: (key: KeyName) => Finger['takeBack'];
 }
 
 /** What the keypad does as each finger lands, moves, is released or is taken by the system. */
-export function followFingers(fingers: Fingers, { grid, hasDecimals, onKey }: Keys) {
+export function followFingers(fingers: Fingers, { grid, hasDecimals, press }: Keys) {
   function remove(isRemoved: (finger: Finger) => boolean) {
     const removed = fingers.getState().filter(isRemoved);
     if (removed.length > 0)
@@ -54,7 +53,7 @@ export function followFingers(fingers: Fingers, { grid, hasDecimals, onKey }: Ke
   }
 
   function finish(isFinished: (finger: Finger) => boolean) {
-    for (const { key } of remove(isFinished)) if (actsOnRelease(key)) pressKey(key, onKey);
+    for (const { key } of remove(isFinished)) if (actsOnRelease(key)) press(key);
   }
 
   function land(touch: TouchData) {
@@ -64,7 +63,7 @@ export function followFingers(fingers: Fingers, { grid, hasDecimals, onKey }: Ke
     if (!key || (key === 'decimal' && !hasDecimals) || !admitTouch(landedAt, 'key')) return;
     // Keys count in the order that they landed, so one that waits for its release acts now.
     finish((finger) => actsOnRelease(finger.key));
-    const takeBack = actsOnRelease(key) ? undefined : pressKey(key, onKey);
+    const takeBack = actsOnRelease(key) ? undefined : press(key);
     const finger = { id: touch.id, key, landedAt, landing: countLandings(), takeBack };
     fingers.setState((all) => [...all, finger], true);
   }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import type { AmountKey } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { keyForKeystroke } from '../lib/keyForKeystroke';
+import type { KeyName } from '../lib/keyGrid';
 
-export function usePhysicalKeys(press: (key: AmountKey) => void, isInFront: boolean) {
+export function usePhysicalKeys(press: (key: KeyName) => void, isInFront: boolean) {
   useEffect(() => {
     if (!isInFront) return;
     function onKeyDown(event: KeyboardEvent) {

@@ -1,21 +1,28 @@
-import { typeKey, useConverter } from '~/entity/converter';
-import { CURRENCIES, formatAmount, speakAmount, type AmountKey } from '~/entity/currency';
-import { useNumberStyle } from '~/entity/preferences';
-import { getWords } from '~/shared/i18n';
+import { numberTyped, typeKey, useConverter, type SumKey } from '~/entity/converter';
+import type { AmountKey } from '~/entity/currency';
 import { announce } from '~/shared/lib/screenReader';
+import { useWindowLayout } from '~/shared/lib/windowLayout';
 import { Keypad } from '~/widget/keypad';
+import { stripPlace } from '../../lib/stripPlace';
+import { speakEntry } from '../../model/sumWords';
+import { SumStrip } from '../SumStrip';
 
-function typeAndSpeak(key: AmountKey) {
+function typeAndSpeak(key: AmountKey | SumKey) {
   const result = typeKey(key);
-  if ('refusal' in result) return result;
-  const { amountText, baseCode } = useConverter.getState();
-  const amount = formatAmount(amountText, useNumberStyle.getState());
   // The next key has to be able to cut this short.
-  announce(speakAmount(amount, baseCode, getWords().language), 'default');
+  if ('takeBack' in result) announce(speakEntry(useConverter.getState()), 'default');
   return result;
 }
 
 export function ConverterKeypad() {
-  const hasDecimals = useConverter(({ baseCode }) => CURRENCIES[baseCode].decimals > 0);
-  return <Keypad onKey={typeAndSpeak} hasDecimals={hasDecimals} />;
+  const hasDecimals = useConverter(({ sum, baseCode }) => numberTyped(sum, baseCode).decimals > 0);
+  const hasStrip = stripPlace(useWindowLayout()) === 'keypad';
+  return (
+    <Keypad
+      onKey={typeAndSpeak}
+      onSumKey={typeAndSpeak}
+      hasDecimals={hasDecimals}
+      strip={hasStrip && <SumStrip />}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import { useWords } from '~/shared/i18n';
-import { AppText, Screen } from '~/shared/ui';
+import { AppText } from '~/shared/ui';
 import { Board } from '~/widget/board';
-import { WithKeypad } from '~/widget/keypad';
+import { KeypadScreen } from '~/widget/keypad';
 import { PullToRefresh, RatesCredit } from '~/widget/refresh';
 import { ConverterHeader } from '../ConverterHeader';
 import { ConverterKeypad } from '../ConverterKeypad';
@@ -9,14 +9,12 @@ import { ConverterKeypad } from '../ConverterKeypad';
 export function ConverterPage() {
   const { t } = useWords();
   return (
-    <Screen>
+    <KeypadScreen keypad={<ConverterKeypad />}>
       <AppText role="heading" className="hidden web:sr-only web:flex">
         {t('app.title')}
       </AppText>
-      <WithKeypad keypad={<ConverterKeypad />}>
-        <ConverterHeader />
-        <Board refreshControl={<PullToRefresh />} foot={<RatesCredit />} />
-      </WithKeypad>
-    </Screen>
+      <ConverterHeader />
+      <Board refreshControl={<PullToRefresh />} foot={<RatesCredit />} />
+    </KeypadScreen>
   );
 }

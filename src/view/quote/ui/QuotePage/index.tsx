@@ -1,10 +1,10 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { swapSides } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { IconButton, Screen, TitleBar, ToastHost } from '~/shared/ui';
-import { WithKeypad } from '~/widget/keypad';
+import { IconButton, TitleBar, ToastHost } from '~/shared/ui';
+import { KeypadScreen } from '~/widget/keypad';
 import { StaleWarning } from '~/widget/refresh';
 import { measureQuote } from '../../lib/measureQuote';
 import { useKeepInView } from '../../model/useKeepInView';
@@ -18,27 +18,23 @@ export function QuotePage() {
   const { margin, gap, rowHeight } = measureQuote(useWindowLayout());
   const { scrollProps, onAnswerLayout } = useKeepInView(rowHeight + gap);
   return (
-    <Screen>
-      <WithKeypad keypad={<QuoteKeypad />}>
-        <TitleBar
-          title={t('quote.title')}
-          note={<StaleWarning />}
-          action={
-            <IconButton
-              testID="quote-swap"
-              icon="swap-vertical"
-              label={t('quote.swap')}
-              onPress={() => swapSides(getRates())}
-            />
-          }
-        />
-        <View className="flex-1">
-          <ScrollView {...scrollProps} contentContainerStyle={{ paddingHorizontal: margin }}>
-            <QuoteBody onAnswerLayout={onAnswerLayout} />
-          </ScrollView>
-          <ToastHost />
-        </View>
-      </WithKeypad>
-    </Screen>
+    <KeypadScreen keypad={<QuoteKeypad />}>
+      <TitleBar
+        title={t('quote.title')}
+        note={<StaleWarning />}
+        action={
+          <IconButton
+            testID="quote-swap"
+            icon="swap-vertical"
+            label={t('quote.swap')}
+            onPress={() => swapSides(getRates())}
+          />
+        }
+      />
+      <ScrollView {...scrollProps} contentContainerStyle={{ paddingHorizontal: margin }}>
+        <QuoteBody onAnswerLayout={onAnswerLayout} />
+      </ScrollView>
+      <ToastHost />
+    </KeypadScreen>
   );
 }

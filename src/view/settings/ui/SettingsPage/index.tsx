@@ -11,7 +11,7 @@ import { HapticsSwitch } from '../HapticsSwitch';
 import { ResetButton } from '../ResetButton';
 import { Segments } from '../Segments';
 
-const GESTURES = ['tap', 'hold', 'swipe', 'drag', 'pull'] as const;
+const GESTURES = ['tap', 'base', 'sums', 'hold', 'swipe', 'drag', 'pull'] as const;
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (

@@ -13,11 +13,11 @@ import { AppTheme } from '../AppTheme';
 export function AppShell() {
   const isReady = useLaunch();
   const { width, height } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
+  const { left, right, top, bottom } = useSafeAreaInsets();
   const textScale = useTextScale();
   const layout = useMemo(
-    () => layoutFor(width - left - right, height, textScale),
-    [width, left, right, height, textScale]
+    () => layoutFor(width - left - right, height - top - bottom, textScale),
+    [width, left, right, height, top, bottom, textScale]
   );
 
   if (!isReady) return null;

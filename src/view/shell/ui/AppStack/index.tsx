@@ -15,6 +15,7 @@ export function AppStack() {
     <Stack screenOptions={{ headerShown: false, animation, contentStyle }}>
       <Stack.Screen name="index" />
       <Stack.Screen name="add" options={MODAL} />
+      <Stack.Screen name="base" options={MODAL} />
       <Stack.Screen name="settings" options={CARD} />
       {/* From iOS 26 a swipe anywhere goes back, which a thumb rolling on a key could start. */}
       <Stack.Screen name="quote/index" options={{ ...CARD, fullScreenGestureEnabled: false }} />

@@ -1,31 +1,53 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useConverter } from '~/entity/converter';
+import { currencyName } from '~/entity/currency';
+import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { Touchable } from '~/shared/ui';
 import { measureCard } from '../../lib/fitCard';
 import type { AnimatedViewStyle } from '../../model/boardMotion';
+import { AmountButton } from '../AmountButton';
 import { CardAmounts } from '../CardAmounts';
 import { CardName } from '../CardName';
-import { CardTargets } from '../CardTargets';
 
+const FILL = { position: 'absolute', inset: 0 } as const;
+
+/** Its two buttons stay put while its face rises, so the rows that it passes keep their touches. */
 export function BaseCard({ fade, rise }: Record<'fade' | 'rise', AnimatedViewStyle>) {
-  const { margin, padding, gapAbove, gapBelow, height } = measureCard(useWindowLayout());
+  const { t, language } = useWords();
+  const code = useConverter((state) => state.baseCode);
+  const { margin, padding, gapAbove, gapBelow, height, radius } = measureCard(useWindowLayout());
   return (
     <View
-      className="z-10"
-      style={{ marginHorizontal: margin, marginTop: gapAbove, marginBottom: gapBelow }}>
-      <CardTargets>
-        {/* It takes no touches, so the rows that it passes over keep theirs. */}
+      testID="card"
+      className="z-10 select-none flex-row"
+      style={{
+        height,
+        marginHorizontal: margin,
+        paddingHorizontal: padding,
+        marginTop: gapAbove,
+        marginBottom: gapBelow,
+      }}>
+      <Animated.View pointerEvents="none" style={[FILL, rise]}>
+        <View className="flex-1 bg-accent" style={{ borderRadius: radius }} />
+      </Animated.View>
+      <Touchable
+        testID="open-base"
+        aria-label={[t('base.title'), currencyName(code, language), code].join(t('app.comma'))}
+        className="justify-center rounded active:opacity-70"
+        style={{ height }}
+        onPress={() => router.navigate('/base')}>
         <Animated.View pointerEvents="none" style={rise}>
-          <View
-            className="select-none flex-row items-center rounded-lg bg-accent"
-            style={{ height, paddingHorizontal: padding }}>
-            <CardName />
-            <Animated.View style={fade}>
-              <CardAmounts />
-            </Animated.View>
-          </View>
+          <CardName />
         </Animated.View>
-      </CardTargets>
+      </Touchable>
+      <AmountButton style={{ height }}>
+        <Animated.View pointerEvents="none" style={[rise, fade]}>
+          <CardAmounts />
+        </Animated.View>
+      </AmountButton>
     </View>
   );
 }

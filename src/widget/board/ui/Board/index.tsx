@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { FlashListProps } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
@@ -32,7 +34,8 @@ export function Board({ refreshControl, foot }: BoardProps) {
   const length = useConverter((state) => state.list.length);
   const positions = useMemo(() => Array.from({ length }, (_, position) => position), [length]);
   const listRef = useRef<RowList>(null);
-  const cardHeight = measureCard(useWindowLayout()).height;
+  const layout = useWindowLayout();
+  const cardHeight = measureCard(layout).height;
   const fade = useNumberFade();
   const { rise, riseFrom } = useCardRise();
   useFollowConversion(listRef);
@@ -47,6 +50,12 @@ export function Board({ refreshControl, foot }: BoardProps) {
     [cardHeight, riseFrom]
   );
 
+  const rowsEnd = useSharedValue(Infinity);
+  function noteRowsEnd() {
+    const last = listRef.current && placeOf(length - 1, listRef.current);
+    rowsEnd.set(last ? last.top + last.height : 0);
+  }
+
   const renderRow = useCallback(
     ({ item }: { item: number }) => <CurrencyRow position={item} fade={fade} onSwap={swap} />,
     [fade, swap]
@@ -57,7 +66,7 @@ export function Board({ refreshControl, foot }: BoardProps) {
       <BaseCard fade={fade} rise={rise} />
       <View className="flex-1 overflow-hidden">
         {EDGE}
-        <TouchWindow listRef={listRef} onSwap={swap}>
+        <TouchWindow listRef={listRef} rowsEnd={rowsEnd} onSwap={swap}>
           <List
             ref={listRef}
             testID="list"
@@ -69,16 +78,22 @@ export function Board({ refreshControl, foot }: BoardProps) {
             ListFooterComponent={foot}
             refreshControl={refreshControl}
             scrollEventThrottle={1}
-            onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y)}
+            onScroll={({ nativeEvent }) => {
+              noteScroll(nativeEvent.contentOffset.y);
+              noteRowsEnd();
+            }}
+            onCommitLayoutEffect={noteRowsEnd}
           />
         </TouchWindow>
         <LiftedRow />
-        <View pointerEvents="box-none" className="absolute inset-0">
-          <View pointerEvents="box-none" className="flex-1">
-            <ToastHost />
-          </View>
-          <UndoBar />
+      </View>
+      <View
+        pointerEvents="box-none"
+        className={clsx('absolute inset-0 z-20', layout.density === 'tight' && 'flex-col-reverse')}>
+        <View pointerEvents="box-none" className="flex-1">
+          <ToastHost />
         </View>
+        <UndoBar />
       </View>
     </>
   );

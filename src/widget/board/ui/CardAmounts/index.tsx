@@ -18,7 +18,10 @@ export function CardAmounts() {
     <>
       <View
         testID="selection"
-        className={clsx('self-end rounded px-2', isSelected ? 'bg-accent-selected' : 'bg-accent')}>
+        className={clsx(
+          'self-end rounded-sm px-2',
+          isSelected ? 'bg-accent-selected' : 'bg-accent'
+        )}>
         <NumberText testID="base-amount" tone="on-accent" fontSize={amountSize}>
           {amount}
         </NumberText>

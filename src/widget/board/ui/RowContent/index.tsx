@@ -3,11 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
-import { useWords } from '~/shared/i18n';
+import { FONT_SIZES } from '~/shared/consts/typography';
+import { useWords, type Language } from '~/shared/i18n';
 import { useWindowLayout, type WindowLayout } from '~/shared/lib/windowLayout';
 import { AppText, Flag, Icon, NumberText } from '~/shared/ui';
-import { fitRowAmount, fitUnitLine, rowsHaveFlags } from '../../lib/fitRow';
+import { fitRowAmount, fitUnitLine, hasOwnUnitLine, rowsHaveFlags } from '../../lib/fitRow';
 import type { AnimatedViewStyle } from '../../model/boardMotion';
+import { cardFaceOf } from '../../model/cardFace';
 import { showAmount, showUnitRate } from '../../model/shownNumbers';
 import { useConversion, useFromConversion } from '../../model/useConversion';
 
@@ -15,7 +17,7 @@ import { useConversion, useFromConversion } from '../../model/useConversion';
 export const rowClassName = (layout: WindowLayout) =>
   clsx(
     'ms-row-margin flex-row flex-wrap content-center items-center justify-between border-b border-line pe-row-handle web:cursor-pointer web:touch-pan-y web:-outline-offset-2',
-    layout.isCompact ? 'min-h-13 py-0.5' : 'min-h-[60px] py-2',
+    layout.density === 'regular' ? 'min-h-[60px] py-2' : 'min-h-13 pb-1 pt-0.5',
     rowsHaveFlags(layout) && 'ps-row-flag'
   );
 
@@ -23,21 +25,24 @@ interface NumberProps {
   code: CurrencyCode;
   position?: number;
   layout: WindowLayout;
+  language: Language;
   side: 'left' | 'right';
   testID?: string;
 }
 
 /** The one part of a row that a key redraws. */
-function Amount({ code, position, layout, ...props }: NumberProps) {
-  const text = showAmount(code, useConversion(position)) ?? '—';
+function Amount({ code, position, layout, language, ...props }: NumberProps) {
+  const conversion = useConversion(position);
+  const text = showAmount(code, conversion) ?? '—';
+  const { largestRowSize } = cardFaceOf(conversion, layout, language);
   return (
-    <NumberText {...fitRowAmount(text, layout)} {...props}>
+    <NumberText {...fitRowAmount(text, largestRowSize, layout)} {...props}>
       {text}
     </NumberText>
   );
 }
 
-function UnitLine({ code, position, layout, ...props }: NumberProps) {
+function UnitLine({ code, position, layout, language, ...props }: NumberProps) {
   const { t } = useWords();
   const pricing = useFromConversion(
     ({ baseCode, rates, style }) => ({ baseCode, rates, style }),
@@ -62,14 +67,14 @@ function UnitLine({ code, position, layout, ...props }: NumberProps) {
       tone="muted"
       isStrong={false}
       className="grow"
-      {...fitUnitLine(text, layout)}
+      {...fitUnitLine(text, currencyName(code, language), layout)}
       {...props}>
       {text}
     </NumberText>
   );
 }
 
-const HANDLE_ICON = <Icon name="reorder-two-outline" size="medium" tone="outline" />;
+const HANDLE_ICON = <Icon name="reorder-three-outline" size="medium" tone="outline" />;
 
 interface RowContentProps {
   code: CurrencyCode;
@@ -82,18 +87,23 @@ export const RowContent = memo(function RowContent({ code, position, fade }: Row
   const { language, isRtl } = useWords();
   const layout = useWindowLayout();
   const idOf = (part: string) => (position === undefined ? undefined : `${part}-${code}`);
-  const number = { code, position, layout, side: isRtl ? 'left' : 'right' } as const;
+  const number = { code, position, layout, language, side: isRtl ? 'left' : 'right' } as const;
+  const isStacked = hasOwnUnitLine(layout);
   const amount = <Amount testID={idOf('amount')} {...number} />;
   return (
     <>
-      <AppText isStrong>{code}</AppText>
+      <NumberText fontSize={FONT_SIZES.body * layout.textScale}>{code}</NumberText>
       {fade ? <Animated.View style={fade}>{amount}</Animated.View> : amount}
       <>
         {rowsHaveFlags(layout) && (
-          <Flag emoji={CURRENCIES[code].flag} className="absolute start-0 top-1/2 -mt-[18px]" />
+          <Flag emoji={CURRENCIES[code].flag} className="absolute start-0" />
         )}
-        <View className="w-full flex-row flex-wrap items-center gap-x-2">
-          <AppText size="caption" tone="muted" className="shrink">
+        <View className={clsx('w-full', !isStacked && 'flex-row items-center gap-x-2')}>
+          <AppText
+            size="caption"
+            tone="muted"
+            numberOfLines={isStacked ? undefined : 1}
+            className="shrink">
             {currencyName(code, language)}
           </AppText>
           <UnitLine testID={idOf('unit')} {...number} />

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, type PropsWithChildren, type RefObject } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { onPresenceChange } from '~/shared/lib/appState';
@@ -13,11 +13,12 @@ import { rowResponses } from '../../model/rowResponses';
 
 interface TouchWindowProps extends PropsWithChildren {
   listRef: RefObject<RowList | null>;
+  rowsEnd: SharedValue<number>;
   onSwap: (code: CurrencyCode) => void;
 }
 
 /** The window that the list scrolls in, which takes the touches on its rows. */
-export function TouchWindow({ listRef, onSwap, children }: TouchWindowProps) {
+export function TouchWindow({ listRef, rowsEnd, onSwap, children }: TouchWindowProps) {
   const width = useWindowLayout().listWidth;
   const { isRtl } = useWords();
   const finger = useSharedValue<RowFinger | null>(null);
@@ -27,8 +28,8 @@ export function TouchWindow({ listRef, onSwap, children }: TouchWindowProps) {
     [listRef, finger, travel, onSwap]
   );
   const gesture = useMemo(
-    () => rowGesture(responses, { finger, travel, width, isRtl }),
-    [responses, finger, travel, width, isRtl]
+    () => rowGesture(responses, { finger, travel, rowsEnd, width, isRtl }),
+    [responses, finger, travel, rowsEnd, width, isRtl]
   );
 
   useEffect(() => {

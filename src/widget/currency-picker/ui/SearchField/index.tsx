@@ -27,7 +27,7 @@ export function SearchField({ onSearch, onEscape }: SearchFieldProps) {
         selectionColor={palette['accent-ink']}
         // Unlike a text's, a field's left and right are never mirrored.
         className={clsx(
-          'min-h-13 rounded border border-outline pe-4 ps-11 font-regular text-body leading-arabic text-ink focus:border-accent-ink',
+          'min-h-13 rounded border border-outline pe-4 ps-11 font-regular text-body leading-arabic text-ink focus:border-accent-ink web:!text-ink',
           isRtl ? 'text-right' : 'text-left'
         )}
         autoCapitalize="none"

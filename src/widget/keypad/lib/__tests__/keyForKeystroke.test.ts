@@ -11,6 +11,7 @@ test.each([
   ['de-DE', '.', 'Period', null],
   ['de-DE', '.', 'NumpadDecimal', 'decimal'],
   ['fr-FR', '.', 'Period', 'decimal'],
+  ['en-QA', '*', 'NumpadMultiply', 'times'],
   ['en-QA', 'F1', 'F1', null],
   ['en-QA', ' ', 'Space', null],
 ])('in %s, "%s" on %s is %s', (languageTag, key, code, expected) => {

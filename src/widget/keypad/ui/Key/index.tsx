@@ -1,15 +1,16 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { AmountKey } from '~/entity/currency';
+import { isSumKey } from '~/entity/converter';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import type { Translate } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/screenReader';
 import { Icon, NumberText } from '~/shared/ui';
-import { actsOnRelease, frameOf, type Grid } from '../../lib/keyGrid';
+import { actsOnRelease, frameOf, type Grid, type KeyName } from '../../lib/keyGrid';
+import { SIGNS } from '../../lib/signs';
 
 interface KeyProps {
-  name: AmountKey;
+  name: KeyName;
   grid: Grid;
   decimalSign: string;
   t: Translate;
@@ -17,7 +18,7 @@ interface KeyProps {
   /** A covered screen's keys leave their test ids to the keys in front. */
   isInFront: boolean;
   /** A screen reader's or a keyboard's press. Fingers are the keypad's. */
-  onPress: (key: AmountKey) => void;
+  onPress: (key: KeyName) => void;
 }
 
 /** As on calculators in both languages. */
@@ -25,15 +26,19 @@ const CLEAR_SIGN = 'C';
 
 function faceOf({ name, grid, decimalSign }: KeyProps) {
   if (name === 'backspace') return <Icon name="backspace-outline" tone="accent-ink" />;
-  if (name === 'clear') {
+  if (name === 'clear' || isSumKey(name)) {
     return (
-      <NumberText fontSize={FONT_SIZES.title * grid.textScale} tone="accent-ink">
-        {CLEAR_SIGN}
+      <NumberText
+        fontSize={FONT_SIZES[name === 'clear' ? 'title' : 'large'] * grid.textScale}
+        tone="accent-ink"
+        isStrong={name === 'clear'}>
+        {name === 'clear' ? CLEAR_SIGN : SIGNS[name]}
       </NumberText>
     );
   }
+  const size = name === '000' ? FONT_SIZES.title : FONT_SIZES.large;
   return (
-    <NumberText fontSize={FONT_SIZES.large * grid.textScale} isStrong={false}>
+    <NumberText fontSize={size * grid.textScale} isStrong={false}>
       {name === 'decimal' ? decimalSign : name}
     </NumberText>
   );
@@ -41,7 +46,12 @@ function faceOf({ name, grid, decimalSign }: KeyProps) {
 
 function labelOf({ name, decimalSign, t }: KeyProps) {
   if (name === 'decimal') return t(decimalSign === ',' ? 'key.comma' : 'key.point');
-  return actsOnRelease(name) ? t(`key.${name}`) : name;
+  return name === '000' || actsOnRelease(name) || isSumKey(name) ? t(`key.${name}`) : name;
+}
+
+function fillOf(name: KeyName) {
+  if (isSumKey(name)) return 'bg-quiet';
+  return actsOnRelease(name) ? 'bg-accent-soft' : 'bg-raised';
 }
 
 export const Key = memo(function Key(props: KeyProps) {
@@ -54,7 +64,7 @@ export const Key = memo(function Key(props: KeyProps) {
       {...buttonProps(() => !isDisabled && onPress(name))}
       className={clsx(
         'absolute items-center justify-center rounded web:cursor-pointer',
-        actsOnRelease(name) ? 'bg-accent-soft' : 'bg-raised',
+        fillOf(name),
         isDisabled && 'opacity-40'
       )}
       style={frameOf(name, grid)}>

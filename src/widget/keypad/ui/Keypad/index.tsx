@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isSumKey, type SumKey } from '~/entity/converter';
 import type { AmountKey } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
-import { KEYS, measureGrid } from '../../lib/keyGrid';
+import { measureGrid, type KeyName } from '../../lib/keyGrid';
 import { createFingers, followFingers } from '../../model/fingers';
 import { keyGesture } from '../../model/keyGesture';
 import { pressKey, type OnKey } from '../../model/pressKey';
@@ -16,36 +17,48 @@ import { Key } from '../Key';
 import { PressedKeys } from '../PressedKeys';
 
 interface KeypadProps {
-  onKey: OnKey;
+  onKey: OnKey<AmountKey>;
+  /** Given this, it has the signs too. */
+  onSumKey?: OnKey<SumKey>;
   hasDecimals: boolean;
+  /** What lies on top of the keys. */
+  strip?: ReactNode;
 }
 
-export function Keypad({ onKey, hasDecimals }: KeypadProps) {
+export function Keypad({ onKey, onSumKey, hasDecimals, strip }: KeypadProps) {
   const { t } = useWords();
   const decimalSign = useNumberStyle((style) => style.decimalSeparator);
   const layout = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
   const isInFront = useIsFocused();
-  const grid = useMemo(() => measureGrid(layout), [layout]);
+  const grid = useMemo(() => measureGrid(layout, Boolean(onSumKey)), [layout, onSumKey]);
   const [fingers] = useState(createFingers);
-  const gesture = useMemo(
-    () => keyGesture(followFingers(fingers, { grid, hasDecimals, onKey })),
-    [fingers, grid, hasDecimals, onKey]
+  const press = useCallback(
+    (key: KeyName) => (isSumKey(key) ? onSumKey && pressKey(key, onSumKey) : pressKey(key, onKey)),
+    [onKey, onSumKey]
   );
-  const press = useCallback((key: AmountKey) => void pressKey(key, onKey), [onKey]);
+  const gesture = useMemo(
+    () => keyGesture(followFingers(fingers, { grid, hasDecimals, press })),
+    [fingers, grid, hasDecimals, press]
+  );
   usePhysicalKeys(press, isInFront);
 
   return (
     <View
       testID={isInFront ? 'keypad' : undefined}
       className="self-end rounded-t-lg bg-surface"
-      style={{ padding: grid.margin, paddingBottom: Math.max(bottom, grid.margin) }}>
+      style={{
+        width: layout.keypadWidth,
+        padding: grid.margin,
+        paddingBottom: Math.max(bottom, grid.margin),
+      }}>
+      {strip}
       <GestureDetector gesture={gesture} enableContextMenu={false}>
         <View
           testID="keys"
           collapsable={false}
           style={{ width: grid.width, height: grid.height, direction: 'ltr' }}>
-          {KEYS.map((name) => (
+          {grid.keys.map((name) => (
             <Key
               key={name}
               name={name}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { LEAST_TARGET } from '~/shared/consts/layout';
 import { FONT_SIZES, LINE_HEIGHTS } from '~/shared/consts/typography';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/windowLayout';
@@ -21,11 +22,12 @@ export function FreshnessLabel({ width }: { width: number }) {
   const { isStale, headline, detail } = useFreshnessWords();
   const { icon, tone } = LOOKS[isStale ? 'stale' : 'fresh'];
   const isPulling = useIsPulling();
-  const { pinnedScale } = useWindowLayout();
-  const scale = Math.min(pinnedScale, width / LINE_WIDTH);
+  const { pinnedScale, density } = useWindowLayout();
+  const twoLines = (FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHTS[language];
+  // In a tight window the header is no taller than its buttons. Each line rounds up by a point.
+  const heightLimit = density === 'tight' ? (LEAST_TARGET - 2) / twoLines : Infinity;
+  const scale = Math.min(pinnedScale, width / LINE_WIDTH, heightLimit);
   const hasIcon = width >= ICON_WIDTH + LINE_WIDTH * scale;
-  const twoLines =
-    Math.ceil((FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHTS[language] * scale) + 1;
   return (
     <Touchable
       aria-label={detail ? `${headline}. ${detail}` : headline}
@@ -33,7 +35,10 @@ export function FreshnessLabel({ width }: { width: number }) {
       className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       onPress={pull}>
       {hasIcon && <Icon name={isPulling ? 'hourglass-outline' : icon} size="small" tone={tone} />}
-      <View testID="freshness" className="flex-1 justify-center" style={{ minHeight: twoLines }}>
+      <View
+        testID="freshness"
+        className="flex-1 justify-center"
+        style={{ minHeight: Math.ceil(twoLines * scale) + 1 }}>
         <PinnedText size="note" scale={scale} tone={tone} isStrong={isStale}>
           {headline}
         </PinnedText>

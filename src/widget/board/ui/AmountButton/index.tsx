@@ -1,4 +1,4 @@
-import { type PropsWithChildren } from 'react';
+import type { ViewProps } from 'react-native';
 import { selectAmount, useConverter } from '~/entity/converter';
 import { usePreferences } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
@@ -9,8 +9,8 @@ import { cardLabel } from '../../model/spokenLabels';
 import { usePaintedConversion } from '../../model/useConversion';
 import { ActionsButton } from '../ActionsButton';
 
-/** What the card does for a finger and says to a screen reader. It stays put while the card rises. */
-export function CardTargets({ children }: PropsWithChildren) {
+/** What the card's amounts do for a finger, and say to a screen reader. */
+export function AmountButton({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   const baseCode = useConverter((state) => state.baseCode);
   const homeCode = usePreferences((state) => state.home);
   const painted = usePaintedConversion();
@@ -21,7 +21,8 @@ export function CardTargets({ children }: PropsWithChildren) {
         testID="base"
         aria-label={painted ? cardLabel(painted) : undefined}
         {...actionProps(actions)}
-        className="rounded-lg active:opacity-90"
+        className="flex-1 justify-center rounded active:opacity-80"
+        style={style}
         isRepeatable
         onPress={selectAmount}
         onLongPress={() => copyAmount(baseCode)}>

@@ -1,0 +1,1 @@
+export { ConvertFromPage } from './ui/ConvertFromPage';
