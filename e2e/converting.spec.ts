@@ -15,7 +15,9 @@ test('check 1: a fresh install offline opens on QAR 100 and built-in rates', asy
   await expect(app.id('base-amount')).toHaveText('100');
   expect(await app.firstRows(7)).toBe('AED SAR KWD BHD OMR USD EUR');
   await expect(app.id('amount-KWD')).toHaveText(convert('100', 'QAR', 'KWD', seed.rates));
-  await expect(app.id('freshness')).toContainText(say('Built-in rates from', 'أسعار مضمّنة،'));
+  await expect(app.id('freshness')).toContainText(
+    say('Built-in rates from', 'أسعار محفوظة مسبقًا،')
+  );
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await app.type('364');
   await expect(app.id('amount-USD')).toHaveText('100.00');

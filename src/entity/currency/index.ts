@@ -12,6 +12,7 @@ export {
   type Refusal,
 } from './lib/editAmount';
 export { currencyName, formatAmount, formatForClipboard, speakAmount } from './lib/format';
+export { nearSpellings } from './lib/nearSpellings';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
 export { searchCurrencies } from './lib/search';
 export {

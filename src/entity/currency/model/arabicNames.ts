@@ -11,5 +11,8 @@ export const ARABIC_NAMES: Record<CurrencyCode, string> = {
   KES: 'شلن كيني',
   THB: 'بات تايلاندي',
   GEL: 'لاري جورجي',
+  MVR: 'روفية مالديفية',
+  AZN: 'مانات أذربيجاني',
+  ETB: 'بر إثيوبي',
   BAM: 'مارك بوسني',
 };

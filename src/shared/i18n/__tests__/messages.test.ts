@@ -21,6 +21,11 @@ test("Arabic's many and other differ in days", () => {
   ]);
 });
 
+test('no Arabic message uses a wording that misleads, or that reads as a translation', () => {
+  const wordings = /المحلية|الوسطي|مضمّنة|عرض الصرافة|العرض عليك|^النظام$|المقبض/;
+  expect(Object.values(ar).filter((message) => wordings.test(message))).toEqual([]);
+});
+
 test('each Arabic message takes the values that its English does', () => {
   const valuesIn = (message) =>
     [...message.matchAll(/{{(\w+)}}/g)]

@@ -4,7 +4,8 @@ import { getAnimatedStyle, makeMutable } from 'react-native-reanimated';
 import { CURRENCY_CODES, isCurrencyCode } from '~/entity/currency';
 import { byId, launch, press, rows, search, STARTER_ROWS } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
-import { browseItems } from '~/widget/currency-picker/lib/browseItems';
+import { spoken } from '~/test-utils/phone';
+import { browseItems } from '~/widget/currency-picker/lib/pickerItems';
 
 test('a tapped result joins the end of the list and closes the modal', async () => {
   await launch();
@@ -22,6 +23,7 @@ test('the base and listed currencies are checked and cannot be tapped', async ()
   await search('riyal');
   expect(byId('option-QAR')).toBeDisabled();
   expect(byId('option-SAR')).toHaveAccessibleName('Saudi riyal, SAR, Already on your list');
+  expect(byId('option-SAR')).toHaveTextContent(/SAR · Already on your list/);
   expect(byId('option-YER')).toBeEnabled();
 });
 
@@ -40,10 +42,21 @@ test('all 60 are there to browse, with those already listed last', () => {
   expect(items.slice(-4)).toEqual(['taken', 'INR', 'QAR', 'AED']);
 });
 
-test('a search with no result says so', async () => {
+test('a search with no result says that the app carries 60, and suggests no other country', async () => {
   await launch({}, '/add');
-  await search('(.*');
-  expect(screen.getByText('No currency matches')).toBeOnTheScreen();
+  await search('Syria');
+  expect(byId('options')).toHaveTextContent(
+    'No currency matchesThe app carries 60 currencies, and this may not be one of them.'
+  );
+});
+
+test('a near spelling is offered and spoken, and can be added', async () => {
+  await launch({}, '/add');
+  await search('Phillippines');
+  expect(byId('options')).toHaveTextContent(/^No currency matches.*Did you mean.*Philippine peso/);
+  expect(spoken()).toEqual(['No currency matches. Did you mean Philippine peso']);
+  await press('option-PHP');
+  expect(rows()).toBe(`${STARTER_ROWS} PHP`);
 });
 
 test('the sixtieth currency can be added', async () => {

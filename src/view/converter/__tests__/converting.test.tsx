@@ -21,7 +21,7 @@ testInBothLanguages(
     expect(rows()).toBe(STARTER_ROWS);
     expect(byId('amount-EUR')).toHaveTextContent(convert('100', 'QAR', 'EUR', SEED.rates));
     expect(byId('freshness')).toHaveTextContent(
-      say(/Built-in rates from \d+ \w+ 20\d\d/, /أسعار مضمّنة، \d+ [ء-ي]+ 20\d\d/)
+      say(/Built-in rates from \d+ \w+ 20\d\d/, /أسعار محفوظة مسبقًا، \d+ [ء-ي]+ 20\d\d/)
     );
     expect(isSpinning()).toBe(false);
     expect(standIn.calls).toBe(0);

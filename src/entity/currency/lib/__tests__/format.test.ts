@@ -1,4 +1,4 @@
-import { formatAmount, formatForClipboard, speakAmount } from '../format';
+import { currencyName, formatAmount, formatForClipboard, speakAmount } from '../format';
 import { numberStyleOf } from '../numberStyle';
 
 const styleOf = (languageTag) => numberStyleOf({ languageTag });
@@ -65,6 +65,14 @@ test.each([
   ['en-QA', '', '0'],
 ])('%s copies %s as %s', (languageTag, amount, expected) => {
   expect(formatForClipboard(amount, styleOf(languageTag))).toBe(expected);
+});
+
+test("CLDR's misspelt Arabic names are corrected", () => {
+  expect(['MVR', 'AZN', 'ETB'].map((code) => currencyName(code, 'ar'))).toEqual([
+    'روفية مالديفية',
+    'مانات أذربيجاني',
+    'بر إثيوبي',
+  ]);
 });
 
 test('one unit is not spoken as a plural', () => {

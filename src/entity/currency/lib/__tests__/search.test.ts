@@ -1,6 +1,8 @@
 import { runInNewContext } from 'node:vm';
 import { CURRENCIES, CURRENCY_CODES } from '../../model/catalogue';
+import { PLACES } from '../../model/everydayTerms';
 import { currencyName } from '../format';
+import { nearSpellings } from '../nearSpellings';
 import { searchCurrencies } from '../search';
 
 // Node's own copy of the countries' names, which the app's file does not come from.
@@ -73,6 +75,51 @@ test.each(
 )('"%s" finds %s first', (query, code) => {
   expect(searchCurrencies(query)[0]).toBe(code);
 });
+
+test.each([
+  ['india?', 'INR'],
+  ['"india"', 'INR'],
+  ['«الهند»؟', 'INR'],
+  ['C$', 'CAD'],
+  ['دولة الكويت', 'KWD'],
+  ['جمهورية مصر العربية', 'EGP'],
+  ['جمهورية مصر الع', 'EGP'],
+  ['سلطنة عمان', 'OMR'],
+  ['Hashemite Kingdom of Jordan', 'JOD'],
+  ["People's Republic of China", 'CNY'],
+  ['United Kingdom', 'GBP'],
+  ['الشارقة', 'AED'],
+  ['مانيلا', 'PHP'],
+])('with its marks or its title, "%s" finds %s first', (query, code) => {
+  expect(searchCurrencies(query)[0]).toBe(code);
+});
+
+test('each well-known place finds its currency in both languages', () => {
+  const missed = Object.entries(PLACES).flatMap(([code, places]) =>
+    Object.entries(places)
+      .flat()
+      .filter((place) => searchCurrencies(place)[0] !== code)
+  );
+  expect(missed).toEqual([]);
+});
+
+test.each([
+  ['Phillippines', 'PHP'],
+  ['Kazakstan', 'KZT'],
+  ['Thai bath', 'THB'],
+  ['Kuwiat', 'KWD'],
+  ['الفيلبين', 'PHP'],
+  ['سيرلانكا', 'LKR'],
+  ['بنغلادش', 'BDT'],
+  ['كازخستان', 'KZT'],
+])('"%s" is a near spelling of %s alone', (query, code) => {
+  expect([searchCurrencies(query), nearSpellings(query)]).toEqual([[], [code]]);
+});
+
+test.each(['Syria', 'سوريا', 'Syrian Arab Republic', 'Libya', 'Peru', 'Ghana', '(.*', '$$$^'])(
+  '"%s" is none of the 60, and near none',
+  (query) => expect([searchCurrencies(query), nearSpellings(query)]).toEqual([[], []])
+);
 
 const missedBy = (queryFor) =>
   CURRENCY_CODES.filter((code) => searchCurrencies(queryFor(code))[0] !== code);

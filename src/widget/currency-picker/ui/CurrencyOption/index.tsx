@@ -34,7 +34,7 @@ export const CurrencyOption = memo(function CurrencyOption({
           {name}
         </AppText>
         <AppText size="note" tone="muted">
-          {code}
+          {isTaken ? `${code} · ${t('heading.taken')}` : code}
         </AppText>
       </View>
       {(isTaken || isCurrent) && <Icon name="checkmark" tone="accent-ink" />}

@@ -1,30 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isCurrencyCode, searchCurrencies, type CurrencyCode } from '~/entity/currency';
+import { currencyName, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/screenReader';
 import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
-import { browseItems, type Heading } from '../../lib/browseItems';
+import { browseItems, searchItems, type Item } from '../../lib/pickerItems';
 import { CurrencyOption } from '../CurrencyOption';
+import { NoMatch } from '../NoMatch';
 import { SearchField } from '../SearchField';
-
-function NoMatch() {
-  const { t } = useWords();
-  return (
-    <View className="gap-1 px-6 py-8">
-      <AppText isStrong align="center">
-        {t('picker.noMatch')}
-      </AppText>
-      <AppText size="note" tone="muted" align="center">
-        {t('picker.noMatchDetail')}
-      </AppText>
-    </View>
-  );
-}
-
-type Item = Heading | CurrencyCode;
 
 interface CurrencyPickerProps {
   title: string;
@@ -49,21 +33,23 @@ export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPic
   const { bottom } = useSafeAreaInsets();
 
   function search(query: string) {
-    const found = query.trim() === '' ? null : searchCurrencies(query);
-    if (found?.length === 0 && matches?.length !== 0) announce(t('picker.noMatch'));
+    const found = query.trim() === '' ? null : searchItems(query);
+    if (found?.[0] === 'noMatch' && String(found) !== String(matches)) {
+      const near = found.filter(isCurrencyCode).map((code) => currencyName(code, language));
+      const offer = near.length > 0 ? `. ${t('heading.near')} ${near.join(t('app.comma'))}` : '';
+      announce(t('picker.noMatch') + offer);
+    }
     setMatches(found);
     listRef.current?.scrollToTop();
   }
 
-  const renderItem = ({ item }: { item: Item }) =>
-    isCurrencyCode(item) ? (
-      <CurrencyOption
-        code={item}
-        isTaken={taken.includes(item)}
-        isCurrent={item === current}
-        onPick={onPick}
-      />
-    ) : (
+  function renderItem({ item }: { item: Item }) {
+    if (item === 'noMatch') return <NoMatch />;
+    if (isCurrencyCode(item)) {
+      const marks = { isTaken: taken.includes(item), isCurrent: item === current };
+      return <CurrencyOption code={item} onPick={onPick} {...marks} />;
+    }
+    return (
       <AppText
         role="heading"
         aria-level={2}
@@ -74,6 +60,7 @@ export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPic
         {t(`heading.${item}`)}
       </AppText>
     );
+  }
 
   return (
     <Screen isSystemSheet={process.env.EXPO_OS === 'ios'}>
@@ -86,7 +73,6 @@ export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPic
           data={matches ?? everyItem}
           renderItem={renderItem}
           getItemType={(item) => (isCurrencyCode(item) ? 'option' : 'heading')}
-          ListEmptyComponent={NoMatch}
           contentContainerStyle={{ paddingBottom: bottom }}
           keyboardShouldPersistTaps="handled"
           // A browser counts the scroll to the top as a drag, and would drop the field's focus.

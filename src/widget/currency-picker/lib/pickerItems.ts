@@ -1,12 +1,24 @@
-import { currencyName, REGIONS, type CurrencyCode, type Region } from '~/entity/currency';
+import {
+  currencyName,
+  nearSpellings,
+  REGIONS,
+  searchCurrencies,
+  type CurrencyCode,
+  type Region,
+} from '~/entity/currency';
 import type { Language } from '~/shared/i18n';
 
-export type Heading = Region | 'own' | 'taken';
+type Heading = Region | 'own' | 'taken' | 'near';
 
-type Item = Heading | CurrencyCode;
+export type Item = Heading | CurrencyCode | 'noMatch';
 
 const section = (heading: Heading, codes: readonly CurrencyCode[]): Item[] =>
   codes.length > 0 ? [heading, ...codes] : [];
+
+export function searchItems(query: string): Item[] {
+  const found = searchCurrencies(query);
+  return found.length > 0 ? found : ['noMatch', ...section('near', nearSpellings(query))];
+}
 
 /** All 60: the user's own in their order, the rest by region and name, and the taken last. */
 export function browseItems(
