@@ -12,7 +12,7 @@ function refusedLines(file, lines, rules) {
 }
 
 test('the linter refuses imports upward, sideways and around a door', () => {
-  const allowed = ['~/entity/currency', '~/shared/lib/storage', './seed'];
+  const allowed = ['~/entity/currency', '~/shared/lib/storage/records', './seed'];
   const refused = [
     '~/widget/board',
     '~/entity/converter',

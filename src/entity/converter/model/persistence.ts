@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 import { shallow } from 'zustand/shallow';
 import { CURRENCIES, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
-import { defineRecord } from '~/shared/lib/storage';
-import { noteTrouble, saveChange } from '~/shared/lib/storageTrouble';
+import { defineRecord } from '~/shared/lib/storage/records';
+import { noteTrouble, saveChange } from '~/shared/lib/storage/storageTrouble';
 import { DEFAULT_AMOUNT, isValidAmount } from '../lib/amount';
 import { promote } from '../lib/list';
 import { STARTER_STATE, useConverter, type ConverterState } from './useConverter';

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { numberStyleOf, type NumberStyle } from '~/entity/currency';
-import { onReturn } from '~/shared/lib/appState';
+import { onReturn } from '~/shared/lib/lifecycle/appState';
 
 const readNumberStyle = () => numberStyleOf(getLocales()[0]);
 

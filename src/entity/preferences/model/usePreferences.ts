@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { GCC_CODES, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { ACCENT_IDS, DEFAULT_ACCENT } from '~/shared/consts/palette';
 import { LANGUAGES, setLanguage } from '~/shared/i18n';
-import { defineRecord } from '~/shared/lib/storage';
-import { noteTrouble, saveChange } from '~/shared/lib/storageTrouble';
+import { defineRecord } from '~/shared/lib/storage/records';
+import { noteTrouble, saveChange } from '~/shared/lib/storage/storageTrouble';
 import { phoneLanguage } from '../lib/phoneLanguage';
 
 export const THEMES = ['system', 'light', 'dark'] as const;

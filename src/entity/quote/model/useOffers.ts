@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 import { create } from 'zustand';
 import { isCurrencyCode, type CurrencyCode } from '~/entity/currency';
-import { defineRecord } from '~/shared/lib/storage';
-import { saveChange } from '~/shared/lib/storageTrouble';
+import { defineRecord } from '~/shared/lib/storage/records';
+import { saveChange } from '~/shared/lib/storage/storageTrouble';
 import { isCurrent, type Offer } from '../lib/offers';
 
 const code = z.custom<CurrencyCode>(isCurrencyCode);

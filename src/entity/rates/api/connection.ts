@@ -4,7 +4,7 @@ import {
   refresh,
   type NetInfoState,
 } from '@react-native-community/netinfo';
-import { logFailure } from '~/shared/lib/log';
+import { logFailure } from '~/shared/lib/feedback/log';
 
 // Left on, NetInfo would probe a third-party host.
 configure({ reachabilityShouldRun: () => false });

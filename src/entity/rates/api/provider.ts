@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '~/shared/consts/time';
-import { isWithin } from '~/shared/lib/isWithin';
+import { isWithin } from '~/shared/lib/numbers/isWithin';
 
 export const RATES_URL =
   process.env.EXPO_PUBLIC_RATES_URL || 'https://open.er-api.com/v6/latest/USD';

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
-import { isWithin } from '~/shared/lib/isWithin';
+import { isWithin } from '~/shared/lib/numbers/isWithin';
 import type { RateSnapshot } from '../model/snapshot';
 
 /** Clocks are corrected by this much in everyday use. */

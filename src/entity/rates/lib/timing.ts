@@ -1,5 +1,5 @@
 import { DAY, MINUTE, SECOND } from '~/shared/consts/time';
-import { isWithin } from '~/shared/lib/isWithin';
+import { isWithin } from '~/shared/lib/numbers/isWithin';
 import { RATE_LIMIT_PAUSE } from '../api/provider';
 
 export const retryDelay = (retries: number) =>

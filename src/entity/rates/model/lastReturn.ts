@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { create } from 'zustand';
-import { defineRecord } from '~/shared/lib/storage';
+import { defineRecord } from '~/shared/lib/storage/records';
 
 const moment = z.number().nullable().catch(null);
 

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { defineRecord } from '~/shared/lib/storage';
+import { defineRecord } from '~/shared/lib/storage/records';
 import { goesBackInTime } from '../lib/judge';
 import { epochSecondsSchema, pickRates, type RateSnapshot } from './snapshot';
 import { useRates } from './useRates';

@@ -1,5 +1,5 @@
-import { isOnScreen } from '~/shared/lib/appState';
-import { logBug, logFailure } from '~/shared/lib/log';
+import { isOnScreen } from '~/shared/lib/lifecycle/appState';
+import { logBug, logFailure } from '~/shared/lib/feedback/log';
 import { fetchRates } from '../api/fetchRates';
 import { isLive } from '../api/provider';
 import { failureKind, RatesError, type RefreshFailure } from '../lib/failure';

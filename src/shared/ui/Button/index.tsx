@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { easeOut } from '../../lib/motion';
+import { easeOut } from '../../lib/access/motion';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useId, useState, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { afterPaint } from '../../lib/afterPaint';
+import { afterPaint } from '../../lib/lifecycle/afterPaint';
 import { keepReadingOrder } from './keepReadingOrder';
 
 // With it on, FlashList would scroll to follow a row that is swapped or moved.

@@ -1,6 +1,6 @@
 import { FONT_SIZES, LINE_HEIGHTS } from '../../consts/typography';
 import { useWords } from '../../i18n';
-import { useWindowLayout } from '../../lib/windowLayout';
+import { useWindowLayout } from '../../lib/layout/windowLayout';
 import { AppText, type AppTextProps } from '../AppText';
 
 interface PinnedTextProps extends AppTextProps {

@@ -4,7 +4,7 @@ import { useLayoutEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../../consts/layout';
-import { guardKeysToo } from '../../lib/strayTouch';
+import { guardKeysToo } from '../../lib/touch/strayTouch';
 
 interface ScreenProps extends PropsWithChildren {
   /** A sheet that the system presents already sits below the status bar. */

@@ -5,8 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useWords } from '../../i18n';
-import { easeOut, useReduceMotion } from '../../lib/motion';
-import { guardKeysToo, TAP_SLOP } from '../../lib/strayTouch';
+import { easeOut, useReduceMotion } from '../../lib/access/motion';
+import { guardKeysToo, TAP_SLOP } from '../../lib/touch/strayTouch';
 import { AppText } from '../AppText';
 import { ThemeScope } from '../ThemeScope';
 import { Touchable } from '../Touchable';

@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../i18n';
-import { backToConverter } from '../../lib/backToConverter';
-import { useWindowLayout } from '../../lib/windowLayout';
+import { backToConverter } from '../../lib/navigation/backToConverter';
+import { useWindowLayout } from '../../lib/layout/windowLayout';
 import { IconButton } from '../IconButton';
 import { PinnedText } from '../PinnedText';
 

@@ -3,10 +3,10 @@ import { useCallback, useEffect, useRef } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SECOND } from '../../consts/time';
-import { easeOut } from '../../lib/motion';
-import { admitTouch, guardArea } from '../../lib/strayTouch';
-import { endToast, useToast, type ToastMessage } from '../../lib/toasts';
-import { useWindowLayout } from '../../lib/windowLayout';
+import { easeOut } from '../../lib/access/motion';
+import { admitTouch, guardArea } from '../../lib/touch/strayTouch';
+import { endToast, useToast, type ToastMessage } from '../../lib/feedback/toasts';
+import { useWindowLayout } from '../../lib/layout/windowLayout';
 import { Icon } from '../Icon';
 import { PinnedText } from '../PinnedText';
 

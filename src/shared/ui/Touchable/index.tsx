@@ -8,7 +8,7 @@ import {
   guardArea,
   TAP_SLOP,
   type Spot,
-} from '../../lib/strayTouch';
+} from '../../lib/touch/strayTouch';
 
 /** A screen reader's or a keyboard's press has no place on the screen. */
 const spotOf = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>

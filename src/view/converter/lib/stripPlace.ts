@@ -1,4 +1,4 @@
-import type { WindowLayout } from '~/shared/lib/windowLayout';
+import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 
 /** In a window lower than this, the list has no room to give to a sum. */
 const LEAST_HEIGHT_FOR_STRIP = 350;

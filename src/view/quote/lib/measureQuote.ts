@@ -1,5 +1,5 @@
 import { FONT_LINE_HEIGHT, FONT_SIZES, NUMBER_LINE_HEIGHT } from '~/shared/consts/typography';
-import type { WindowLayout } from '~/shared/lib/windowLayout';
+import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 
 const DENSITIES = {
   regular: { margin: 16, gap: 8, leastHeight: 56 },

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 import { useQuote } from '~/entity/quote';
-import { clamp } from '~/shared/lib/clamp';
+import { clamp } from '~/shared/lib/numbers/clamp';
 
 const ROW_OF = { pay: 0, get: 1, rate: 2, fee: 2 };
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { announce } from '~/shared/lib/screenReader';
+import { announce } from '~/shared/lib/access/screenReader';
 
 /** Speaks the words whenever they change, in a way that the next key can cut short. */
 export function useSpokenChange(words: string) {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useConverter } from '~/entity/converter';
 import { changePreferences, usePreferences } from '~/entity/preferences';
 import { openQuote, selectField, useQuote, type Pair } from '~/entity/quote';
-import { onAbsence } from '~/shared/lib/onAbsence';
+import { onAbsence } from '~/shared/lib/lifecycle/onAbsence';
 
 function openOnLikelyScene() {
   const { home, quoteSource, quoteTarget } = usePreferences.getState();

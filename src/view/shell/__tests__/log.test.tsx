@@ -4,7 +4,7 @@ import { registerTaskAsync } from 'expo-background-fetch';
 import { BAD_ANSWERS } from '~/mocks/answers';
 import { snapshotAt, storageKey } from '~/mocks/records';
 import { HOUR, SECOND } from '~/shared/consts/time';
-import * as fonts from '~/shared/lib/loadFonts';
+import * as fonts from '~/shared/lib/fonts/loadFonts';
 import { byId, launch, pull, returnAfter, wait } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { type } from '~/test-utils/fingers';

@@ -2,9 +2,9 @@ import { loadConverter } from '~/entity/converter';
 import { loadPreferences } from '~/entity/preferences';
 import { loadOffers } from '~/entity/quote';
 import { loadSnapshot } from '~/entity/rates';
-import { onPresenceChange, onReturn } from '~/shared/lib/appState';
-import { retryFailedWrites } from '~/shared/lib/storage';
-import { onStoredElsewhere } from '~/shared/lib/storedElsewhere';
+import { onPresenceChange, onReturn } from '~/shared/lib/lifecycle/appState';
+import { retryFailedWrites } from '~/shared/lib/storage/records';
+import { onStoredElsewhere } from '~/shared/lib/storage/storedElsewhere';
 
 export const loadUsersRecords = () =>
   Promise.all([loadConverter(), loadPreferences(), loadOffers()]);

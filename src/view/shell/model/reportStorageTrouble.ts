@@ -1,6 +1,6 @@
 import { getWords } from '~/shared/i18n';
-import { storageTrouble } from '~/shared/lib/storageTrouble';
-import { showToast } from '~/shared/lib/toasts';
+import { storageTrouble } from '~/shared/lib/storage/storageTrouble';
+import { showToast } from '~/shared/lib/feedback/toasts';
 
 function report() {
   const { trouble } = storageTrouble.getState();

@@ -1,7 +1,7 @@
 import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
 import { defineTask } from 'expo-task-manager';
 import { HOUR, SECOND } from '~/shared/consts/time';
-import { logFailure } from '~/shared/lib/log';
+import { logFailure } from '~/shared/lib/feedback/log';
 import { refreshInBackground } from '../model/refreshInBackground';
 
 const TASK = 'refresh-rates';

@@ -1,6 +1,6 @@
 import { FONT_SIZES, NUMBER_LINE_HEIGHT } from '~/shared/consts/typography';
-import { fitNumber } from '~/shared/lib/fitNumber';
-import type { WindowLayout } from '~/shared/lib/windowLayout';
+import { fitNumber } from '~/shared/lib/layout/fitNumber';
+import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 
 // The inset keeps the selection clear of the card's top edge and corner.
 // prettier-ignore

@@ -1,7 +1,7 @@
 import { ROW_WIDTHS } from '~/shared/consts/layout';
 import { FONT_SIZES } from '~/shared/consts/typography';
-import { fitNumber } from '~/shared/lib/fitNumber';
-import type { WindowLayout } from '~/shared/lib/windowLayout';
+import { fitNumber } from '~/shared/lib/layout/fitNumber';
+import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 
 /** What the widest code takes at normal text size, with a gap. */
 const CODE_WIDTH = 48;

@@ -1,4 +1,4 @@
-import { clamp } from '~/shared/lib/clamp';
+import { clamp } from '~/shared/lib/numbers/clamp';
 
 const EDGE_ZONE = 56;
 const TOP_SPEED = 0.9;

@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
 import { useRates } from '~/entity/rates';
-import { easeOut, useReduceMotion } from '~/shared/lib/motion';
+import { easeOut, useReduceMotion } from '~/shared/lib/access/motion';
 
 const FADE = { from: 0.55, to: 1, duration: 120 };
 const SWAP_DURATION = 260;

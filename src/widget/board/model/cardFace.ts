@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 import { currencyName, wholeDigitsOf } from '~/entity/currency';
 import type { Language } from '~/shared/i18n';
-import type { WindowLayout } from '~/shared/lib/windowLayout';
+import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 import { fitCard } from '../lib/fitCard';
 import { leastAmountSize } from '../lib/fitRow';
 import { showAmount } from './shownNumbers';

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { isWithin } from '~/shared/lib/isWithin';
+import { isWithin } from '~/shared/lib/numbers/isWithin';
 
 const FEW_FRAMES = 100;
 

@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { create } from 'zustand';
 import type { CurrencyCode } from '~/entity/currency';
-import { afterPaint } from '~/shared/lib/afterPaint';
-import { moveFocusTo } from '~/shared/lib/screenReader';
+import { afterPaint } from '~/shared/lib/lifecycle/afterPaint';
+import { moveFocusTo } from '~/shared/lib/access/screenReader';
 
 /** The row that a screen reader has moved, until its focus has followed. */
 const useMovedRow = create<CurrencyCode | null>(() => null);

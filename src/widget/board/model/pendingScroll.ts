@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, type RefObject } from 'react';
 import { createStore } from 'zustand';
-import { useReduceMotion } from '~/shared/lib/motion';
+import { useReduceMotion } from '~/shared/lib/access/motion';
 import type { RowList } from './rowList';
 
 type End = 'top' | 'end';

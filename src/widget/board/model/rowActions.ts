@@ -10,10 +10,10 @@ import { currencyName, formatForClipboard, type CurrencyCode } from '~/entity/cu
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { getWords, type Translate } from '~/shared/i18n';
-import { clamp } from '~/shared/lib/clamp';
-import { copyAndTell } from '~/shared/lib/copyAndTell';
-import { announce, type SpokenAction } from '~/shared/lib/screenReader';
-import { showToast } from '~/shared/lib/toasts';
+import { clamp } from '~/shared/lib/numbers/clamp';
+import { copyAndTell } from '~/shared/lib/clipboard/copyAndTell';
+import { announce, type SpokenAction } from '~/shared/lib/access/screenReader';
+import { showToast } from '~/shared/lib/feedback/toasts';
 import { focusRow } from './followingFocus';
 
 const reportFailure = (title: string, detail?: string) =>

@@ -3,8 +3,8 @@ import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ROW_WIDTHS } from '~/shared/consts/layout';
-import { KEYBOARD_POINTER } from '~/shared/lib/screenReader';
-import { TAP_SLOP, type Spot } from '~/shared/lib/strayTouch';
+import { KEYBOARD_POINTER } from '~/shared/lib/access/screenReader';
+import { TAP_SLOP, type Spot } from '~/shared/lib/touch/strayTouch';
 import type { RowResponses } from './rowResponses';
 
 // Less than either platform's scroll slop, so a drag wins over the scroll and the pull.

@@ -1,6 +1,6 @@
 import { moveCurrency } from '~/entity/converter';
 import { hapticTick } from '~/entity/preferences';
-import { clamp } from '~/shared/lib/clamp';
+import { clamp } from '~/shared/lib/numbers/clamp';
 import { edgeScrollSpeed } from '../lib/reorder';
 import { positionNear, type RowList } from './rowList';
 import { useTouchedRow, type Lift } from './useTouchedRow';

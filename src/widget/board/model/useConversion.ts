@@ -4,7 +4,7 @@ import { shallow, useShallow } from 'zustand/shallow';
 import { useConverter } from '~/entity/converter';
 import { useNumberStyle, usePreferences } from '~/entity/preferences';
 import { getRates, useRates } from '~/entity/rates';
-import { afterPaint } from '~/shared/lib/afterPaint';
+import { afterPaint } from '~/shared/lib/lifecycle/afterPaint';
 import type { RowList } from './rowList';
 
 const SOURCES = [useConverter, usePreferences, useRates, useNumberStyle];

@@ -1,7 +1,12 @@
 import { Dimensions } from 'react-native';
 import type { TouchData } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
-import { admitTouch, countLandings, distanceBetween, type Spot } from '~/shared/lib/strayTouch';
+import {
+  admitTouch,
+  countLandings,
+  distanceBetween,
+  type Spot,
+} from '~/shared/lib/touch/strayTouch';
 import { actsOnRelease, keyAt, type Grid, type KeyName } from '../lib/keyGrid';
 
 /** Thumbs roll as they type, so a key allows more travel than a tap does. */

@@ -1,6 +1,6 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import { KEYBOARD_POINTER } from '~/shared/lib/screenReader';
+import { KEYBOARD_POINTER } from '~/shared/lib/access/screenReader';
 import type { followFingers } from './fingers';
 
 /**

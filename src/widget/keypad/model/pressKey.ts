@@ -1,7 +1,7 @@
 import type { SumRefusal } from '~/entity/converter';
 import type { KeyResult, Refusal } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
-import { showToast, withdrawToast } from '~/shared/lib/toasts';
+import { showToast, withdrawToast } from '~/shared/lib/feedback/toasts';
 import { groupingHint, limitOf } from './refusalWords';
 
 export type OnKey<Key> = (key: Key) => KeyResult<Refusal | SumRefusal>;

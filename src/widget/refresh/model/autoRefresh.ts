@@ -1,7 +1,7 @@
 import { getListedCodes, useConverter } from '~/entity/converter';
 import { usePreferences } from '~/entity/preferences';
 import { connectRefresh, onConnection, refreshOn, useRefresh } from '~/entity/rates';
-import { isOnScreen, onPresenceChange, onReturn } from '~/shared/lib/appState';
+import { isOnScreen, onPresenceChange, onReturn } from '~/shared/lib/lifecycle/appState';
 import { reportOutcome } from './reportOutcome';
 
 // At module scope, because the label can be tapped before the services have started.

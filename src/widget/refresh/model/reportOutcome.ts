@@ -1,7 +1,7 @@
 import type { RefreshFailure, RefreshReport } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
-import { announce } from '~/shared/lib/screenReader';
-import { showToast, withdrawToast, type ToastMessage } from '~/shared/lib/toasts';
+import { announce } from '~/shared/lib/access/screenReader';
+import { showToast, withdrawToast, type ToastMessage } from '~/shared/lib/feedback/toasts';
 
 function messageFor(failure: RefreshFailure): ToastMessage {
   const { t } = getWords();

@@ -10,7 +10,7 @@ import {
   useRefresh,
 } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
-import { isOnScreen, onPresenceChange } from '~/shared/lib/appState';
+import { isOnScreen, onPresenceChange } from '~/shared/lib/lifecycle/appState';
 
 /** The rates' freshness, kept true to the clock by a timer that runs only on screen. */
 function useFreshness() {

@@ -1,5 +1,5 @@
 import { useRef, useState, type TouchEvent } from 'react';
-import { clamp } from '~/shared/lib/clamp';
+import { clamp } from '~/shared/lib/numbers/clamp';
 import { pull } from './autoRefresh';
 
 const PULL_DISTANCE = 70;

@@ -1,8 +1,8 @@
 import { addCurrency, useConverter } from '~/entity/converter';
 import { currencyName, type CurrencyCode } from '~/entity/currency';
 import { getWords, useWords } from '~/shared/i18n';
-import { backToConverter } from '~/shared/lib/backToConverter';
-import { announce } from '~/shared/lib/screenReader';
+import { backToConverter } from '~/shared/lib/navigation/backToConverter';
+import { announce } from '~/shared/lib/access/screenReader';
 import { showListAt } from '~/widget/board';
 import { CurrencyPicker } from '~/widget/currency-picker';
 

@@ -1,7 +1,7 @@
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
-import { backToConverter } from '~/shared/lib/backToConverter';
+import { backToConverter } from '~/shared/lib/navigation/backToConverter';
 import { showListAt, swapRow } from '~/widget/board';
 import { CurrencyPicker, ownCurrencies } from '~/widget/currency-picker';
 

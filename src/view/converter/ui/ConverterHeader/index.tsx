@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
 import { LEAST_TARGET } from '~/shared/consts/layout';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { IconButton } from '~/shared/ui';
 import { FreshnessLabel } from '~/widget/refresh';
 import { stripPlace } from '../../lib/stripPlace';

@@ -1,7 +1,7 @@
 import { numberTyped, typeKey, useConverter, type SumKey } from '~/entity/converter';
 import type { AmountKey } from '~/entity/currency';
-import { announce } from '~/shared/lib/screenReader';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { announce } from '~/shared/lib/access/screenReader';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Keypad } from '~/widget/keypad';
 import { stripPlace } from '../../lib/stripPlace';
 import { speakEntry } from '../../model/sumWords';

@@ -5,7 +5,7 @@ import { formatAmount, type NumberStyle } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { NumberText, PinnedText } from '~/shared/ui';
 import { SIGNS } from '~/widget/keypad';
 

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
 import type { Side } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Flag, Icon, PinnedText, Touchable } from '~/shared/ui';
 import { measureQuote } from '../../lib/measureQuote';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { isAboveZero } from '~/entity/currency';
 import { removeOffer, type Offer, type Verdict } from '~/entity/quote';
 import { useWords, type Translate } from '~/shared/i18n';
-import { announce } from '~/shared/lib/screenReader';
+import { announce } from '~/shared/lib/access/screenReader';
 import { AppText, IconButton } from '~/shared/ui';
 import { rateLine, show } from '../../model/quoteWords';
 import { CheapestMark } from '../CheapestMark';

@@ -14,7 +14,7 @@ import {
 } from '~/entity/quote';
 import { useRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { measureQuote } from '../../lib/measureQuote';
 import { headlineOf, rateLine, speakQuote } from '../../model/quoteWords';
 import { useIsTypingRate } from '../../model/useIsTypingRate';

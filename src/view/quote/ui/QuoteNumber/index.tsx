@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { FONT_SIZES, type FontSize } from '~/shared/consts/typography';
-import { fitNumber } from '~/shared/lib/fitNumber';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { fitNumber } from '~/shared/lib/layout/fitNumber';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { NumberText, type Tone } from '~/shared/ui';
 
 interface QuoteNumberProps {

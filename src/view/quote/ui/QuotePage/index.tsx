@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { swapSides } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { IconButton, TitleBar, ToastHost } from '~/shared/ui';
 import { KeypadScreen } from '~/widget/keypad';
 import { StaleWarning } from '~/widget/refresh';

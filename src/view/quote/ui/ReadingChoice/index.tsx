@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { chooseReading, isSameReading, type Pair, type QuotePrice } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Choice } from '~/shared/ui';
 import { measureQuote } from '../../lib/measureQuote';
 import { rateLine } from '../../model/quoteWords';

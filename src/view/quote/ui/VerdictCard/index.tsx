@@ -5,7 +5,7 @@ import type { CurrencyCode } from '~/entity/currency';
 import { keepOffer, swapSides, type Pair, type Verdict } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { HoldArea, PinnedText, Touchable } from '~/shared/ui';
 import { measureQuote } from '../../lib/measureQuote';
 import { copyDigits } from '../../model/copyDigits';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { changePreferences, usePreferences } from '~/entity/preferences';
 import { ACCENT_IDS, ACCENTS } from '~/shared/consts/palette';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { AppText, Choice, Icon } from '~/shared/ui';
 
 export function AccentPicker() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { resetList } from '~/entity/converter';
 import { useWords } from '~/shared/i18n';
-import { showToast } from '~/shared/lib/toasts';
+import { showToast } from '~/shared/lib/feedback/toasts';
 import { AppText, Button, Sheet } from '~/shared/ui';
 import { showListAt } from '~/widget/board';
 

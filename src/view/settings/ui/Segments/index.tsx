@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { changePreferences, usePreferences, type Preferences } from '~/entity/preferences';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { AppText, Choice } from '~/shared/ui';
 
 interface SegmentsProps<Name extends keyof Preferences> {

@@ -1,7 +1,7 @@
 import { LocaleProvider } from 'expo-router';
 import { useInsertionEffect, type PropsWithChildren } from 'react';
 import { useWords } from '~/shared/i18n';
-import { markDocument } from '~/shared/lib/markDocument';
+import { markDocument } from '~/shared/lib/page/markDocument';
 
 /** Turns the system's transitions and back swipe, and a browser's page, with the app's language. */
 export function AppDirection({ children }: PropsWithChildren) {

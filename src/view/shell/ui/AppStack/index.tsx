@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useReduceMotion } from '~/shared/lib/motion';
+import { useReduceMotion } from '~/shared/lib/access/motion';
 import { usePalette } from '~/shared/ui';
 
 // A browser would otherwise collapse the converter under them, and its list would lose its place.

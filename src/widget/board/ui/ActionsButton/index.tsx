@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '~/entity/currency';
-import type { SpokenAction } from '~/shared/lib/screenReader';
+import type { SpokenAction } from '~/shared/lib/access/screenReader';
 
 export interface ActionsButtonProps {
   code: CurrencyCode;

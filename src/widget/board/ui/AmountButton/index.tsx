@@ -2,7 +2,7 @@ import type { ViewProps } from 'react-native';
 import { selectAmount, useConverter } from '~/entity/converter';
 import { usePreferences } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
-import { actionProps } from '~/shared/lib/screenReader';
+import { actionProps } from '~/shared/lib/access/screenReader';
 import { HoldArea, Touchable } from '~/shared/ui';
 import { cardActions, copyAmount } from '../../model/rowActions';
 import { cardLabel } from '../../model/spokenLabels';

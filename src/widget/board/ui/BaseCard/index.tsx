@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
 import { currencyName } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Touchable } from '~/shared/ui';
 import { measureCard } from '../../lib/fitCard';
 import type { AnimatedViewStyle } from '../../model/boardMotion';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { List, ToastHost } from '~/shared/ui';
 import { measureCard } from '../../lib/fitCard';
 import { useCardRise, useNumberFade } from '../../model/boardMotion';

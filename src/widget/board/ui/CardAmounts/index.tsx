@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useConverter } from '~/entity/converter';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { NumberText, PinnedText } from '~/shared/ui';
 import { cardFaceOf } from '../../model/cardFace';
 import { useConversion } from '../../model/useConversion';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { CURRENCIES } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Flag, Icon, PinnedText } from '~/shared/ui';
 import { measureCard } from '../../lib/fitCard';
 import { cardFaceOf } from '../../model/cardFace';

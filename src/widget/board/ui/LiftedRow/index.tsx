@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Icon } from '~/shared/ui';
 import { useTouchedRow, type Lift } from '../../model/useTouchedRow';
 import { rowClassName, RowContent } from '../RowContent';

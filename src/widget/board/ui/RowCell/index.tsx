@@ -1,5 +1,5 @@
 import Animated from 'react-native-reanimated';
-import { motionDuration } from '~/shared/lib/motion';
+import { motionDuration } from '~/shared/lib/access/motion';
 import { usePalette, type CellProps } from '~/shared/ui';
 import { sidestep } from '../../lib/reorder';
 import { useTouchedRow } from '../../model/useTouchedRow';

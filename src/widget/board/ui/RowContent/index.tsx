@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { CURRENCIES, currencyName, type CurrencyCode } from '~/entity/currency';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import { useWords, type Language } from '~/shared/i18n';
-import { useWindowLayout, type WindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout, type WindowLayout } from '~/shared/lib/layout/windowLayout';
 import { AppText, Flag, Icon, NumberText } from '~/shared/ui';
 import { fitRowAmount, fitUnitLine, hasOwnUnitLine, rowsHaveFlags } from '../../lib/fitRow';
 import type { AnimatedViewStyle } from '../../model/boardMotion';

@@ -4,7 +4,7 @@ import { forgetRemoval, useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
 import { useWords } from '~/shared/i18n';
-import { guardArea } from '~/shared/lib/strayTouch';
+import { guardArea } from '~/shared/lib/touch/strayTouch';
 import { PinnedText, Touchable } from '~/shared/ui';
 import { restoreRow } from '../../model/rowActions';
 

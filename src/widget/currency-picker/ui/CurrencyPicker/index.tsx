@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currencyName, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
-import { announce } from '~/shared/lib/screenReader';
+import { announce } from '~/shared/lib/access/screenReader';
 import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { browseItems, searchItems, type Item } from '../../lib/pickerItems';
 import { CurrencyOption } from '../CurrencyOption';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { isSumKey } from '~/entity/converter';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import type { Translate } from '~/shared/i18n';
-import { buttonProps } from '~/shared/lib/screenReader';
+import { buttonProps } from '~/shared/lib/access/screenReader';
 import { Icon, NumberText } from '~/shared/ui';
 import { actsOnRelease, frameOf, type Grid, type KeyName } from '../../lib/keyGrid';
 import { SIGNS } from '../../lib/signs';

@@ -7,7 +7,7 @@ import { isSumKey, type SumKey } from '~/entity/converter';
 import type { AmountKey } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { measureGrid, type KeyName } from '../../lib/keyGrid';
 import { createFingers, followFingers } from '../../model/fingers';
 import { keyGesture } from '../../model/keyGesture';

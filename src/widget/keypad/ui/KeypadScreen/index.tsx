@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Screen } from '~/shared/ui';
 
 /** A screen with a keypad pinned under its children, or beside them in a wide window. */

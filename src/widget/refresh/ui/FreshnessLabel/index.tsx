@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { LEAST_TARGET } from '~/shared/consts/layout';
 import { FONT_SIZES, LINE_HEIGHTS } from '~/shared/consts/typography';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/windowLayout';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Icon, PinnedText, Touchable } from '~/shared/ui';
 import { pull, useIsPulling } from '../../model/autoRefresh';
 import { useFreshnessWords } from '../../model/useFreshness';

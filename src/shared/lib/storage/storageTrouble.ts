@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { retryFailedWrites, type StorageTrouble } from './storage';
+import { retryFailedWrites, type StorageTrouble } from './records';
 
 /** What stands between the user's own records and storage. Each update is news for the user. */
 export const storageTrouble = createStore<{ trouble: StorageTrouble | null }>(() => ({

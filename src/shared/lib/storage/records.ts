@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod/v3';
 import { createStore } from 'zustand';
-import { logFailure } from './log';
+import { logFailure } from '../feedback/log';
 
 export type RecordName =
   'converter' | 'list' | 'preferences' | 'offers' | 'snapshot' | 'lastReturn';

@@ -1,6 +1,6 @@
-import { getWords } from '../i18n';
+import { getWords } from '../../i18n';
 import { copyText } from './copyText';
-import { showToast } from './toasts';
+import { showToast } from '../feedback/toasts';
 
 /** Copies an amount and says how that went. Resolves to whether it is on the clipboard. */
 export async function copyAndTell(amount: string) {

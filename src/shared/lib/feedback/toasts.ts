@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import type { IconName } from '../ui/Icon';
-import { announce } from './screenReader';
+import type { IconName } from '../../ui/Icon';
+import { announce } from '../access/screenReader';
 
 export interface ToastMessage {
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { MouseEvent } from 'react';
 import type { View } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
-import { SECOND } from '../consts/time';
+import { SECOND } from '../../consts/time';
 
 // React Native's announcement does nothing in a browser; this region in index.html speaks instead.
 const region = document.getElementById('announcements');

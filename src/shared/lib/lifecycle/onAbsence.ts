@@ -1,6 +1,6 @@
-import { MINUTE } from '../consts/time';
+import { MINUTE } from '../../consts/time';
 import { onPresenceChange } from './appState';
-import { isWithin } from './isWithin';
+import { isWithin } from '../numbers/isWithin';
 
 /** Calls back on a return after a minute or more, when the user has a new price in mind. */
 export function onAbsence(listener: () => void) {

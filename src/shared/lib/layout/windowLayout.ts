@@ -6,8 +6,8 @@ import {
   LEAST_HEIGHT,
   TIGHT_HEIGHT,
   WIDE_WIDTH,
-} from '../consts/layout';
-import { clamp } from './clamp';
+} from '../../consts/layout';
+import { clamp } from '../numbers/clamp';
 
 function densityOf(height: number, hasSideKeypad: boolean) {
   if (height < TIGHT_HEIGHT && !hasSideKeypad) return 'tight';

@@ -2,7 +2,7 @@ import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-a
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
-import { FONT_FAMILIES } from '../consts/typography';
+import { FONT_FAMILIES } from '../../consts/typography';
 
 /** A build has these built in (see app.json), which expo-font sees. Only Expo Go loads them. */
 export const loadFonts = (): Promise<unknown> =>

@@ -3,7 +3,7 @@ import arabicRegular from '@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-
 import arabicSemibold from '@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-arabic-600-normal.woff2';
 import regular from '@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-latin-400-normal.woff2';
 import semibold from '@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-latin-600-normal.woff2';
-import { FONT_FAMILIES } from '../consts/typography';
+import { FONT_FAMILIES } from '../../consts/typography';
 
 function declareFont(family: string, url: string, descriptors?: FontFaceDescriptors) {
   const font = new FontFace(family, `url("${url}")`, descriptors);

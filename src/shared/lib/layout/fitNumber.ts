@@ -1,4 +1,4 @@
-import { FONT_SIZES } from '../consts/typography';
+import { FONT_SIZES } from '../../consts/typography';
 
 // IBM Plex's advance widths in ems. Its digits are tabular, and no code's letters average more.
 const CAPITAL_WIDTH = 0.78;
