@@ -1,5 +1,5 @@
 // Serves the web app against made-up rates on loopback, so a refresh can be seen with no internet.
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 import { createStandIn } from '../src/mocks/createStandIn';
 import { listen, webBuild } from './serve';
 
@@ -7,14 +7,10 @@ const FOLDER = '.build/demo';
 const RATES_PATH = '/v6/latest/USD';
 const PORT = Number(process.env.PORT ?? 8090);
 
-execFileSync(
-  process.execPath,
-  ['scripts/expo.mjs', 'export', '-p', 'web', '--output-dir', FOLDER],
-  {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_PUBLIC_RATES_URL: RATES_PATH },
-  }
-);
+execSync(`npm run build:web -- ${FOLDER}`, {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_PUBLIC_RATES_URL: RATES_PATH },
+});
 
 const standIn = createStandIn(Date.now);
 const serveApp = webBuild(FOLDER);

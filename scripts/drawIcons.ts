@@ -17,23 +17,35 @@ const arrows = (stroke: string, centre = 54, scale = 1) =>
 
 const badge = (fill: string) => ground(fill, 24) + arrows(light.ground, 54, 1.15);
 
-const PICTURES = {
-  icon: ground(light.accent) + points(light.ground) + arrows(light.ground, 63),
-  'icon-dark': ground(dark.ground) + points(light.accent) + arrows(dark['accent-ink'], 63),
-  // Android masks all but the middle of this one.
-  'icon-foreground': arrows(light.ground, 54, 0.8),
-  splash: badge(light.accent),
-  'splash-dark': badge(dark.accent),
-};
+const icon = ground(light.accent) + points(light.ground) + arrows(light.ground, 63);
+// Android masks all but the middle.
+const maskedArrows = arrows(light.ground, 54, 0.8);
+
+const PICTURES: [file: string, size: number, shapes: string][] = [
+  ['src/shared/assets/icon', 1024, icon],
+  [
+    'src/shared/assets/icon-dark',
+    1024,
+    ground(dark.ground) + points(light.accent) + arrows(dark['accent-ink'], 63),
+  ],
+  ['src/shared/assets/icon-foreground', 1024, maskedArrows],
+  ['src/shared/assets/splash', 1024, badge(light.accent)],
+  ['src/shared/assets/splash-dark', 1024, badge(dark.accent)],
+  ['public/icons/icon-180', 180, icon],
+  ['public/icons/icon-192', 192, badge(light.accent)],
+  ['public/icons/icon-512', 512, badge(light.accent)],
+  ['public/icons/maskable-512', 512, ground(light.accent) + maskedArrows],
+];
 
 async function main() {
   const browser = await chromium.launch({ executablePath: findChromium() });
-  const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
-  for (const [name, shapes] of Object.entries(PICTURES)) {
+  const page = await browser.newPage();
+  for (const [file, size, shapes] of PICTURES) {
+    await page.setViewportSize({ width: size, height: size });
     await page.setContent(
       `<svg viewBox="0 0 108 108" style="position:fixed;inset:0">${shapes}</svg>`
     );
-    await page.screenshot({ path: `src/shared/assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path: `${file}.png`, omitBackground: true });
   }
   await browser.close();
 }

@@ -9,6 +9,7 @@ import { loadArabicFonts, loadFonts } from '~/shared/lib/fonts/loadFonts';
 import { logFailure } from '~/shared/lib/feedback/log';
 import { followReduceMotion } from '~/shared/lib/access/motion';
 import { onAbsence } from '~/shared/lib/lifecycle/onAbsence';
+import { keepOffline } from '~/shared/lib/page/keepOffline';
 import { scheduleBackgroundRefresh } from '~/widget/background-refresh';
 import { startAutoRefresh } from '~/widget/refresh';
 import { followStorage, loadUsersRecords } from './followStorage';
@@ -40,6 +41,7 @@ export function beginLaunch() {
 /** Step 3. No service depends on a screen or on another. Each returns the function that stops it. */
 function startServices() {
   scheduleBackgroundRefresh();
+  keepOffline();
   return [
     followReduceMotion(),
     followNumberStyle(),

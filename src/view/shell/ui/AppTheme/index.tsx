@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { usePreferences, useScheme } from '~/entity/preferences';
 import { paletteFor } from '~/shared/consts/palette';
+import { tintSystemBar } from '~/shared/lib/page/tintSystemBar';
 import { PaletteContext, ThemeScope } from '~/shared/ui';
 
 export function AppTheme({ children }: PropsWithChildren) {
@@ -13,7 +14,10 @@ export function AppTheme({ children }: PropsWithChildren) {
   const barIcons = scheme === 'dark' ? 'light' : 'dark';
 
   // The window's own colour shows behind screen transitions and while rotating.
-  useEffect(() => void setBackgroundColorAsync(palette.ground), [palette.ground]);
+  useEffect(() => {
+    void setBackgroundColorAsync(palette.ground);
+    tintSystemBar(palette.ground);
+  }, [palette.ground]);
 
   return (
     <PaletteContext value={palette}>

@@ -1,0 +1,164 @@
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { listen, webBuild } from '../scripts/serve';
+import { writeWorker } from '../scripts/writeWorker';
+import { noAnswer } from '../src/mocks/answers';
+import { HOUR } from '../src/shared/consts/time';
+import { App } from './support/App';
+import { expect, test } from './support/test';
+
+const SCRIPTS = '_expo/static/js/web';
+
+/** A host whose files can be replaced, and which can be stopped. */
+async function startHost(folder) {
+  let serve = webBuild(folder);
+  const host = await listen((request, response) => serve(request, response));
+  return { ...host, publish: (next) => (serve = webBuild(next)) };
+}
+
+/** The build as a later release, whose script has another name and says so. */
+async function writeNextRelease(folder) {
+  cpSync('dist', folder, { recursive: true, filter: (file) => !file.endsWith('sw.js') });
+  const [script] = readdirSync(`${folder}/${SCRIPTS}`);
+  const code = readFileSync(`${folder}/${SCRIPTS}/${script}`, 'utf8');
+  rmSync(`${folder}/${SCRIPTS}/${script}`);
+  writeFileSync(`${folder}/${SCRIPTS}/next.js`, `window.release = 'next';${code}`);
+  const page = readFileSync(`${folder}/index.html`, 'utf8');
+  writeFileSync(`${folder}/index.html`, page.replace(script, 'next.js'));
+  await writeWorker(folder);
+  return folder;
+}
+
+async function openWindow(context, host, path = '/') {
+  const app = await App.attach(await context.newPage(), host.url);
+  await app.page.goto(host.url + path);
+  await app.id(path === '/' ? 'base-code' : 'back').waitFor();
+  return app;
+}
+
+async function visitOnce(context, host) {
+  const app = await openWindow(context, host);
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  return app;
+}
+
+/** Looks for a new release, and resolves to the state in which its worker comes to rest. */
+const update = ({ page }) =>
+  page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.update();
+    const worker = registration.installing ?? registration.waiting;
+    while (worker?.state === 'installing')
+      await new Promise((resolve) => (worker.onstatechange = resolve));
+    return worker?.state ?? 'redundant';
+  });
+
+const releaseOf = ({ page }) => page.evaluate(() => window.release ?? 'first');
+
+test('after one visit, every route opens with the server stopped, in both languages', async ({
+  context,
+}) => {
+  const host = await startHost('dist');
+  const first = await visitOnce(context, host);
+  await first.type('250');
+  host.close();
+  await context.setOffline(true);
+
+  for (const language of ['en', 'ar']) {
+    await first.storeElsewhere({ preferences: { language } });
+    for (const path of ['/add', '/base', '/settings', '/quote', '/quote/currency?side=pay', '/']) {
+      const app = await openWindow(context, host, path);
+      await expect(app.page.locator('html')).toHaveAttribute('lang', language);
+      const statuses = await app.page.evaluate(() =>
+        [...document.fonts].map((font) => font.status)
+      );
+      const needed = language === 'ar' ? 5 : 3;
+      expect(statuses.slice(0, needed)).toEqual(Array(needed).fill('loaded'));
+      if (path === '/') await expect(app.id('amount-AED')).toHaveText('252.23');
+      await app.page.close();
+    }
+  }
+});
+
+test('the worker never answers for the rates', async ({ context }) => {
+  const host = await startHost('dist');
+  await (await visitOnce(context, host)).page.close();
+  const app = await openWindow(context, host);
+  await app.pause();
+  const asked = app.standIn.calls;
+  await app.returnAfter(2 * HOUR);
+  await expect(app.id('freshness')).toHaveText('Updated just now');
+  expect(app.standIn.calls).toBe(asked + 1);
+
+  app.standIn.answerWith(noAnswer);
+  await app.returnAfter(2 * HOUR);
+  await expect(app.id('freshness')).toHaveText('Updated 2 hours agoOffline');
+  host.close();
+});
+
+test('a new release takes over at a later launch, and the stored data stays', async ({ context }, {
+  outputDir,
+}) => {
+  const host = await startHost('dist');
+  const app = await visitOnce(context, host);
+  await app.type('25');
+  host.publish(await writeNextRelease(`${outputDir}/next`));
+  expect(await update(app)).toBe('installed');
+  await app.type('0');
+  await expect(app.id('base-amount')).toHaveText('250');
+  expect(await releaseOf(app)).toBe('first');
+
+  const worker = context.serviceWorkers().at(-1);
+  await app.page.close();
+  await expect.poll(() => worker.evaluate(() => self.serviceWorker.state)).toBe('activated');
+  host.close();
+  const later = await openWindow(context, host);
+  expect(await releaseOf(later)).toBe('next');
+  await expect(later.id('base-amount')).toHaveText('250');
+});
+
+test('a release whose script cannot be downloaded leaves the old one working', async ({ context }, {
+  outputDir,
+}) => {
+  const host = await startHost('dist');
+  const app = await visitOnce(context, host);
+  const next = await writeNextRelease(`${outputDir}/next`);
+  // The host then answers for it with index.html.
+  rmSync(`${next}/${SCRIPTS}/next.js`);
+  host.publish(next);
+  expect(await update(app)).toBe('redundant');
+  await app.page.close();
+  host.close();
+  const later = await openWindow(context, host);
+  expect(await releaseOf(later)).toBe('first');
+  await expect(later.id('amount-AED')).toHaveText('100.89');
+});
+
+test('it can be installed, and each icon has the size that it claims', async ({ app, page }) => {
+  await app.launch();
+  const { errors, data } = await app.session.send('Page.getAppManifest');
+  const manifest = JSON.parse(data);
+  expect([errors, manifest.display]).toEqual([[], 'standalone']);
+  const apple = await page.locator('link[rel=apple-touch-icon]').getAttribute('href');
+  for (const { src, sizes } of [...manifest.icons, { src: apple, sizes: '180x180' }]) {
+    const png = readFileSync(`dist${src}`);
+    expect(`${png.readUInt32BE(16)}x${png.readUInt32BE(20)}`).toBe(sizes);
+  }
+});
+
+test("installed, it keeps clear of the notch and the home bar, and the system's bar follows the theme", async ({
+  app,
+  page,
+}) => {
+  await app.session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: 47, bottom: 34 },
+  });
+  await app.launch();
+  await expect.poll(async () => (await app.id('open-add').boundingBox()).y).toBeGreaterThan(47);
+  const key = await app.id('key-0').boundingBox();
+  expect(key.y + key.height).toBeLessThanOrEqual(844 - 34);
+
+  await app.id('open-settings').tap();
+  await app.id('theme-dark').tap();
+  for (const meta of await page.locator('meta[name=theme-color]').all())
+    await expect(meta).toHaveAttribute('content', '#121214');
+});

@@ -1,0 +1,2 @@
+/** A phone has the whole app installed. The browser's twin has a service worker keep it. */
+export const keepOffline = () => undefined;
