@@ -18,7 +18,10 @@ test("a long sum's newest end is in view, and its start can be scrolled to @both
   page,
 }) => {
   await app.launch(IN_LIRA);
-  await page.keyboard.type('1250+'.repeat(12));
+  await page.keyboard.type('1250+');
+  await expect(app.id('sum-cut')).toHaveCount(0);
+  await page.keyboard.type('1250+'.repeat(11));
+  await expect(app.id('sum-cut')).toBeVisible();
   const overhang = async () => {
     const { x, width } = await app.id('sum').boundingBox();
     return x + width - 390;

@@ -161,6 +161,8 @@ export const ar: Record<ArabicKey, string> = {
   'quote.needs.rate': 'أدخل السعر كما هو معروض، أو أدخل المبلغين.',
   'quote.needs.rateAboveZero': 'أدخل سعرًا أكبر من صفر.',
   'quote.needs.likelyRate': 'أدخل السعر المعروض، فهذان المبلغان لا يعطيان سعرًا معقولًا.',
+  'quote.needs.rateOrSwap': 'أدخل السعر المعروض، أو بدّل العملتين إن كنت تدفع {{code}}.',
+  'quote.keptCount': 'العروض المحفوظة: {{total}}',
   'quote.needs.reading': 'أيّ السعرين هو المعروض؟',
   'quote.nextRate': 'أدخل السعر التالي للمقارنة.',
   'quote.cost': 'يكلّفك هذا العرض',

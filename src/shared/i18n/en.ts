@@ -131,6 +131,8 @@ export const en = {
   'quote.needs.rate': 'Type their rate as they show it, or both amounts.',
   'quote.needs.rateAboveZero': 'Type a rate above zero.',
   'quote.needs.likelyRate': 'Type their rate. These two amounts give no likely one.',
+  'quote.needs.rateOrSwap': 'Type their rate, or swap sides if you are handing over {{code}}.',
+  'quote.keptCount': 'Offers kept: {{total}}',
   'quote.needs.reading': 'Which of these do they show?',
   'quote.nextRate': 'Type the next rate to compare.',
   'quote.cost': 'This quote costs you',

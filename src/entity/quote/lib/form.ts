@@ -77,8 +77,8 @@ export function withText(form: QuoteForm, text: string): QuoteForm {
   return typed.rate === '' ? typed : { ...typed, [OTHER_SIDE[lastTyped]]: '' };
 }
 
-/** The rate keeps its reading. The fee goes, as 15 riyals must not become 15 pounds. */
-export const withSidesSwapped = (form: QuoteForm, reading: Reading | null): QuoteForm => ({
+/** The rate stays, and a reading that the user chose. The fee goes, as 15 riyals are not 15 pounds. */
+export const withSidesSwapped = (form: QuoteForm): QuoteForm => ({
   ...form,
   payCode: form.getCode,
   getCode: form.payCode,
@@ -86,7 +86,6 @@ export const withSidesSwapped = (form: QuoteForm, reading: Reading | null): Quot
   get: form.pay,
   fee: '',
   lastTyped: OTHER_SIDE[form.lastTyped],
-  reading,
   active: isSide(form.active) ? OTHER_SIDE[form.active] : form.active,
   isSelected: true,
 });

@@ -33,9 +33,16 @@ export function priceOffer(offer: Offer, { side, amount }: Given, rates: Rates) 
   return outcome.kind === 'needs' ? null : outcome;
 }
 
-/** The loss that marks an offer as the cheapest, once there are two to compare. */
+/**
+ * The loss that marks an offer as the cheapest, once there are two to compare. Beside a likely
+ * rate, one that is too good to be likely may be a slip, and must not win.
+ */
 export function lowestLoss(verdicts: (Verdict | null)[]) {
-  const losses = verdicts.flatMap((verdict) => verdict?.loss ?? []);
+  const priced = verdicts.filter((verdict) => verdict !== null);
+  const hasLikely = priced.some(({ kind }) => kind !== 'unlikely');
+  const losses = priced
+    .filter(({ kind, isInFavour }) => !(hasLikely && kind === 'unlikely' && isInFavour))
+    .map(({ loss }) => loss);
   return losses.length > 1 ? Math.min(...losses) : null;
 }
 

@@ -15,6 +15,7 @@ import {
   isSameReading,
   likelyReadings,
   nearerReading,
+  reversed,
   uprightReading,
   type Exchange,
   type Market,
@@ -24,7 +25,8 @@ import {
 import { judge, type Home, type Verdict } from './verdict';
 
 /** What stands between a form and a verdict. */
-export type Need = 'marketRate' | 'amount' | 'rate' | 'rateAboveZero' | 'likelyRate' | 'reading';
+export type Need =
+  'marketRate' | 'amount' | 'rate' | 'rateAboveZero' | 'likelyRate' | 'rateOrSwap' | 'reading';
 
 /** Each field as it shows, typed or worked out, and what they come to. */
 export interface QuotePrice extends Record<Field, string> {
@@ -65,7 +67,10 @@ function fromAmounts(form: Terms, market: Market, home: Home | null) {
   if (typed.length < 2) return { reading, outcome: needs(typed.length === 0 ? 'amount' : 'rate') };
 
   const amounts = { pay: new Decimal(form.pay), get: new Decimal(form.get) };
-  if (!isLikely(amounts, market)) return { reading, outcome: needs('likelyRate') };
+  if (!isLikely(amounts, market)) {
+    const isLikelySale = isLikely(reversed(amounts), reversed(market));
+    return { reading, outcome: needs(isLikelySale ? 'rateOrSwap' : 'likelyRate') };
+  }
   const upright = uprightReading(amounts, form);
   return {
     rate: digitsOf(amounts, upright, form),
@@ -81,7 +86,10 @@ function readRate({ rate, reading: settled }: Terms, market: Market) {
     const isAmong = likely.some((reading) => isSameReading(reading, settled));
     return { reading: settled, readings: isAmong ? likely : [settled, ...likely] };
   }
-  const reading = likely.length > 1 ? null : (likely[0] ?? nearerReading(rate, market));
+  if (likely.length > 1) return { reading: null, readings: likely };
+  // An unlikely rate may be that of a sale, which a board can quote per 1,000 too.
+  const reading =
+    likely[0] ?? likelyReadings(rate, reversed(market))[0] ?? nearerReading(rate, market);
   return { reading, readings: likely };
 }
 

@@ -67,6 +67,15 @@ export function nearerReading(rate: string, market: Market): Reading {
   return { unit: Number(rate) >= 1 ? unit : otherCode(unit, market), per: 1 };
 }
 
+/** The same exchange or market, as the other party sees it. */
+export const reversed = <Deal extends Exchange & Partial<Pair>>(deal: Deal): Deal => ({
+  ...deal,
+  pay: deal.get,
+  get: deal.pay,
+  payCode: deal.getCode,
+  getCode: deal.payCode,
+});
+
 /** The likely ways to read the number on a board. */
 export function likelyReadings(rate: string, market: Market) {
   const upright = uprightReading(market, market);

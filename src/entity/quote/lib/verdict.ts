@@ -45,21 +45,19 @@ export function judge({ amounts, rate, fee }: Deal, market: Market, home: Home |
   const atMarket = divide(deal.paid, market.pay, CURRENCIES[market.getCode].decimals);
   const isSame = atMarket.eq(amounts.get) || (Number(cost) === 0 && Number(percent) === 0);
 
-  function kind() {
-    if (!isLikely(rate, market)) return 'unlikely';
-    if (isSame) return 'same';
-    return deal.got.gt(deal.paid) ? 'better' : 'cost';
-  }
+  const side = deal.got.gt(deal.paid) ? 'better' : 'cost';
+  const likelyKind = isSame ? 'same' : side;
+  const kind = isLikely(rate, market) ? likelyKind : 'unlikely';
 
   return {
-    kind: kind(),
+    kind,
     cost,
     percent,
     homeCost:
       home && quotient(difference.times(home.rate), market.get.times(market.pay), home.decimals),
     total: whole.pay.eq(amounts.pay) ? null : whole.pay.toFixed(payPlaces),
     gap: percentApart(rateAlone),
-    isInFavour: rateAlone.got.gt(rateAlone.paid),
+    isInFavour: kind !== 'same' && rateAlone.got.gt(rateAlone.paid),
     loss: lossOf(whole, market),
   };
 }

@@ -55,17 +55,12 @@ export function typeIntoQuote(key: AmountKey, rates: Rates): KeyResult {
   return { takeBack: () => useQuote.getState() === typed && useQuote.setState(form) };
 }
 
-export function swapSides(rates: Rates) {
-  const form = useQuote.getState();
-  const { reading, readings } = priceQuote(form, rates);
-  // A reading that was only the nearer of two unlikely ones is looked for afresh.
-  useQuote.setState(withSidesSwapped(form, readings.length > 0 ? reading : null));
-}
+export const swapSides = () => useQuote.setState(withSidesSwapped);
 
-export function chooseCurrency(side: Side, code: CurrencyCode, rates: Rates) {
+export function chooseCurrency(side: Side, code: CurrencyCode) {
   const form = useQuote.getState();
   if (code === subjectOf(side, form)) return;
-  if (code === form.payCode || code === form.getCode) return swapSides(rates);
+  if (code === form.payCode || code === form.getCode) return swapSides();
   useQuote.setState(withCurrency(form, side, code));
 }
 

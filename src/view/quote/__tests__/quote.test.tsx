@@ -105,6 +105,7 @@ describe('the scenes', () => {
     await openQuote('500 AED');
     await fill('rate', '1.03');
     expectShown({ result: /Which of these/, 'pay-number': '…' });
+    expect(spoken().at(-1)).toMatch(/show\? 1 QAR = 1.03 AED. 1 AED = 1.03 QAR$/);
     await press('reading-1-QAR');
     await press('reading-1-AED');
     expectShown({ 'pay-number': '515.00', cost: '19.42' });
@@ -117,10 +118,19 @@ describe('the scenes', () => {
     await fill('rate', '4.7');
     await fill('fee', '10');
     expectShown({ result: /^Better than mid-market by14.24 QAR.*Handing over GBP\? Swap sides$/ });
+    expect(spoken().at(-1)).toMatch(/Total to pay 950.00 QAR. Handing over GBP\? Swap sides$/);
     await press('quote-swap-hint');
     expectSides('200 GBP', '940.00 QAR');
     expectShown({ 'fee-number': '0 GBP', cost: '5.03', home: '24.24' });
     expect(screen.queryByTestId('quote-swap-hint')).toBeNull();
+    expect(spoken().at(-1)).toMatch(/costs you 5.03 GBP, 24.24 QAR, 2.51%$/);
+  });
+
+  test('leftover dirhams have their rate read afresh once the sides are swapped', async () => {
+    await openQuote('500 AED');
+    await fill('rate', '0.96');
+    await press('quote-swap');
+    expectShown({ 'rate-number': '1 AED = 0.96 QAR', 'get-number': '480.00', home: '15.58' });
   });
 });
 
@@ -283,6 +293,28 @@ describe('kept offers', () => {
     expectLines('17.05 · fee 15Cheapest17.06', '17.12 · fee 2020.86');
     await fill('rate', '16.9');
     expect(byId('quote-result')).toContainElement(byId('cheapest'));
+    expect(spoken().at(-1)).toMatch(/Cheapest$/);
+  });
+
+  test.each([
+    [
+      'is not marked beside likely ones',
+      ['17', '17.1'],
+      ['17 ·', '17.1 · no feeCheapest', '18.5 · no fee7'],
+    ],
+    ['is where no rate is likely', ['18'], ['18 · no fee4', '18.5 · no feeCheapest']],
+  ])('a rate too good to be likely %s', async (_, others, expected) => {
+    await openQuote('1000 QAR');
+    for (const rate of [...others, '18.5']) await keep(rate, '0');
+    expectLines(...expected);
+  });
+
+  test('boards that quote different ways round are told apart', async () => {
+    await openQuote('1000 QAR');
+    await keep('17');
+    await keep('58.5');
+    expectLines('1 QAR = 17 PHP ·', '1,000 PHP = 58.5 QAR ·');
+    expect(spoken().at(-1)).toMatch(/Offers kept: 2. Type the next rate to compare.$/);
   });
 
   test('a fourth replaces the dearest, and one can be removed', async () => {

@@ -1,5 +1,5 @@
 import { formatAmount } from '~/entity/currency';
-import { useNumberStyle } from '~/entity/preferences';
+import { useNumberStyle, usePreferences } from '~/entity/preferences';
 import {
   givenSide,
   otherCode,
@@ -8,6 +8,7 @@ import {
   type QuoteForm,
   type QuotePrice,
   type Reading,
+  type Verdict,
 } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
@@ -43,24 +44,55 @@ export function headlineOf({ outcome }: QuotePrice, form: QuoteForm, hasOffers: 
   if (outcome.kind !== 'needs') return t(`quote.${outcome.kind}`);
   if (outcome.need === 'marketRate')
     return t('row.noRate', { code: getRates()[form.payCode] ? form.getCode : form.payCode });
-  return t(outcome.need === 'rate' && hasOffers ? 'quote.nextRate' : `quote.needs.${outcome.need}`);
+  if (outcome.need === 'rate' && hasOffers) return t('quote.nextRate');
+  return t(`quote.needs.${outcome.need}`, { code: form.getCode });
 }
 
 export const gapLine = ({ gap, isInFavour }: { gap: string; isInFavour: boolean }) =>
   getWords().t(isInFavour ? 'quote.gapInFavour' : 'quote.gapAgainst', { gap: show(gap) });
 
-/** The field being typed, what follows from it, and the answer, for a screen reader. */
-export function speakQuote(form: QuoteForm, price: QuotePrice, headline: string | null) {
-  const { outcome, workedOut } = price;
-  const fields = new Set([form.active, workedOut ?? form.active]);
-  const sentences = [...fields].map((field) => speakField(field, form, price));
-  if (headline === null) return sentences.join('. ');
+function speakVerdict(headline: string, verdict: Verdict, { payCode, getCode }: Pair) {
+  const { t } = getWords();
+  const { kind, cost, homeCost, percent, total, isInFavour } = verdict;
+  const figures = [
+    `${show(cost)} ${payCode}`,
+    homeCost && `${show(homeCost)} ${usePreferences.getState().home}`,
+    `${show(percent)}%`,
+  ];
+  const hasCost = kind === 'cost' || kind === 'better';
+  return [
+    hasCost ? `${headline} ${figures.filter(Boolean).join(t('app.comma'))}` : headline,
+    kind === 'unlikely' && gapLine(verdict),
+    total && `${t('quote.total')} ${show(total)} ${payCode}`,
+    isInFavour && t('quote.swapHint', { code: getCode }),
+  ];
+}
 
-  const comma = getWords().t('app.comma');
-  const hasCost = outcome.kind === 'cost' || outcome.kind === 'better';
-  const cost = hasCost
-    ? ` ${show(outcome.cost)} ${form.payCode}${comma}${show(outcome.percent)}%`
-    : '';
-  const gap = outcome.kind === 'unlikely' ? [gapLine(outcome)] : [];
-  return [...sentences, headline + cost, ...gap].join('. ');
+interface Answer {
+  /** Null while the warning waits for a pause. */
+  headline: string | null;
+  isCheapest: boolean;
+  keptCount: number;
+}
+
+/** The field being typed, what follows from it, and all of the answer, for a screen reader. */
+export function speakQuote(form: QuoteForm, price: QuotePrice, answer: Answer) {
+  const { t } = getWords();
+  const { outcome, workedOut, readings } = price;
+  const { headline, isCheapest, keptCount } = answer;
+  const fields = new Set([form.active, workedOut ?? form.active]);
+  const sentences: (string | false | null)[] = [...fields].map((field) =>
+    speakField(field, form, price)
+  );
+  if (outcome.kind === 'needs') {
+    const choices = readings.map((reading) => rateLine(price.rate, reading, form));
+    sentences.push(keptCount > 0 && t('quote.keptCount', { total: keptCount }), headline);
+    if (outcome.need === 'reading') sentences.push(...choices);
+  } else if (headline !== null) {
+    sentences.push(...speakVerdict(headline, outcome, form), isCheapest && t('quote.cheapest'));
+  }
+  return sentences
+    .filter(Boolean)
+    .join('. ')
+    .replace(/([.?؟])\./g, '$1');
 }

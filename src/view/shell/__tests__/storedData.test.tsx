@@ -42,6 +42,16 @@ const RELEASE_1_1 = {
     '{"version":1,"data":{"lastForegroundCheck":1799225400000,"toldFailure":"failedOffline","futureDownload":1799225400000}}',
 };
 
+const RELEASE_1_2 = {
+  ...RELEASE_1_0,
+  preferences:
+    '{"version":1,"data":{"theme":"dark","accent":"teal","language":"en","haptics":false,"home":"AED","quoteSource":"KWD","quoteTarget":"INR"}}',
+  offers:
+    '{"version":1,"data":[{"payCode":"KWD","getCode":"INR","rate":"3.25","reading":{"unit":"INR","per":1000},"fee":"1.25","keptAt":1799225400000}]}',
+  lastReturn:
+    '{"version":2,"data":{"lastForegroundCheck":1799225400000,"futureDownload":null,"failedOfflineAt":1799225400000,"failedErrorAt":null}}',
+};
+
 const WHOLE = { amount: '12.5 KWD', list: 'INR QAR', theme: 'dark', source: 'network' };
 
 function opened() {
@@ -64,6 +74,13 @@ test('the records of 1.0.0 open whole', async () => {
   });
   expect(byId('amount-INR')).toHaveTextContent('3,908.79');
   expect(byId('freshness')).toHaveTextContent('Updated 10 minutes ago');
+});
+
+test('the records of 1.2.0 open whole', async () => {
+  await launch(RELEASE_1_2);
+  expect(opened()).toEqual(WHOLE);
+  await press('open-quote');
+  expect(byId('offer-1')).toHaveTextContent(/^3.25 · fee 1.251.450 KWD/);
 });
 
 test('the records of 1.1.0 open whole', async () => {

@@ -38,6 +38,7 @@ test.each([
   ['1000 QAR', 'USD', '3.64', {}, { get: '274.73', reading: per(1, 'USD') }, { kind: 'same' }],
   ['1000 QAR', 'PHP', '17.25', {}, { get: '17250.00' }, { kind: 'better', cost: '4.64', percent: '0.46', isInFavour: true }],
   ['1000 QAR', 'PHP', '18.5', {}, { get: '18500.00' }, { kind: 'unlikely', gap: '7.74', isInFavour: true }],
+  ['100 KWD', 'INR', '3.12', {}, { get: '32051.28', reading: per(1000, 'INR') }, { kind: 'unlikely', gap: '3.06', isInFavour: true }],
   ['1000 QAR', 'USD', '3.65', {}, { get: '273.97', reading: per(1, 'USD') }, cost('2.75', '0.27', { isInFavour: false })],
   ['QAR', '10000 JPY', '2.35', {}, { pay: '235.00', reading: per(100, 'JPY') }, cost('3.86', '1.64')],
   ['1000 QAR', 'PHP', '17.25', { fee: '15' }, { get: '17250.00' }, cost('10.36', '1.02', { isInFavour: true })],
@@ -57,6 +58,7 @@ test.each([
   ['100 QAR', 'PHP', '', 'rate'],
   ['100 QAR', 'PHP', '0.00', 'rateAboveZero'],
   ['100 QAR', '50000 PHP', '', 'likelyRate'],
+  ['920 QAR', '200 GBP', '', 'rateOrSwap'],
   ['QAR', '500 AED', '1.03', 'reading'],
 ])('paying %s for %s at "%s" needs its %s, and works nothing out', (paid, got, rate, need) => {
   expect(price(paid, got, rate)).toMatchObject({ workedOut: null, outcome: { need } });

@@ -1,4 +1,4 @@
-import { Fragment, memo, useEffect, useRef } from 'react';
+import { Fragment, memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import { isBelowZero, useConverter, type Step, type Sum } from '~/entity/converter';
 import { formatAmount, type NumberStyle } from '~/entity/currency';
@@ -10,6 +10,8 @@ import { NumberText, PinnedText } from '~/shared/ui';
 import { SIGNS } from '~/widget/keypad';
 
 const HEIGHTS = { regular: 44, compact: 36, tight: 36 };
+
+const CUT_MARK = '…';
 
 // Turned over twice, the strip rests on its newest end, and scrolls back to its start.
 const TURNED_OVER = { transform: [{ scaleX: -1 }] };
@@ -31,18 +33,33 @@ function Strip({ sum }: { sum: Sum }) {
   const scrollRef = useRef<ScrollView>(null);
   const isScrolledBack = useRef(false);
 
+  const widths = useRef({ room: Infinity, length: 0 });
+  const [isCut, setIsCut] = useState(false);
+  const fontSize = FONT_SIZES.title * pinnedScale;
+
+  function measure(change: Partial<typeof widths.current>) {
+    const { room, length } = Object.assign(widths.current, change);
+    setIsCut(length > room + 1);
+  }
+
   useEffect(() => {
     if (isScrolledBack.current) scrollRef.current?.scrollTo({ x: 0, animated: false });
   }, [sum]);
 
   return (
     <View
-      className="flex-row items-center gap-3 px-3"
+      className="flex-row items-center gap-1.5 px-3"
       style={{ height: HEIGHTS[density] * Math.max(pinnedScale * 0.8, 1), direction: 'ltr' }}>
       {isBelowZero(sum, baseCode) && (
         <PinnedText testID="below-zero" size="note" tone="warning" isStrong>
           {t('sum.belowZero')}
         </PinnedText>
+      )}
+      {/* Without it, a sum whose start is out of view would seem to add up wrongly. */}
+      {isCut && (
+        <NumberText testID="sum-cut" fontSize={fontSize} tone="muted" isStrong={false}>
+          {CUT_MARK}
+        </NumberText>
       )}
       <ScrollView
         ref={scrollRef}
@@ -51,9 +68,11 @@ function Strip({ sum }: { sum: Sum }) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}
         style={[{ flex: 1 }, TURNED_OVER]}
+        onLayout={({ nativeEvent }) => measure({ room: nativeEvent.layout.width })}
+        onContentSizeChange={(length) => measure({ length })}
         onScroll={({ nativeEvent }) => (isScrolledBack.current = nativeEvent.contentOffset.x > 0)}>
         <View className="justify-center" style={TURNED_OVER}>
-          <NumberText testID="sum" fontSize={FONT_SIZES.title * pinnedScale} isStrong={false}>
+          <NumberText testID="sum" fontSize={fontSize} isStrong={false}>
             <Steps steps={sum.steps} style={style} />
             {sum.last && formatAmount(sum.last, style)}
           </NumberText>

@@ -19,13 +19,15 @@ interface OfferLineProps {
   number: number;
   verdict: Verdict | null;
   isCheapest: boolean;
+  /** Its bare number would do only while all boards quote the same way. */
+  showsReading: boolean;
 }
 
 export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
-  const { offer, number, verdict, isCheapest } = props;
+  const { offer, number, verdict, isCheapest, showsReading } = props;
   const { t } = useWords();
   const name = t(isAboveZero(offer.fee) ? 'offer.withFee' : 'offer.noFee', {
-    rate: show(offer.rate),
+    rate: rateLine(offer.rate, showsReading ? offer.reading : null, offer),
     fee: show(offer.fee),
   });
 

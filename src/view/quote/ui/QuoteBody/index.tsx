@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { useNumberStyle, usePreferences } from '~/entity/preferences';
 import {
   givenSide,
+  isSameReading,
   lowestLoss,
   marketRate,
   offersFor,
@@ -61,7 +62,11 @@ export function QuoteBody({ onAnswerLayout }: { onAnswerLayout: ViewProps['onLay
   const headline = isWaiting ? null : headlineOf(price, form, kept.length > 0);
   const lowest = lowestLoss([verdict, ...kept.map((line) => line.verdict)]);
   const market = marketRate(form, price.reading, rates);
-  useSpokenChange(speakQuote(form, price, headline));
+  const isCheapest = verdict?.loss === lowest;
+  const hasMixedReadings = kept.some(({ offer }) =>
+    kept.some((other) => !isSameReading(offer.reading, other.offer.reading))
+  );
+  useSpokenChange(speakQuote(form, price, { headline, isCheapest, keptCount: kept.length }));
 
   return (
     <View>
@@ -74,7 +79,7 @@ export function QuoteBody({ onAnswerLayout }: { onAnswerLayout: ViewProps['onLay
             payCode={form.payCode}
             getCode={form.getCode}
             canKeep={form.rate !== ''}
-            isCheapest={verdict.loss === lowest}
+            isCheapest={isCheapest}
           />
         ) : (
           <Prompt text={headline ?? t('quote.needs.rate')} />
@@ -86,6 +91,7 @@ export function QuoteBody({ onAnswerLayout }: { onAnswerLayout: ViewProps['onLay
           key={index}
           number={index + 1}
           isCheapest={line.verdict?.loss === lowest}
+          showsReading={hasMixedReadings}
           {...line}
         />
       ))}

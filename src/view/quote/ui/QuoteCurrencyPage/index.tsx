@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { CurrencyCode } from '~/entity/currency';
 import { chooseCurrency, useQuote } from '~/entity/quote';
-import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { CurrencyPicker, ownCurrencies } from '~/widget/currency-picker';
 
@@ -12,7 +11,7 @@ export function QuoteCurrencyPage() {
   const side = useLocalSearchParams().side === 'pay' ? 'pay' : 'get';
 
   function pick(code: CurrencyCode) {
-    chooseCurrency(side, code, getRates());
+    chooseCurrency(side, code);
     backToQuote();
   }
 

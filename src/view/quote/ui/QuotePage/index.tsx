@@ -1,6 +1,5 @@
 import { ScrollView } from 'react-native';
 import { swapSides } from '~/entity/quote';
-import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { IconButton, TitleBar, ToastHost } from '~/shared/ui';
@@ -27,7 +26,7 @@ export function QuotePage() {
             testID="quote-swap"
             icon="swap-vertical"
             label={t('quote.swap')}
-            onPress={() => swapSides(getRates())}
+            onPress={swapSides}
           />
         }
       />

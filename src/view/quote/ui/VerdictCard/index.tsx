@@ -47,7 +47,7 @@ const SwapHint = memo(function SwapHint({ look, code }: { look: Look; code: Curr
     <Touchable
       testID="quote-swap-hint"
       className="-mb-1.5 -mt-2 min-h-11 justify-center active:opacity-70"
-      onPress={() => swapSides(getRates())}>
+      onPress={swapSides}>
       <PinnedText size="note" tone={look.tone} className="underline">
         {t('quote.swapHint', { code })}
       </PinnedText>
@@ -112,7 +112,7 @@ export function VerdictCard(props: VerdictCardProps) {
             </HoldArea>
           )}
         </View>
-        {isInFavour && kind !== 'same' && <SwapHint look={look} code={getCode} />}
+        {isInFavour && <SwapHint look={look} code={getCode} />}
       </View>
       {canKeep && <KeepButton look={look} width={keepWidth} />}
     </View>
