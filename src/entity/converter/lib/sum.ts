@@ -53,8 +53,8 @@ export const dividesByZero = (sum: Sum) =>
   lastSign(sum) === 'divide' && sum.last !== '' && !isAboveZero(sum.last);
 
 /** Rounded once, half-up, and maybe below zero. An unfinished end is left out. */
-export function resultOf(sum: Sum, decimals: number) {
+export const resultOf = memoizeOne((sum: Sum, decimals: number) => {
   const isUnfinished = sum.last === '' || dividesByZero(sum);
   const tally = tallyOf(sum.steps);
   return divide(...settle(isUnfinished ? tally : enter(tally, lastSign(sum), sum.last)), decimals);
-}
+});

@@ -14,7 +14,7 @@ const LOOKS = {
 
 const ICON_WIDTH = 24;
 /** Its longest line, at normal text size. */
-const LINE_WIDTH = 178;
+const LINE_WIDTHS = { en: 178, ar: 196 };
 
 /** Its text grows only as far as each line fits the width, and a second line moves nothing. */
 export function FreshnessLabel({ width }: { width: number }) {
@@ -26,8 +26,8 @@ export function FreshnessLabel({ width }: { width: number }) {
   const twoLines = (FONT_SIZES.note + FONT_SIZES.caption) * LINE_HEIGHTS[language];
   // In a tight window the header is no taller than its buttons. Each line rounds up by a point.
   const heightLimit = density === 'tight' ? (LEAST_TARGET - 2) / twoLines : Infinity;
-  const scale = Math.min(pinnedScale, width / LINE_WIDTH, heightLimit);
-  const hasIcon = width >= ICON_WIDTH + LINE_WIDTH * scale;
+  const scale = Math.min(pinnedScale, width / LINE_WIDTHS[language], heightLimit);
+  const hasIcon = width >= ICON_WIDTH + LINE_WIDTHS[language] * scale;
   return (
     <Touchable
       aria-label={detail ? `${headline}. ${detail}` : headline}
