@@ -16,7 +16,8 @@ const SCENES: Record<string, (app: App) => Promise<void>> = {
     app.standIn.answerWith(noAnswer);
     const converter = { baseCode: 'TRY', amountText: '' };
     await app.launch({ snapshot: null, converter, preferences: { theme: 'dark' } });
-    await app.type('4850');
+    await app.tapAndPause('toast');
+    await app.type('4850*1.1/5');
   },
   arabic: (app) => app.launch({ ...fresh(app), preferences: { language: 'ar' } }),
   async quote(app) {
