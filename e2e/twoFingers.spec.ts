@@ -24,6 +24,22 @@ for (const [name, act] of Object.entries(OTHER_THUMB)) {
   });
 }
 
+test('a digit that lands before a tapped row is released goes into the new base', async ({
+  app,
+}) => {
+  await app.launch();
+  const thumb = app.finger.another();
+  await app.inAnInstant(async () => {
+    await thumb.down(app.id('row-USD'));
+    await app.finger.down(app.id('key-4'));
+    await thumb.up();
+    await app.finger.up();
+  });
+  await app.type('50');
+  await expect(app.id('base-code')).toHaveText('USD');
+  await expect(app.id('base-amount')).toHaveText('450');
+});
+
 test('a drag goes on when another finger brushes a row', async ({ app }) => {
   await app.launch();
   const brushed = await centreOf(app.id('row-USD'));

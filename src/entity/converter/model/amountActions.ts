@@ -1,14 +1,25 @@
+import { createStore } from 'zustand';
 import type { AmountKey, CurrencyCode, KeyResult, Rates, Refusal } from '~/entity/currency';
 import { DEFAULT_AMOUNT } from '../lib/amount';
 import { amountIn } from '../lib/amountIn';
-import { withKey, type SumKey, type SumRefusal } from '../lib/entry';
+import { withKey, type Entry, type SumKey, type SumRefusal } from '../lib/entry';
 import { promote } from '../lib/list';
 import { commit } from './persistence';
 import { useConverter } from './useConverter';
 
+/** A key, and what it was typed on. */
+export interface TypedKey {
+  key: AmountKey | SumKey;
+  baseCode: CurrencyCode;
+  before: Entry;
+}
+
+export const lastTypedKey = createStore<TypedKey | null>(() => null);
+
 export function typeKey(key: AmountKey | SumKey): KeyResult<Refusal | SumRefusal> {
   const { amountText, isSelected, sum, baseCode } = useConverter.getState();
   const before = { amountText, isSelected, sum };
+  lastTypedKey.setState({ key, baseCode, before });
   const change = withKey(before, key, baseCode);
   if ('refusal' in change) return change;
 

@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useConverter } from '~/entity/converter';
+import { reserveTurn, useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
 import { easeOut } from '~/shared/lib/access/motion';
@@ -52,6 +52,7 @@ function rowUnder(landing: Landing, list: RowList): Touched | null {
 export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
   let touched: Touched | null = null;
   let holding: ReturnType<typeof setTimeout> | undefined;
+  let turn: ReturnType<typeof reserveTurn> | undefined;
   let endReorder: ReturnType<typeof startReorder> | null = null;
 
   function putDown(droppedAfter?: number) {
@@ -65,6 +66,7 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
     const row = touched;
     touched = null;
     clearTimeout(holding);
+    turn?.close();
     useTouchedRow.setState({ pressedPosition: null });
     return row;
   }
@@ -96,7 +98,7 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
   function tap({ spot, y, top, height, code }: Touched) {
     // Only this row changes under the finger, so the rows and keys beside it count at once.
     guardArea({ ...fingertipAt(spot), y: spot.y - (y - top), height });
-    onSwap(code);
+    turn?.take(() => onSwap(code));
   }
 
   function endSwipe(code: CurrencyCode, distance: number, duration: number) {
@@ -125,6 +127,7 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
       const row = listRef.current && rowUnder(landing, listRef.current);
       if (!row || !admitTouch(landing.spot) || isCoasting()) return;
       touched = row;
+      turn = reserveTurn();
       holding = setTimeout(hold, row.isOnHandle ? HOLD_TO_LIFT : HOLD_TO_COPY);
       if (!row.isOnHandle) useTouchedRow.setState({ pressedPosition: row.position });
     },

@@ -122,6 +122,42 @@ test.each([
   expectAmount(expected);
 });
 
+describe('a key that comes while the other thumb is still on a row', () => {
+  test.each([
+    ['a selected amount', ''],
+    ['an amount being typed', '25'],
+    ['an amount that is full', '2.75'],
+    ['a sum', '25+3'],
+  ])('follows the tap, after %s', async (_, earlier) => {
+    await launch();
+    await type(earlier);
+    const thumb = await landOnRow('TRY');
+    await type('45');
+    await thumb.release();
+    await type('0');
+    expect(stored('converter')).toEqual({ baseCode: 'TRY', amountText: '450' });
+  });
+
+  test('stays with the base when that thumb scrolls, and no later tap repeats it', async () => {
+    await launch();
+    await type('36');
+    const thumb = await landOnRow('TRY');
+    await type('4');
+    await thumb.moveBy(0, 100);
+    await thumb.release();
+    await tapRow('USD');
+    expect(stored('converter')).toEqual({ baseCode: 'USD', amountText: '100.00' });
+  });
+
+  test('erases from the amount that was in view, if it is backspace', async () => {
+    await launch();
+    await type('3645');
+    const thumbs = [await landOnKey('key-backspace'), await landOnRow('USD')];
+    for (const thumb of thumbs) await thumb.release();
+    expectAmount('100.00');
+  });
+});
+
 test("a screen reader's activation types one digit, and the next can cut its speech short", async () => {
   await launch();
   if (Platform.OS === 'ios') fireEvent(byId('key-4'), 'accessibilityTap');
