@@ -115,14 +115,14 @@ for (const path of ['/add', '/base', '/settings', '/quote']) {
 }
 
 test('an unknown address opens the converter', async ({ app, page }) => {
-  await page.goto(`${app.url}/nowhere`);
+  await app.open('/nowhere');
   await expect(app.id('base-code')).toHaveText('QAR');
 });
 
 test('what one tab adds outlasts a swap in another', async ({ app, context }) => {
   await app.launch();
   const other = await App.attach(await context.newPage(), app.url);
-  await other.page.goto(app.url);
+  await other.open();
   await other.add('CHF');
   await app.scrollList(2000);
   await app.id('row-CHF').waitFor();

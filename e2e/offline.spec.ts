@@ -30,14 +30,7 @@ async function writeNextRelease(folder) {
 
 async function openWindow(context, host, path = '/') {
   const app = await App.attach(await context.newPage(), host.url);
-  await app.page.goto(host.url + path);
-  await app.id(path === '/' ? 'base-code' : 'back').waitFor();
-  return app;
-}
-
-async function visitOnce(context, host) {
-  const app = await openWindow(context, host);
-  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await app.open(path);
   return app;
 }
 
@@ -58,7 +51,7 @@ test('after one visit, every route opens with the server stopped, in both langua
   context,
 }) => {
   const host = await startHost('dist');
-  const first = await visitOnce(context, host);
+  const first = await openWindow(context, host);
   await first.type('250');
   host.close();
   await context.setOffline(true);
@@ -81,7 +74,7 @@ test('after one visit, every route opens with the server stopped, in both langua
 
 test('the worker never answers for the rates', async ({ context }) => {
   const host = await startHost('dist');
-  await (await visitOnce(context, host)).page.close();
+  await (await openWindow(context, host)).page.close();
   const app = await openWindow(context, host);
   await app.pause();
   const asked = app.standIn.calls;
@@ -99,7 +92,7 @@ test('a new release takes over at a later launch, and the stored data stays', as
   outputDir,
 }) => {
   const host = await startHost('dist');
-  const app = await visitOnce(context, host);
+  const app = await openWindow(context, host);
   await app.type('25');
   host.publish(await writeNextRelease(`${outputDir}/next`));
   expect(await update(app)).toBe('installed');
@@ -120,7 +113,7 @@ test('a release whose script cannot be downloaded leaves the old one working', a
   outputDir,
 }) => {
   const host = await startHost('dist');
-  const app = await visitOnce(context, host);
+  const app = await openWindow(context, host);
   const next = await writeNextRelease(`${outputDir}/next`);
   // The host then answers for it with index.html.
   rmSync(`${next}/${SCRIPTS}/next.js`);

@@ -130,7 +130,7 @@ test('with the clock set back, a refresh in one of two tabs is one write, which 
 }) => {
   await app.launch();
   const other = await App.attach(await context.newPage(), app.url);
-  await other.page.goto(app.url);
+  await other.open();
   await expect(other.id('amount-EUR')).toHaveText(OLD_EUROS);
   for (const tab of [app, other]) {
     await tab.shiftClock(-30 * SECOND);

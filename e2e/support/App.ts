@@ -59,8 +59,14 @@ export class App {
       (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
       toEntries({ snapshot: snapshotAt(this.now()), ...records })
     );
+    await this.open(path);
+  }
+
+  /** Waits for the offline copy too, so that no test cuts the connection while it is being made. */
+  async open(path = '/') {
     await this.page.goto(this.url + path);
-    await this.id(path === '/' ? 'base-code' : 'back').waitFor();
+    await this.page.getByRole('button').first().waitFor();
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
   async relaunch() {
