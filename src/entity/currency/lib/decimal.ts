@@ -1,14 +1,16 @@
 import { BigNumber } from 'bignumber.js';
 
-export const Decimal = BigNumber.clone({ ROUNDING_MODE: BigNumber.ROUND_HALF_UP });
+/** Its own `div` always rounds to a whole number. For decimals, use `divide`. */
+export const Decimal = BigNumber.clone({
+  DECIMAL_PLACES: 0,
+  ROUNDING_MODE: BigNumber.ROUND_HALF_UP,
+});
 
 export type Exact = BigNumber;
 
 /** Division is the only inexact step, and it rounds straight to the places wanted: just once. */
-export function divide(dividend: Exact, divisor: BigNumber.Value, places: number) {
-  Decimal.set({ DECIMAL_PLACES: places });
-  return dividend.div(divisor);
-}
+export const divide = (dividend: Exact, divisor: BigNumber.Value, places: number) =>
+  dividend.shiftedBy(places).div(divisor).shiftedBy(-places);
 
 /** The least number of so many places that is not below the quotient. */
 export function divideUp(dividend: Exact, divisor: BigNumber.Value, places: number) {
