@@ -45,7 +45,7 @@ const NEUTRALS = {
     ground: '#121214',
     surface: '#1C1C1E',
     raised: '#2C2C30',
-    quiet: '#242427',
+    quiet: '#414146',
     pressed: '#3C3C3E',
     line: '#242427',
     outline: '#828387',

@@ -35,6 +35,12 @@ test.each(['orange', 'gold'])('%s is bright, since a dark one is brown', (accent
   expect(luminance(paletteFor('dark', accent).accent)).toBeGreaterThan(0.3);
 });
 
+test("in the dark theme the sign keys stand out from the keypad's tray and from the digits", () => {
+  const { quiet, surface, raised } = paletteFor('dark', 'maroon');
+  expect(contrast(quiet, surface)).toBeGreaterThan(1.6);
+  expect(contrast(quiet, raised)).toBeGreaterThan(1.3);
+});
+
 describe.each(['light', 'dark'])('in the %s theme', (scheme) => {
   test.each(ACCENT_IDS)('all text meets WCAG AA with the %s accent', (accent) => {
     const palette = paletteFor(scheme, accent);
