@@ -1,4 +1,5 @@
-// Rewrites what the app knows from Unicode's CLDR: each currency's names, symbols and countries.
+// Rewrites what the app knows from Unicode's CLDR: each currency's names, symbols and countries,
+// and the sign that groups its thousands at home.
 import { writeFileSync } from 'node:fs';
 import { z } from 'zod/v3';
 import { CURRENCY_CODES, type CurrencyCode } from '../src/entity/currency/model/catalogue';
@@ -66,6 +67,38 @@ function termsOf(code: CurrencyCode) {
   return [...byLetters.values()].filter((term) => term !== code);
 }
 
+const territories = readAt(
+  'cldr-core/supplemental/territoryInfo.json',
+  ['supplemental', 'territoryInfo'],
+  z.record(z.object({ _population: z.coerce.number() }))
+);
+
+const likelyLocales = readAt(
+  'cldr-core/supplemental/likelySubtags.json',
+  ['supplemental', 'likelySubtags'],
+  labels
+);
+
+const locales = readAt(
+  'cldr-core/availableLocales.json',
+  ['availableLocales', 'full'],
+  z.array(z.string())
+);
+
+/** As the main language writes it in the most populous country that uses the currency. */
+function groupSignOf(code: CurrencyCode) {
+  const populationOf = (territory: string) => territories[territory]?._population ?? 0;
+  const [country] = usersOf(code).sort((one, other) => populationOf(other) - populationOf(one));
+  const [language = ''] = (likelyLocales[`und-${country}`] ?? 'en').split('-');
+  const locale = locales.find((name) => name === `${language}-${country}`) ?? language;
+  const symbols = readAt(
+    `cldr-numbers-full/main/${locale}/numbers.json`,
+    ['main', locale, 'numbers', 'symbols-numberSystem-latn'],
+    labels
+  );
+  return symbols.currencyGroup ?? symbols.group;
+}
+
 function write(name: string, valueOf: (code: CurrencyCode) => unknown) {
   const lines = CURRENCY_CODES.map((code) => `  "${code}": ${JSON.stringify(valueOf(code))}`);
   writeFileSync(`${TARGET}/${name}`, `{\n${lines.join(',\n')}\n}\n`);
@@ -76,3 +109,4 @@ const arabic = currenciesIn('ar');
 
 write('cldrTerms.json', termsOf);
 write('cldrArabicNames.json', (code) => z.string().parse(arabic[code]?.displayName));
+write('cldrGroupSigns.json', groupSignOf);
