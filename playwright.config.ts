@@ -21,6 +21,5 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     timezoneId: 'Asia/Qatar',
-    permissions: ['clipboard-read', 'clipboard-write'],
   },
 });

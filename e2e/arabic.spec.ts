@@ -50,6 +50,19 @@ test('choosing Arabic mirrors the layout at once, but not the keypad, and loses 
     .toEqual(['QAR', 'AED', 'KWD', 'SAR', 'OMR']);
 });
 
+for (const scale of [1, 2]) {
+  test(`a row leads with its Arabic name, over its code, at ${scale * 100}% text`, async ({
+    app,
+  }) => {
+    await app.setTextScale(scale);
+    await app.launch(ARABIC);
+    const boxOf = (text) => app.id('row-AED').getByText(text, { exact: true }).boundingBox();
+    const [name, code] = [await boxOf('درهم إماراتي'), await boxOf('AED')];
+    expect(code.y).toBeGreaterThanOrEqual(name.y + name.height);
+    expect(code.x + code.width).toBeCloseTo(name.x + name.width, 0);
+  });
+}
+
 for (const [locale, price, home, rate] of [
   ['fr-FR', '48\u202f500', '3\u202f603,19', '0,07496'],
   ['ar-QA', '48,500', '3,603.19', '0.07496'],
@@ -60,7 +73,8 @@ for (const [locale, price, home, rate] of [
     test('mixed lines keep their order in Arabic', async ({ app }) => {
       await app.launch({ ...ARABIC, converter: { baseCode: 'TRY', amountText: '48500' } });
       expect(await drawnOrder(app.id('base-amount'))).toBe(price);
-      expect(await drawnOrder(app.id('home-amount').locator('..'))).toBe(`= ${home} QAR`);
+      const riyal = [...'ريال قطري'].reverse().join('');
+      expect(await drawnOrder(app.id('home-amount').locator('..'))).toBe(`${riyal}${home}=`);
       expect(await drawnOrder(app.id('unit-AED'))).toBe(`1 TRY = ${rate} AED`);
       await app.tapAndPause('open-quote', 'quote-rate');
       await app.type('13');

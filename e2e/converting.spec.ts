@@ -38,6 +38,8 @@ test('check 3: the yen has no decimals or decimal key, tapped in a scrolled list
   const scrolled = await app.scrollTop();
   await app.id('amount-JPY').tap();
   await expect(app.id('key-decimal')).toBeDisabled();
+  await app.id('key-decimal').tap({ force: true });
+  await expect(app.id('toast')).toContainText('JPY');
   await app.finger.down(app.id('key-decimal'));
   await app.finger.up();
   await expect(app.id('base-amount')).toHaveText('4,326');
@@ -142,7 +144,7 @@ test('Enter after an amount presses nothing that the mouse clicked before', asyn
   await page.keyboard.type('50\n');
   await app.id('key-5').click();
   await page.keyboard.press('Enter');
-  await expect(app.id('base')).toHaveAccessibleName(/^From US dollar, 505 dollars/);
+  await expect(app.id('base')).toHaveAccessibleName(/^From US dollar, 5 dollars/);
 });
 
 test('physical keys type on the converter, and nowhere else', async ({ app, page }) => {

@@ -33,7 +33,7 @@ for (const viewport of WINDOWS) {
         await app.launch({ ...LONGEST, preferences: { language: project.name } });
         await expect(app.id('row-LBP').getByText('LBP', { exact: true })).toHaveCSS(
           'font-size',
-          `${16 * scale}px`
+          `${(project.name === 'ar' ? 12 : 16) * scale}px`
         );
         await expectSoundLayout();
         await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });

@@ -2,8 +2,6 @@ import { CURRENCY_CODES } from '../src/entity/currency';
 import { centreOf } from './support/Finger';
 import { expect, test } from './support/test';
 
-const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
-
 async function mouseDrag(page, target, dx, dy) {
   const { x, y } = await centreOf(target);
   await page.mouse.move(x, y);
@@ -49,16 +47,15 @@ test('check 10: a row dragged to the top is still there after a restart', async 
 test('check 11: a long press copies the number, confirms it and swaps nothing', async ({
   say,
   app,
-  page,
 }) => {
   await app.launch();
   await app.type('12500');
   await app.finger.longPress(app.id('amount-AED'));
   await expect(app.id('toast')).toContainText(say('Copied 12611.61', 'تم نسخ 12611.61'));
-  expect(await clipboard(page)).toBe('12611.61');
+  expect(await app.clipboard()).toBe('12611.61');
   await expect(app.id('base-code')).toHaveText('QAR');
   await app.finger.longPress(app.id('base-amount'));
-  expect(await clipboard(page)).toBe('12500');
+  expect(await app.clipboard()).toBe('12500');
 });
 
 test('when the browser refuses the clipboard, the toast says so', async ({ app, page }) => {
@@ -109,14 +106,27 @@ test('the first tap after a flick works', async ({ app, page }) => {
   await expect.poll(() => app.firstRows(2)).toBe('AED SAR');
 });
 
-test('a long press that goes on into a swipe only copies', async ({ app }) => {
+test('a long press that goes on into a swipe neither copies nor removes', async ({ app }) => {
   await app.launch();
   await app.finger.down(app.id('amount-USD'));
-  await expect(app.id('toast')).toContainText('Copied');
+  await expect(app.id('held')).toHaveText('27.47');
   await app.finger.move(-200, 0);
   await app.finger.up();
-  await app.page.waitForTimeout(200);
+  await app.pause();
+  await expect(app.id('toast')).toHaveCount(0);
   expect(await app.stored('list')).toBeUndefined();
+});
+
+test("a finger that trembles on a handle at the list's foot moves nothing", async ({ app }) => {
+  await app.launch();
+  const list = await app.id('list').boundingBox();
+  await app.finger.down({ x: list.width - 22, y: list.y + list.height - 8 });
+  await app.id('lifted-row').waitFor();
+  await app.finger.move(0, 1, 1);
+  await app.pause();
+  await app.finger.up();
+  await app.pause();
+  expect([await app.scrollTop(), await app.stored('list')]).toEqual([0, undefined]);
 });
 
 test('a row drops where it is seen after the wheel has scrolled under it', async ({
@@ -149,12 +159,21 @@ test('a row lifts under a finger that rests on its handle, and follows it @both'
   await expect(app.id('toast')).toHaveCount(0);
 });
 
-test("holding the home line copies it, and not the card's amount @both", async ({ app, page }) => {
+test('a hold on the card marks the number under the finger, and copies it on lifting @both', async ({
+  app,
+}) => {
   await app.launch({ converter: { baseCode: 'TRY', amountText: '4850' } });
-  await app.finger.longPress(app.id('home-amount'));
-  expect(await clipboard(page)).toBe('360.32');
-  await app.finger.longPress(app.id('base-amount'));
-  expect(await clipboard(page)).toBe('4850');
+  for (const share of [0.2, 0.65, 0.9]) {
+    for (const [id, copy] of Object.entries({ 'base-amount': '4850', 'home-amount': '360.32' })) {
+      const { x, y, width, height } = await app.id(id).boundingBox();
+      await app.finger.down({ x: x + width / 2, y: y + height * share });
+      await app.id(id).getByTestId('held').waitFor();
+      await expect(app.id('toast').filter({ hasText: copy })).toHaveCount(0);
+      await app.finger.up();
+      await expect(app.id('toast')).toContainText(copy);
+      expect(await app.clipboard()).toBe(copy);
+    }
+  }
 });
 
 test("a scroll can start on an amount's last digits @both", async ({ say, app }) => {

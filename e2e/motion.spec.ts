@@ -22,13 +22,13 @@ const opacityOf = (amount) =>
 
 test('the new base rises from its row', async ({ app, page }) => {
   await launchAndFreeze(app, () => app.scrollList(200));
-  const [row, card] = [await centreOf(app.id('row-EUR')), await centreOf(app.id('base-code'))];
+  const [row, card] = [await centreOf(app.id('row-EUR')), await centreOf(app.id('card-face'))];
   await tap(app, 'row-EUR');
   await expect(app.id('base-code')).toHaveText('EUR');
   await page.clock.runFor(FRAME);
-  expect(Math.abs((await centreOf(app.id('base-code'))).y - row.y)).toBeLessThan(80);
+  expect(Math.abs((await centreOf(app.id('card-face'))).y - row.y)).toBeLessThan(80);
   await page.clock.runFor(300);
-  expect(await centreOf(app.id('base-code'))).toMatchObject({ y: card.y });
+  expect(await centreOf(app.id('card-face'))).toMatchObject({ y: card.y });
 });
 
 test('numbers are right from the first frame of a short fade', async ({ app, page }) => {
@@ -51,11 +51,11 @@ test('nothing moves once reduce motion is switched on in the running app', async
     await app.id('freshness').tap();
     await expect(page.getByRole('progressbar')).toBeVisible();
   });
-  const card = await centreOf(app.id('base-code'));
+  const card = await centreOf(app.id('card-face'));
   await tap(app, 'row-KWD');
   await expect(app.id('base-code')).toHaveText('KWD');
   await page.clock.runFor(2 * FRAME);
-  expect(await centreOf(app.id('base-code'))).toMatchObject({ y: card.y });
+  expect(await centreOf(app.id('card-face'))).toMatchObject({ y: card.y });
   expect(await opacityOf(app.id('amount-AED'))).toBe(1);
   expect(await page.evaluate(() => document.getAnimations())).toEqual([]);
 });

@@ -79,10 +79,10 @@ test('a keyboard works the quote, and leaves the converter alone', async ({ app,
   expect(await app.stored('converter')).toBeUndefined();
 });
 
-test('holding what is to be paid copies it', async ({ app, page }) => {
+test('holding what is to be paid copies it', async ({ app }) => {
   await launchOn(app, '200', 'GBP');
   await app.tapAndPause('open-quote', 'quote-rate');
   await app.type('5.1');
   await app.finger.longPress(app.id('quote-pay'));
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('1020.00');
+  expect(await app.clipboard()).toBe('1020.00');
 });

@@ -44,6 +44,25 @@ test("a keyboard's signs work on the converter, and not in a quote", async ({ ap
   await expect(app.id('quote-pay-number')).toHaveText('55');
 });
 
+test('x multiplies, and Enter ends a sum unless a control has the focus', async ({ app, page }) => {
+  await app.launch();
+  await page.keyboard.type('2x45');
+  await expect(app.id('base-amount')).toHaveText('90');
+  await page.keyboard.type('\n450+320\n85');
+  await expect(app.id('base-amount')).toHaveText('85');
+  await page.keyboard.type('+');
+  await app.id('key-5').press('Enter');
+  await expect(app.id('sum')).toHaveText('85 + 5');
+});
+
+test('a sum that ends in a sign goes on after a relaunch @both', async ({ app }) => {
+  await app.launch(IN_LIRA);
+  await app.type('450+320+');
+  await app.relaunch();
+  await app.type('85');
+  await expect(app.id('base-amount')).toHaveText('855');
+});
+
 test("the card's flag reaches a currency that is not on the list @both", async ({ app }) => {
   await app.launch();
   await app.scrollList(300);

@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 const OTHER_THUMB = {
   taps: async () => {},
   swipes: (thumb) => thumb.move(-170, 0),
-  holds: (_, app) => app.id('toast').waitFor(),
+  holds: (_, app) => app.id('held').waitFor(),
 };
 
 for (const [name, act] of Object.entries(OTHER_THUMB)) {
@@ -38,6 +38,21 @@ test('a digit that lands before a tapped row is released goes into the new base'
   await app.type('50');
   await expect(app.id('base-code')).toHaveText('USD');
   await expect(app.id('base-amount')).toHaveText('450');
+});
+
+test('a point that lands during the tap from yen to dinars counts @both', async ({ app }) => {
+  await app.launch({ converter: { baseCode: 'JPY', amountText: '900' } });
+  const thumb = app.finger.another();
+  await app.inAnInstant(async () => {
+    await app.finger.down(app.id('row-KWD'));
+    for (const id of ['key-1', 'key-decimal']) {
+      await thumb.down(app.id(id));
+      await thumb.up();
+    }
+    await app.finger.up();
+  });
+  await app.type('5');
+  await expect(app.id('base-amount')).toHaveText('1.5');
 });
 
 test('a drag goes on when another finger brushes a row', async ({ app }) => {

@@ -93,6 +93,17 @@ export class App {
     for (const id of keyIds(keys)) await this.id(id).tap();
   }
 
+  /** Pastes it into a field, as no user's browser has been granted the clipboard. */
+  async clipboard() {
+    const field = await this.page.evaluateHandle(() => {
+      const input = document.createElement('input');
+      input.style.cssText = 'position:fixed;top:0';
+      return document.body.appendChild(input);
+    });
+    await field.press('ControlOrMeta+V');
+    return field.evaluate((input) => (input.remove(), input.value));
+  }
+
   async add(code: string) {
     await this.id('open-add').tap();
     await this.id('search').fill(code);
@@ -183,6 +194,8 @@ export class App {
 
   /** Sets the browser's own font size, as its settings would. */
   setTextScale(scale: number) {
-    return this.session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+    return this.session.send('Page.setFontSizes', {
+      fontSizes: { standard: Math.round(16 * scale) },
+    });
   }
 }

@@ -79,4 +79,27 @@ export async function tapAt(testId, from, to = from) {
   await wait();
 }
 
+/** A finger on a HoldArea, which takes its touches as the responder. */
+export async function landOnArea(testId, spot = { x: 200, y: 100 }) {
+  const send = (name, { x = 0, y = 0, identifier = 0 } = {}) =>
+    run(() =>
+      fireEvent(byId(testId), name, {
+        nativeEvent: { identifier, pageX: spot.x + x, pageY: spot.y + y },
+      })
+    );
+  await send('responderGrant');
+  return {
+    moveBy: (x, y, identifier) => send('responderMove', { x, y, identifier }),
+    release: () => send('responderRelease'),
+    cancel: () => send('responderTerminate'),
+  };
+}
+
+export async function holdArea(testId) {
+  const finger = await landOnArea(testId);
+  await wait(600);
+  await finger.release();
+  await wait();
+}
+
 export const liftedRow = () => screen.queryByTestId('lifted-row', { includeHiddenElements: true });

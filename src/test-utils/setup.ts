@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { View } from 'react-native';
 import { server } from '~/mocks/server';
+import { admitTouch } from '~/shared/lib/touch/strayTouch';
 import { NOW } from './clock';
 import { hermesIntl } from './hermes';
 import { captureLog } from './log';
@@ -73,4 +74,6 @@ beforeEach(() => {
   resetProvider();
   resetRecognisers();
   wipeMemory();
+  // A touch off the screen ends any guard that the last test left.
+  admitTouch({ x: -999, y: -999 });
 });

@@ -18,5 +18,4 @@ export {
   undoRemoval,
 } from './model/listActions';
 export { getLineupLock, loadConverter } from './model/persistence';
-export { reserveTurn } from './model/reserveTurn';
 export { getListedCodes, useConverter } from './model/useConverter';

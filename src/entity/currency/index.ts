@@ -11,7 +11,14 @@ export {
   type KeyResult,
   type Refusal,
 } from './lib/editAmount';
-export { currencyName, formatAmount, formatForClipboard, speakAmount } from './lib/format';
+export {
+  currencyLabel,
+  currencyName,
+  formatAmount,
+  formatForClipboard,
+  groupsWithDecimalSign,
+  speakAmount,
+} from './lib/format';
 export { nearSpellings } from './lib/nearSpellings';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
 export { searchCurrencies } from './lib/search';

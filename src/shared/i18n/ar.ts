@@ -90,7 +90,7 @@ export const ar: Record<ArabicKey, string> = {
   'row.undo': 'تراجع',
   'row.restored': 'تمت استعادة {{name}}',
   'row.copy': 'نسخ',
-  'row.copied': 'تم نسخ {{amount}}',
+  'row.copied': 'تم نسخ {{amount}} {{currency}}',
   'row.copyFailed': 'تعذّر النسخ',
   'row.noClipboard': 'الحافظة غير متاحة',
   'row.none': 'أضف عملات للمقارنة',
@@ -123,6 +123,8 @@ export const ar: Record<ArabicKey, string> = {
   'key.sum.numbers': 'الحد الأقصى {{limit}} عددًا في العملية الواحدة',
   'key.sum.zeroDivisor': 'لا يمكن القسمة على صفر',
   'sum.belowZero': 'أقل من صفر',
+  'key.newAmount': 'اضغط C لكتابة مبلغ جديد',
+  'key.countedAsDecimals': 'تُحسب الأرقام الثلاثة الأخيرة كسورًا عشرية',
   'key.leaveOutPoint': 'إذا كانت النقطة تفصل الآلاف فلا تكتبها',
   'key.leaveOutComma': 'إذا كانت الفاصلة تفصل الآلاف فلا تكتبها',
 

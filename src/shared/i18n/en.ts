@@ -64,7 +64,7 @@ export const en = {
   'row.undo': 'Undo',
   'row.restored': '{{name}} restored',
   'row.copy': 'Copy',
-  'row.copied': 'Copied {{amount}}',
+  'row.copied': 'Copied {{amount}} {{currency}}',
   'row.copyFailed': "Couldn't copy",
   'row.noClipboard': 'The clipboard is not available',
   'row.none': 'Add currencies to compare',
@@ -93,6 +93,8 @@ export const en = {
   'key.sum.numbers': 'A sum takes up to {{limit}} numbers',
   'key.sum.zeroDivisor': "Can't divide by zero",
   'sum.belowZero': 'Below zero',
+  'key.newAmount': 'Tap C for a new amount',
+  'key.countedAsDecimals': 'The last three digits count as decimals',
   'key.leaveOutPoint': 'If the point groups thousands, leave it out',
   'key.leaveOutComma': 'If the comma groups thousands, leave it out',
 

@@ -4,7 +4,7 @@ export { Button } from './Button';
 export { Choice } from './Choice';
 export { ErrorScreen } from './ErrorScreen';
 export { Flag } from './Flag';
-export { HoldArea } from './HoldArea';
+export { HoldArea, type HoldAreaProps } from './HoldArea';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { List, type CellProps } from './List';

@@ -8,7 +8,7 @@ import {
   type CurrencyCode,
   type Refusal,
 } from '~/entity/currency';
-import { dividesByZero, lastSign, resultOf, type Sign, type Sum } from './sum';
+import { dividesByZero, lastSign, resultOf, SIGN_NAMES, type Sign, type Sum } from './sum';
 
 export const MAX_NUMBERS = 40;
 
@@ -29,21 +29,28 @@ export interface Entry extends Amount {
 type Change = Entry | { refusal: Refusal | SumRefusal };
 
 export const isSumKey = (key: AmountKey | SumKey): key is SumKey =>
-  ['plus', 'minus', 'times', 'divide', 'equals'].includes(key);
+  [...SIGN_NAMES, 'equals'].includes(key);
+
+const endsInFactor = (sum: Sum | null) =>
+  sum !== null && ['times', 'divide'].includes(lastSign(sum));
 
 /** The number that the next digit goes into. */
-export function numberTyped(sum: Sum | null, baseCode: CurrencyCode) {
-  return sum && ['times', 'divide'].includes(lastSign(sum))
-    ? { subject: 'factor' as const, decimals: FACTOR_DECIMALS }
-    : { subject: baseCode, decimals: CURRENCIES[baseCode].decimals };
+export function numberTyped(sum: Sum | null, code: CurrencyCode) {
+  return endsInFactor(sum)
+    ? { subject: 'factor' as const, code, decimals: FACTOR_DECIMALS }
+    : { subject: 'amount' as const, code, decimals: CURRENCIES[code].decimals };
 }
+
+/** As in 2 × 1.250, which some price tags would mean as 2 × 1250. */
+export const endsInThreeDecimals = (sum: Sum | null) =>
+  endsInFactor(sum) && /^[1-9]\d*\.\d{3}$/.test(sum?.last ?? '');
 
 export const isBelowZero = (sum: Sum, baseCode: CurrencyCode) =>
   resultOf(sum, CURRENCIES[baseCode].decimals).lt(0);
 
 const plain = (amountText: string): Entry => ({ amountText, isSelected: false, sum: null });
 
-function running(sum: Sum, baseCode: CurrencyCode): Entry {
+export function running(sum: Sum, baseCode: CurrencyCode): Entry {
   const { decimals } = CURRENCIES[baseCode];
   const result = resultOf(sum, decimals);
   const amountText = result.gt(0) ? result.toFixed(result.isInteger() ? 0 : decimals) : '0';

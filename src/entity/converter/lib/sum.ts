@@ -1,7 +1,9 @@
 import memoizeOne from 'memoize-one';
 import { Decimal, divide, isAboveZero, type Exact } from '~/entity/currency';
 
-export type Sign = 'plus' | 'minus' | 'times' | 'divide';
+export const SIGN_NAMES = ['plus', 'minus', 'times', 'divide'] as const;
+
+export type Sign = (typeof SIGN_NAMES)[number];
 
 /** A number as it was typed, and the sign that followed it. */
 export interface Step {

@@ -1,31 +1,22 @@
-import { createStore } from 'zustand';
 import type { AmountKey, CurrencyCode, KeyResult, Rates, Refusal } from '~/entity/currency';
 import { DEFAULT_AMOUNT } from '../lib/amount';
 import { amountIn } from '../lib/amountIn';
-import { withKey, type Entry, type SumKey, type SumRefusal } from '../lib/entry';
+import { endsInThreeDecimals, withKey, type SumKey, type SumRefusal } from '../lib/entry';
 import { promote } from '../lib/list';
+import { isWaiting } from '../lib/waitingSum';
 import { commit } from './persistence';
 import { useConverter } from './useConverter';
 
-/** A key, and what it was typed on. */
-export interface TypedKey {
-  key: AmountKey | SumKey;
-  baseCode: CurrencyCode;
-  before: Entry;
-}
-
-export const lastTypedKey = createStore<TypedKey | null>(() => null);
-
 export function typeKey(key: AmountKey | SumKey): KeyResult<Refusal | SumRefusal> {
-  const { amountText, isSelected, sum, baseCode } = useConverter.getState();
-  const before = { amountText, isSelected, sum };
-  lastTypedKey.setState({ key, baseCode, before });
-  const change = withKey(before, key, baseCode);
+  const before = useConverter.getState();
+  const change = withKey(before, key, before.baseCode);
   if ('refusal' in change) return change;
 
-  void commit(change);
+  void commit({ ...change, typedAt: Date.now() });
   const typed = useConverter.getState();
+  const mayBeGrouped = key !== 'backspace' && endsInThreeDecimals(typed.sum);
   return {
+    mayBeGroupedIn: mayBeGrouped ? typed.baseCode : undefined,
     takeBack() {
       if (useConverter.getState() === typed) void commit(before);
     },
@@ -33,11 +24,14 @@ export function typeKey(key: AmountKey | SumKey): KeyResult<Refusal | SumRefusal
 }
 
 /** It ends a sum too, whose result is the amount already. */
-export const selectAmount = () => useConverter.setState({ isSelected: true, sum: null });
+const SELECTED = { isSelected: true, sum: null };
 
-/** A sum that ends in a sign waits for its shopper to walk to the next shelf. */
+export const selectAmount = () => void commit(SELECTED);
+
+/** It stores nothing, since another tab may have stored a newer amount in the meantime. */
 export function selectAfterAbsence() {
-  if (useConverter.getState().sum?.last !== '') selectAmount();
+  const { sum, typedAt } = useConverter.getState();
+  if (!isWaiting(sum, typedAt, Date.now())) useConverter.setState(SELECTED);
 }
 
 /** Makes another currency the base, with the value that it shows. Returns whether it did. */

@@ -4,15 +4,25 @@ import { CURRENCIES, isCurrencyCode, type CurrencyCode } from '~/entity/currency
 import { defineRecord } from '~/shared/lib/storage/records';
 import { noteTrouble, saveChange } from '~/shared/lib/storage/storageTrouble';
 import { DEFAULT_AMOUNT, isValidAmount } from '../lib/amount';
+import { running } from '../lib/entry';
 import { promote } from '../lib/list';
+import { SIGN_NAMES } from '../lib/sum';
+import { endsInSign, isWaiting, sumOf } from '../lib/waitingSum';
 import { STARTER_STATE, useConverter, type ConverterState } from './useConverter';
 
-const converterRecord = defineRecord('converter', {
-  1: z.object({
-    baseCode: z.custom<CurrencyCode>(isCurrencyCode),
-    amountText: z.string().catch(DEFAULT_AMOUNT),
-  }),
+const stepSchema = z.object({ text: z.string(), sign: z.enum(SIGN_NAMES) });
+
+const converterSchema = z.object({
+  baseCode: z.custom<CurrencyCode>(isCurrencyCode),
+  amountText: z.string().catch(DEFAULT_AMOUNT),
+  // Only a sum that ends in a sign has these two.
+  steps: z.array(stepSchema).readonly().optional().catch(undefined),
+  typedAt: z.number().optional().catch(undefined),
 });
+
+type StoredConverter = z.infer<typeof converterSchema>;
+
+const converterRecord = defineRecord('converter', { 1: converterSchema });
 
 /** The base leads the stored list, so losing the other record loses no currency. */
 const listRecord = defineRecord('list', {
@@ -22,26 +32,35 @@ const listRecord = defineRecord('list', {
 /** The two records make one lineup, so neither is written while the other cannot be. */
 export const getLineupLock = () => converterRecord.lock() ?? listRecord.lock();
 
+function entryOf({ baseCode, amountText, steps = [], typedAt = 0 }: StoredConverter) {
+  const sum = sumOf(steps, baseCode);
+  if (sum && isWaiting(sum, typedAt, Date.now())) return { ...running(sum, baseCode), typedAt };
+  const isValid = isValidAmount(amountText, CURRENCIES[baseCode].decimals);
+  return { amountText: isValid ? amountText : DEFAULT_AMOUNT, isSelected: true, sum: null };
+}
+
 /** Adopts the stored lineup at launch, and later whatever another copy of the app has stored. */
 export async function loadConverter() {
   const news = await Promise.all([converterRecord.load(), listRecord.load()]);
   noteTrouble(getLineupLock());
   if (!news.includes(true)) return;
-  const { baseCode, amountText } = converterRecord.data() ?? STARTER_STATE;
+  const stored = converterRecord.data() ?? STARTER_STATE;
+  const { baseCode } = stored;
   const codes = listRecord.data();
   const [leader = baseCode, ...rows] = codes ?? [];
   useConverter.setState({
     ...promote(codes ? { baseCode: leader, list: rows } : STARTER_STATE, baseCode),
-    amountText: isValidAmount(amountText, CURRENCIES[baseCode].decimals)
-      ? amountText
-      : DEFAULT_AMOUNT,
-    isSelected: true,
-    sum: null,
+    ...entryOf(stored),
     removal: null,
   });
 }
 
-const amountOf = ({ baseCode, amountText }: ConverterState) => ({ baseCode, amountText });
+const amountOf = ({ baseCode, amountText, sum, typedAt }: ConverterState): StoredConverter => ({
+  baseCode,
+  amountText,
+  ...(endsInSign(sum) && { steps: sum.steps, typedAt }),
+});
+
 const codesOf = ({ baseCode, list }: ConverterState) => [baseCode, ...list];
 
 /** Applies a change and stores each record that it alters. Resolves to whether both are stored. */

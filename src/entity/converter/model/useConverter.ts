@@ -5,6 +5,8 @@ import type { Entry } from '../lib/entry';
 import { DEFAULT_BASE, STARTER_LIST, without, type Lineup } from '../lib/list';
 
 export interface ConverterState extends Entry, Lineup {
+  /** When the last key was accepted. */
+  typedAt: number;
   /** The removal that Undo would reverse. Its currency is never in the lineup. */
   removal: { code: CurrencyCode; position: number; followed?: CurrencyCode } | null;
 }
@@ -15,6 +17,7 @@ export const STARTER_STATE = {
   amountText: DEFAULT_AMOUNT,
   isSelected: true,
   sum: null,
+  typedAt: 0,
   removal: null,
 };
 

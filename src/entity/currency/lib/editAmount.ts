@@ -16,11 +16,18 @@ export interface Amount {
 /** The limit that a key met, and the number that it was typed into. */
 export interface Refusal {
   limit: Limit;
-  subject: CurrencyCode | 'rate' | 'factor';
+  subject: 'amount' | 'factor' | 'rate';
+  code: CurrencyCode;
   decimals: number;
 }
 
-export type KeyResult<Why = Refusal> = { refusal: Why } | { takeBack: () => void };
+interface AcceptedKey {
+  takeBack: () => void;
+  /** The currency of a price whose last three decimals could be a group of thousands. */
+  mayBeGroupedIn?: CurrencyCode;
+}
+
+export type KeyResult<Why = Refusal> = { refusal: Why } | AcceptedKey;
 
 type Edit = { text: string } | { limit: Limit };
 

@@ -47,8 +47,10 @@ export function typeIntoQuote(key: AmountKey, rates: Rates): KeyResult {
   const amountText = (key === 'backspace' ? priceQuote(form, rates) : form)[active];
   const decimals = decimalsOf(active, form);
   const edit = editAmount({ amountText, isSelected }, key, decimals);
-  if ('limit' in edit)
-    return { refusal: { limit: edit.limit, subject: subjectOf(active, form), decimals } };
+  if ('limit' in edit) {
+    const code = active === 'get' ? form.getCode : form.payCode;
+    return { refusal: { ...edit, subject: active === 'rate' ? 'rate' : 'amount', code, decimals } };
+  }
 
   useQuote.setState(withText(form, edit.text));
   const typed = useQuote.getState();

@@ -15,10 +15,17 @@ function widthOf(character: string) {
 
 /**
  * The largest size, before the text scale, at which a number and its code fit the width. Going by
- * length rather than by measuring shows every digit from the first frame.
+ * length rather than by measuring shows every digit from the first frame. `extraEms` is for any
+ * words that shrink along with it.
  */
-export function fitNumber(text: string, width: number, fullSize: number, textScale: number) {
-  const ems = [...text].reduce((sum, character) => sum + widthOf(character), 0);
+export function fitNumber(
+  text: string,
+  width: number,
+  fullSize: number,
+  textScale: number,
+  extraEms = 0
+) {
+  const ems = [...text].reduce((sum, character) => sum + widthOf(character), extraEms);
   // Some screens round each glyph's width to a whole pixel.
   const largest = Math.min(fullSize, (width - text.length / 2) / ems / textScale);
   return TYPE_SCALE.find((size) => size <= largest) ?? largest;

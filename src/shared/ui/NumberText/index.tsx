@@ -16,6 +16,8 @@ interface NumberTextProps {
   side?: 'left' | 'right';
   tone?: Tone;
   isStrong?: boolean;
+  /** A finger holds it, and will copy it on lifting. */
+  isHeld?: boolean;
   className?: string;
   testID?: string;
   /** Words on its line, which its test id leaves out. */
@@ -47,6 +49,7 @@ export function NumberText({
   side = 'right',
   tone = 'ink',
   isStrong = true,
+  isHeld,
   className,
   testID,
   prefix,
@@ -54,6 +57,13 @@ export function NumberText({
 }: NumberTextProps) {
   const hasWords = prefix !== undefined || suffix !== undefined;
   const height = Math.round(lineSize * NUMBER_LINE_HEIGHT);
+  const digits = isHeld ? (
+    <Text testID="held" className="bg-inverse text-on-inverse web:inline-block">
+      {children}
+    </Text>
+  ) : (
+    children
+  );
   return (
     <Text
       testID={hasWords ? undefined : testID}
@@ -68,11 +78,11 @@ export function NumberText({
       {hasWords ? (
         <>
           {prefix}
-          <Text testID={testID}>{children}</Text>
+          <Text testID={testID}>{digits}</Text>
           {suffix}
         </>
       ) : (
-        children
+        digits
       )}
     </Text>
   );

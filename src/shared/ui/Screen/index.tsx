@@ -1,10 +1,9 @@
 import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../../consts/layout';
-import { guardKeysToo } from '../../lib/touch/strayTouch';
 
 interface ScreenProps extends PropsWithChildren {
   /** A sheet that the system presents already sits below the status bar. */
@@ -17,7 +16,6 @@ export function Screen({ isSystemSheet, maxWidth = COLUMN_WIDTH, children }: Scr
   const { top, left, right } = useSafeAreaInsets();
   // Hidden from a browser's Tab key and screen readers, but still laid out.
   const isCovered = !useIsFocused();
-  useLayoutEffect(guardKeysToo, [isCovered]);
   return (
     <View
       className={clsx('flex-1 items-center bg-ground', isCovered && 'web:invisible')}

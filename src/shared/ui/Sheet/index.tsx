@@ -1,4 +1,4 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useWords } from '../../i18n';
 import { easeOut, useReduceMotion } from '../../lib/access/motion';
-import { guardKeysToo, TAP_SLOP } from '../../lib/touch/strayTouch';
+import { TAP_SLOP } from '../../lib/touch/finger';
 import { AppText } from '../AppText';
 import { ThemeScope } from '../ThemeScope';
 import { Touchable } from '../Touchable';
@@ -39,7 +39,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReduceMotion() ? 'none' : 'fade';
   const { gesture, follow } = useGrabber(onClose);
-  useLayoutEffect(() => guardKeysToo, []);
   return (
     <Modal
       transparent

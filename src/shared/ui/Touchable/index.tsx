@@ -1,14 +1,8 @@
 import { useRef } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one Pressable, which all the others are
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
-import {
-  admitTouch,
-  distanceBetween,
-  fingertipAt,
-  guardArea,
-  TAP_SLOP,
-  type Spot,
-} from '../../lib/touch/strayTouch';
+import { distanceBetween, fingertipAt, TAP_SLOP, type Spot } from '../../lib/touch/finger';
+import { admitTouch, guardArea } from '../../lib/touch/strayTouch';
 
 /** A screen reader's or a keyboard's press has no place on the screen. */
 const spotOf = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>

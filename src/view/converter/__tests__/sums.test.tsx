@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
-import { MINUTE } from '~/shared/consts/time';
-import { byId, launch, press, relaunch, returnAfter, toast } from '~/test-utils/app';
-import { landOnKey, tapRow, type } from '~/test-utils/fingers';
+import { DAY, HOUR, MINUTE } from '~/shared/consts/time';
+import { byId, launch, relaunch, returnAfter, toast } from '~/test-utils/app';
+import { NOW, shiftClock } from '~/test-utils/clock';
+import { landOnArea, landOnKey, tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken, WINDOW } from '~/test-utils/phone';
 
@@ -33,7 +34,7 @@ test("a long sum's keys speak only its end", async () => {
 
 test.each([
   ['=', () => type('=')],
-  ['a tap on the amount', () => press('base')],
+  ['a tap on the amount', async () => (await landOnArea('base-line')).release()],
   ['a minute away', () => returnAfter(MINUTE)],
   ['a relaunch', relaunch],
 ])('%s ends a sum and selects its result', async (_, end) => {
@@ -54,12 +55,66 @@ test('a swap ends it, and converts its result', async () => {
   expectAmount('100.00');
 });
 
-test('a sum that ends in a sign waits for the next shelf', async () => {
-  await launch();
-  await type('450+');
-  await returnAfter(10 * MINUTE);
-  await type('320');
-  expectAmount('770');
+describe('a sum that ends in a sign', () => {
+  const relaunchAfter = (span) => (shiftClock(span), relaunch());
+
+  describe.each([
+    ['return', returnAfter],
+    ['relaunch', relaunchAfter],
+  ])('on a %s', (_, comeBackAfter) => {
+    test.each([
+      ['goes on at once', 0, '855'],
+      ['goes on within the hour', HOUR - MINUTE, '855'],
+      ['has ended after it', HOUR + MINUTE, '85'],
+      ['has ended after three days', 3 * DAY, '85'],
+      ['has ended if the clock was set back', -DAY, '85'],
+    ])('%s', async (_, span, expected) => {
+      await launch({ list: ['QAR'] });
+      await type('450+320+');
+      await comeBackAfter(span);
+      expectAmount('770');
+      await type('85');
+      expectAmount(expected);
+    });
+  });
+
+  testInBothLanguages('has an hour from each sign, and keeps its order of working', async () => {
+    await launch(inBase('JPY'));
+    await type('100+200*');
+    await relaunchAfter(50 * MINUTE);
+    await type('.5*');
+    await relaunchAfter(50 * MINUTE);
+    await type('3');
+    expect(strip()).toHaveTextContent('100 + 200 × 0.5 × 3');
+    expectAmount('400');
+  });
+
+  test.each([
+    ['=', () => type('=')],
+    ['a tap on the amount', async () => (await landOnArea('base-line')).release()],
+  ])('does not come back once %s has ended it', async (_, end) => {
+    await launch();
+    await type('450+');
+    await end();
+    await relaunch();
+    expect(strip()).toBeNull();
+  });
+
+  const step = (text, sign = 'plus') => ({ text, sign });
+
+  test.each([
+    ['no list', 7],
+    ['an unknown sign', [step('5', 'root')]],
+    ['letters', [step('five')]],
+    ['an empty number', [step('')]],
+    ['too many decimals', [step('5.125')]],
+    ['a zero divisor', [step('5', 'divide'), step('0')]],
+    ['40 numbers', Array(40).fill(step('5'))],
+  ])('is dropped alone if it was stored with %s', async (_, steps) => {
+    await launch({ converter: { baseCode: 'TRY', amountText: '770', steps, typedAt: NOW } });
+    expect(strip()).toBeNull();
+    expectAmount('770');
+  });
 });
 
 test("= waits for its release, and the system's back swipe takes a digit of a sum back", async () => {
@@ -92,7 +147,7 @@ test('a result below zero counts as 0, and says so', async () => {
 
 test.each([
   ['8/0=', "Can't divide by zero"],
-  ['8*.1234567', 'A number after × or ÷ takes up to 6 decimals'],
+  ['8*.1234567', 'A number after × or ÷ takes up to 6 decimalsTap C for a new amount'],
   ['999ZZZ*2', 'A result takes up to 12 digits'],
   ['1+'.repeat(40), 'A sum takes up to 40 numbers'],
 ])('%s is refused with "%s"', async (keys, message) => {

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Dimensions, TextInput } from 'react-native';
 import * as quote from '~/entity/quote/lib/priceQuote';
 import { QUOTE_RATES } from '~/mocks/quoteRates';
@@ -8,7 +8,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import { byId, launch, press, relaunch, returnAfter, search, toast, wait } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { stored } from '~/test-utils/disk';
-import { landOnKey, type } from '~/test-utils/fingers';
+import { holdArea, landOnKey, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, spoken, WINDOW } from '~/test-utils/phone';
 
@@ -233,7 +233,7 @@ describe('typing', () => {
     await openQuote('50000 PHP');
     await fill('rate', '17.05');
     await fill('fee', '15');
-    for (const id of ['quote-pay', 'quote-total', 'quote-cost']) fireEvent(byId(id), 'longPress');
+    for (const id of ['quote-pay', 'quote-total', 'quote-cost']) await holdArea(id);
     await wait();
     expect(setStringAsync.mock.calls.flat()).toEqual(['2932.56', '2947.56', '35.56']);
   });

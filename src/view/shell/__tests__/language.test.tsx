@@ -88,8 +88,8 @@ describe('in Arabic', () => {
   test('words have a line height of 1.5', async () => {
     await launch();
     expect(screen.getByText('درهم إماراتي')).toHaveStyle({
-      fontSize: 12,
-      lineHeight: 18,
+      fontSize: 16,
+      lineHeight: 24,
       textAlign: 'left',
     });
     expect(screen.getByText('ريال قطري')).toHaveStyle({ fontSize: 14, lineHeight: 21 });

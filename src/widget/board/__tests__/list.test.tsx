@@ -14,7 +14,7 @@ import {
   toast,
   wait,
 } from '~/test-utils/app';
-import { drag, holdRow, swipe } from '~/test-utils/fingers';
+import { drag, holdArea, holdRow, swipe } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken } from '~/test-utils/phone';
 
@@ -47,10 +47,9 @@ testInBothLanguages(
     await launch();
     await holdRow('INR');
     expect(setStringAsync).toHaveBeenCalledWith('2639.71');
-    expect(toast()).toHaveTextContent(say(/Copied 2639.71/, /تم نسخ 2639.71/));
+    expect(toast()).toHaveTextContent(say(/Copied 2639.71 INR$/, /تم نسخ 2639.71 روبية هندية$/));
     expect(byId('base-code')).toHaveTextContent('QAR');
-    fireEvent(byId('base'), 'longPress');
-    await wait();
+    await holdArea('base-line');
     expect(setStringAsync).toHaveBeenLastCalledWith('100');
   }
 );

@@ -9,8 +9,8 @@ function animated(property, node) {
   return value ?? animated(property, node.parent);
 }
 
-const cardDrop = () => animated('transform', byId('base-amount'))[0].translateY;
 // In Jest, Reanimated reports a shared style only to the last view that took it.
+const cardDrop = () => animated('transform', byId('home-amount'))[0].translateY;
 const opacity = () => animated('opacity', byId('amount-THB'));
 
 test('the card rises from the tapped row and comes to rest', async () => {

@@ -30,10 +30,10 @@ import {
   type,
 } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
-import { WINDOW } from '~/test-utils/phone';
+import { phone, WINDOW } from '~/test-utils/phone';
 import { scrolls, stuckGestures } from '~/test-utils/recognisers';
 
-const base = () => byId('base').props.accessibilityLabel;
+const base = () => byId('base').props['aria-label'];
 
 describe('a touch that does nothing', () => {
   test.each([
@@ -226,8 +226,9 @@ describe('a double tap is one tap', () => {
 });
 
 test('what was already in view beside a tapped row counts at once', async () => {
+  // In this window the eighth row reaches under the keys.
+  phone.listHeight = TOPS.keys - TOPS.rows;
   await launch();
-  // In this window the eighth row ends just above the keys.
   await (await landOnRow('EUR', 46, 0.99)).release();
   await (await landOnRow('GBP', 46, 0.01)).release();
   await (await landOnKey('key-1', 0)).release();
@@ -264,15 +265,6 @@ test('a touch dismisses a toast, and its second half misses the row beneath', as
   expect([toast(), stored('converter')]).toEqual([null, undefined]);
 });
 
-test('holding the home line copies it, and a screen reader can too', async () => {
-  await launch({ converter: { baseCode: 'TRY', amountText: '4850' } });
-  fireEvent(byId('home-line'), 'longPress');
-  fireEvent(byId('base'), 'accessibilityAction', { nativeEvent: { actionName: 'copyHome' } });
-  fireEvent(byId('base'), 'longPress');
-  await wait();
-  expect(setStringAsync.mock.calls.flat()).toEqual(['360.32', '360.32', '4850']);
-});
-
 test('a tap for Undo that comes just after it vanishes swaps nothing', async () => {
   await launch();
   await swipe('THB');
@@ -281,4 +273,23 @@ test('a tap for Undo that comes just after it vanishes swaps nothing', async () 
   expect(base()).toMatch(/^From Qatari riyal/);
   await tapRow('BHD');
   expect(base()).toMatch(/^From Bahraini dinar/);
+});
+
+test('Undo guards nothing as it expires under another screen', async () => {
+  await launch({ list: ['QAR', 'AED'] });
+  await swipe('AED');
+  await wait(3.8 * SECOND);
+  await press('open-add');
+  await wait(200);
+  expect(screen.queryByTestId('undo', { includeHiddenElements: true })).toBeNull();
+  await tapAt('option-SAR', { x: 195, y: 360 });
+  expect(stored('list')).toEqual(['QAR', 'SAR']);
+});
+
+test("a second tap's guard has its own full time", async () => {
+  await launch();
+  await tapRow('AED', 300);
+  await tapRow('USD', 300);
+  await tapRow('AED');
+  expect(base()).toMatch(/^From US dollar/);
 });

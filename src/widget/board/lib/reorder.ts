@@ -1,4 +1,5 @@
 import { clamp } from '~/shared/lib/numbers/clamp';
+import { TAP_SLOP } from '~/shared/lib/touch/finger';
 
 const EDGE_ZONE = 56;
 const TOP_SPEED = 0.9;
@@ -14,11 +15,12 @@ export function sidestep(position: number, drag: { from: number; to: number; hei
 }
 
 /**
- * Points a millisecond to scroll while a row is held near an edge. Only the edge that the finger
- * has moved towards counts, so lifting a row that already lies at one scrolls nothing.
+ * Points a millisecond to scroll while a row is held near an edge. It counts as no deeper there than
+ * it has been carried, so a finger that trembles on a row at the edge scrolls nothing.
  */
 export function edgeScrollSpeed(y: number, travelled: number, viewportHeight: number) {
   const zone = Math.min(EDGE_ZONE, viewportHeight / 3);
-  const depth = travelled < 0 ? zone - y : y - (viewportHeight - zone);
+  const nearness = travelled < 0 ? zone - y : y - (viewportHeight - zone);
+  const depth = Math.min(nearness, Math.abs(travelled) - TAP_SLOP);
   return Math.sign(travelled) * clamp(depth / zone, 0, 1) ** 2 * TOP_SPEED;
 }

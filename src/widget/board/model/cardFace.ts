@@ -7,7 +7,7 @@ import { leastAmountSize } from '../lib/fitRow';
 import { showAmount } from './shownNumbers';
 import type { Conversion } from './useConversion';
 
-/** Up to this many digits the card's lines are the largest. Beyond it, the rows stay readable. */
+/** Up to this many whole digits the card keeps its flag and name, and no row outgrows its lines. */
 const EVERYDAY_DIGITS = 7;
 
 /** What the card shows and how large, worked out once for all who ask. */
@@ -16,11 +16,12 @@ export const cardFaceOf = memoizeOne(
     const { baseCode, homeCode } = conversion;
     const amount = showAmount(baseCode, conversion) ?? '';
     const homeAmount = homeCode === baseCode ? null : showAmount(homeCode, conversion);
-    const homeLine = homeAmount && `= ${homeAmount} ${homeCode}`;
+    const homeName = language === 'ar' ? currencyName(homeCode, language) : '';
+    const homeLine = homeAmount && `= ${homeAmount} ${homeName ? '' : homeCode}`;
     const name = currencyName(baseCode, language);
-    const fit = fitCard({ name, amount, homeLine }, layout);
-    const isLong = wholeDigitsOf(conversion.amountText) > EVERYDAY_DIGITS;
-    const largestRowSize = Math.max(fit.homeSize, isLong ? leastAmountSize(layout) : 0);
-    return { amount, homeAmount, name, largestRowSize, ...fit };
+    const isEverydayAmount = wholeDigitsOf(conversion.amountText) <= EVERYDAY_DIGITS;
+    const fit = fitCard({ name, amount, homeLine, homeName, isEverydayAmount }, layout);
+    const largestRowSize = Math.max(fit.homeSize, isEverydayAmount ? 0 : leastAmountSize(layout));
+    return { amount, homeAmount, homeName, name, largestRowSize, ...fit };
   }
 );

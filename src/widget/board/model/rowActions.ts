@@ -6,7 +6,12 @@ import {
   undoRemoval,
   useConverter,
 } from '~/entity/converter';
-import { currencyName, formatForClipboard, type CurrencyCode } from '~/entity/currency';
+import {
+  currencyLabel,
+  currencyName,
+  formatForClipboard,
+  type CurrencyCode,
+} from '~/entity/currency';
 import { hapticTick, useNumberStyle } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { getWords, type Translate } from '~/shared/i18n';
@@ -32,10 +37,11 @@ export function swapRow(code: CurrencyCode) {
 }
 
 export async function copyAmount(code: CurrencyCode) {
-  const { t } = getWords();
+  const { t, language } = getWords();
   const digits = amountIn(code, useConverter.getState(), getRates());
   if (digits === null) return reportFailure(t('row.copyFailed'), t('row.noRate', { code }));
-  if (await copyAndTell(formatForClipboard(digits, useNumberStyle.getState()))) hapticTick();
+  const text = formatForClipboard(digits, useNumberStyle.getState());
+  await copyAndTell(text, currencyLabel(code, language));
 }
 
 export async function removeRow(code: CurrencyCode) {

@@ -4,8 +4,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ROW_WIDTHS } from '~/shared/consts/layout';
 import { KEYBOARD_POINTER } from '~/shared/lib/access/screenReader';
-import { TAP_SLOP, type Spot } from '~/shared/lib/touch/strayTouch';
-import type { RowResponses } from './rowResponses';
+import { TAP_SLOP } from '~/shared/lib/touch/finger';
+import type { FingerEvents, RowFinger, Stroke } from './rowFinger';
 
 // Less than either platform's scroll slop, so a drag wins over the scroll and the pull.
 const DRAG_START = 4;
@@ -13,18 +13,6 @@ const DRAG_START = 4;
 // iOS gives one fast move to a gesture and to the scroll view's pan at once, in no set order.
 // Android shows a gesture each move first, and has to see the landing itself to stop a fling.
 const CLAIMS_HANDLE_ON_LANDING = Platform.OS === 'ios';
-
-/** What a finger's movement has turned out to be. */
-export type Stroke = 'resting' | 'swipe' | 'drag' | 'stray';
-
-export interface RowFinger extends Spot {
-  id: number;
-  isOnHandle: boolean;
-  /** It has rested on the handle until the row lifted, so any move drags. */
-  hasLifted?: boolean;
-  stroke: Stroke;
-  strokeStartedAt: number;
-}
 
 /** `across` counts towards a row's start, which is the way that removes it. */
 function strokeOf(across: number, down: number, { isOnHandle, hasLifted }: RowFinger): Stroke {
@@ -53,7 +41,7 @@ interface RowGestureSetting {
  * Follows the list's first finger on the UI thread, and no other. It sits on the list's window,
  * since a cell may be recycled under the finger, and takes the touch only for a swipe or a drag.
  */
-export function rowGesture(responses: RowResponses, setting: RowGestureSetting) {
+export function rowGesture(responses: FingerEvents, setting: RowGestureSetting) {
   const { land, move, release, cancel } = responses;
   const { finger, travel, rowsEnd, width, isRtl } = setting;
   const towardsStart = isRtl ? 1 : -1;

@@ -1,31 +1,25 @@
 import type { RefObject } from 'react';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { reserveTurn, useConverter } from '~/entity/converter';
+import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
 import { easeOut } from '~/shared/lib/access/motion';
-import { admitTouch, fingertipAt, guardArea, type Spot } from '~/shared/lib/touch/strayTouch';
+import { fingertipAt, HOLD_TO_COPY } from '~/shared/lib/touch/finger';
+import { makeKeysWait } from '~/shared/lib/touch/keyTurns';
+import { admitTouch, guardArea } from '~/shared/lib/touch/strayTouch';
 import { isCoasting } from './coasting';
 import { copyAmount, removeRow } from './rowActions';
-import type { RowFinger, Stroke } from './rowGesture';
+import type { FingerEvents, Landing, RowFinger } from './rowFinger';
 import { placeOf, positionNear, type RowList } from './rowList';
 import { startReorder } from './startReorder';
 import { useTouchedRow, type Lift } from './useTouchedRow';
 
 const HOLD_TO_LIFT = 250;
-const HOLD_TO_COPY = 500;
 const RETURN_DURATION = 160;
 const REMOVE_DISTANCE = 96;
 /** A flick counts as far as it would coast in this many milliseconds, up to doubling its length. */
 const COAST = 80;
-
-interface Landing {
-  spot: Spot;
-  /** How far down the list's window. */
-  y: number;
-  isOnHandle: boolean;
-}
 
 interface Touched extends Landing {
   code: CurrencyCode;
@@ -48,11 +42,14 @@ function rowUnder(landing: Landing, list: RowList): Touched | null {
   return isOnRow ? { ...landing, ...place, code, position } : null;
 }
 
+const mayBeTap = (row: Touched | null): row is Touched & { isOnHandle: false } =>
+  row?.isOnHandle === false;
+
 /** What the list does, to the row on which its finger landed. */
-export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
+export function rowResponses({ listRef, finger, travel, onSwap }: Board): FingerEvents {
   let touched: Touched | null = null;
   let holding: ReturnType<typeof setTimeout> | undefined;
-  let turn: ReturnType<typeof reserveTurn> | undefined;
+  let letKeysThrough: (() => void) | undefined;
   let endReorder: ReturnType<typeof startReorder> | null = null;
 
   function putDown(droppedAfter?: number) {
@@ -66,8 +63,8 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
     const row = touched;
     touched = null;
     clearTimeout(holding);
-    turn?.close();
-    useTouchedRow.setState({ pressedPosition: null });
+    letKeysThrough?.();
+    useTouchedRow.setState({ pressedPosition: null, heldCode: null });
     return row;
   }
 
@@ -92,13 +89,16 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
       return lift('drag');
     }
     const row = takeRow();
-    if (row) void copyAmount(row.code);
+    if (!row) return;
+    useTouchedRow.setState({ heldCode: row.code });
+    hapticTick();
   }
 
   function tap({ spot, y, top, height, code }: Touched) {
     // Only this row changes under the finger, so the rows and keys beside it count at once.
-    guardArea({ ...fingertipAt(spot), y: spot.y - (y - top), height });
-    turn?.take(() => onSwap(code));
+    const heightInView = Math.min(height, (listRef.current?.getWindowSize().height ?? 0) - top);
+    guardArea({ ...fingertipAt(spot), y: spot.y - (y - top), height: heightInView });
+    onSwap(code);
   }
 
   function endSwipe(code: CurrencyCode, distance: number, duration: number) {
@@ -121,29 +121,30 @@ export function rowResponses({ listRef, finger, travel, onSwap }: Board) {
   return {
     cancel,
 
-    land(landing: Landing) {
+    land(landing) {
       // Whatever the last touch left lifted, should the system have taken it without a word.
       cancel();
       const row = listRef.current && rowUnder(landing, listRef.current);
-      if (!row || !admitTouch(landing.spot) || isCoasting()) return;
-      touched = row;
-      turn = reserveTurn();
-      holding = setTimeout(hold, row.isOnHandle ? HOLD_TO_LIFT : HOLD_TO_COPY);
-      if (!row.isOnHandle) useTouchedRow.setState({ pressedPosition: row.position });
+      touched = row && admitTouch(landing.spot) && !isCoasting() ? row : null;
+      if (touched) holding = setTimeout(hold, touched.isOnHandle ? HOLD_TO_LIFT : HOLD_TO_COPY);
+      letKeysThrough = makeKeysWait();
+      if (mayBeTap(touched)) useTouchedRow.setState({ pressedPosition: touched.position });
+      else letKeysThrough();
     },
 
-    move(stroke: Stroke) {
+    move(stroke) {
       if (stroke === 'swipe' || stroke === 'drag') lift(stroke);
       else takeRow();
     },
 
-    release(travelled: number, duration: number) {
-      const [row, lifted] = [takeRow(), useTouchedRow.getState().lift];
+    release(travelled, duration) {
+      const { lift: lifted, heldCode } = useTouchedRow.getState();
       if (lifted?.kind === 'swipe') endSwipe(lifted.code, Math.abs(travelled), duration);
       else if (lifted) putDown(travelled);
-      else if (row && !row.isOnHandle) tap(row);
+      // A browser opens its clipboard to a finger that lifts, and not to a timer.
+      else if (heldCode) void copyAmount(heldCode);
+      else if (mayBeTap(touched)) tap(touched);
+      takeRow();
     },
   };
 }
-
-export type RowResponses = ReturnType<typeof rowResponses>;

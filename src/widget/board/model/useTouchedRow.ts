@@ -18,8 +18,14 @@ export interface Lift {
 
 interface TouchedRow {
   pressedPosition: number | null;
+  /** The row whose amount is copied if the finger lifts now. */
+  heldCode: CurrencyCode | null;
   lift: Lift | null;
 }
 
 /** What the list's finger has done to a row, for the cells to draw. */
-export const useTouchedRow = create<TouchedRow>(() => ({ pressedPosition: null, lift: null }));
+export const useTouchedRow = create<TouchedRow>(() => ({
+  pressedPosition: null,
+  heldCode: null,
+  lift: null,
+}));

@@ -2,7 +2,15 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { byId, launch, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
-import { holdRow, landOnKey, landOnRow, swipe, tapRow, type } from '~/test-utils/fingers';
+import {
+  holdRow,
+  landOnHandle,
+  landOnKey,
+  landOnRow,
+  swipe,
+  tapRow,
+  type,
+} from '~/test-utils/fingers';
 import { haptics } from '~/test-utils/nativeMocks';
 import { stuckGestures } from '~/test-utils/recognisers';
 
@@ -136,6 +144,43 @@ describe('a key that comes while the other thumb is still on a row', () => {
     await thumb.release();
     await type('0');
     expect(stored('converter')).toEqual({ baseCode: 'TRY', amountText: '450' });
+  });
+
+  test('waits for the tap, so a decimal key that was dead in yen counts in dinars', async () => {
+    await launch({ converter: { baseCode: 'JPY', amountText: '900' } });
+    const thumb = await landOnRow('KWD');
+    await type('1.');
+    expectAmount('900');
+    await thumb.release();
+    await type('5');
+    expectAmount('1.5');
+  });
+
+  test('keeps its place among the others, if it erases', async () => {
+    await launch();
+    const thumb = await landOnRow('TRY');
+    await type('46<5');
+    await thumb.release();
+    expect(stored('converter')).toEqual({ baseCode: 'TRY', amountText: '45' });
+  });
+
+  test.each([
+    ['turns into a hold', () => wait(500)],
+    ['is cancelled', (thumb) => thumb.cancel()],
+    ['is never heard of again', (thumb) => thumb.vanish() && wait(500)],
+  ])('goes to the same base as soon as that touch %s', async (_, end) => {
+    await launch();
+    const thumb = await landOnRow('TRY');
+    await type('45');
+    await end(thumb);
+    expect(stored('converter')).toEqual({ baseCode: 'QAR', amountText: '45' });
+  });
+
+  test('does not wait for a thumb on a handle, which is no tap', async () => {
+    await launch();
+    await landOnHandle('TRY');
+    await landOnKey('key-4');
+    expectAmount('4');
   });
 
   test('stays with the base when that thumb scrolls, and no later tap repeats it', async () => {

@@ -11,9 +11,12 @@ const NAMED_KEYS = new Map<string, KeyName>([
   ['-', 'minus'],
   ['*', 'times'],
   ['×', 'times'],
+  ['x', 'times'],
+  ['X', 'times'],
   ['/', 'divide'],
   ['÷', 'divide'],
   ['=', 'equals'],
+  ['Enter', 'equals'],
 ]);
 
 /** The keypad key that a physical key stands for. */

@@ -2,7 +2,7 @@ import type { SumKey } from '~/entity/converter';
 import type { AmountKey } from '~/entity/currency';
 import { LEAST_TARGET } from '~/shared/consts/layout';
 import { clamp } from '~/shared/lib/numbers/clamp';
-import type { Spot } from '~/shared/lib/touch/strayTouch';
+import type { Spot } from '~/shared/lib/touch/finger';
 import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 
 export type KeyName = AmountKey | SumKey;

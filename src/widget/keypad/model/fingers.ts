@@ -1,12 +1,9 @@
 import { Dimensions } from 'react-native';
 import type { TouchData } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
-import {
-  admitTouch,
-  countLandings,
-  distanceBetween,
-  type Spot,
-} from '~/shared/lib/touch/strayTouch';
+import { distanceBetween, type Spot } from '~/shared/lib/touch/finger';
+import { takeTurn, type Turn } from '~/shared/lib/touch/keyTurns';
+import { admitTouch } from '~/shared/lib/touch/strayTouch';
 import { actsOnRelease, keyAt, type Grid, type KeyName } from '../lib/keyGrid';
 
 /** Thumbs roll as they type, so a key allows more travel than a tap does. */
@@ -20,7 +17,7 @@ interface Finger {
   id: number;
   key: KeyName;
   landedAt: Spot;
-  landing: number;
+  turn: Turn;
   takeBack?: () => void;
 }
 
@@ -32,24 +29,23 @@ export type Fingers = ReturnType<typeof createFingers>;
 const spotOf = ({ absoluteX, absoluteY }: TouchData) => ({ x: absoluteX, y: absoluteY });
 
 /** A touch is also cancelled when another finger scrolls, or a call comes in. */
-function isSwipeFromEdge({ landedAt, landing }: Finger, lastSpot: Spot) {
+function isSwipeFromEdge({ landedAt, turn }: Finger, lastSpot: Spot) {
   const { width, height } = Dimensions.get('window');
   return (
     Math.min(landedAt.x, width - landedAt.x, height - landedAt.y) <= EDGE_WIDTH &&
     distanceBetween(landedAt, lastSpot) > SWIPE_START &&
-    landing === countLandings()
+    !turn.wasListTouchedSince()
   );
 }
 
 interface Keys {
   grid: Grid;
-  hasDecimals: boolean;
   /** Returns what takes the key back. */
   press: (key: KeyName) => Finger['takeBack'];
 }
 
 /** What the keypad does as each finger lands, moves, is released or is taken by the system. */
-export function followFingers(fingers: Fingers, { grid, hasDecimals, press }: Keys) {
+export function followFingers(fingers: Fingers, { grid, press }: Keys) {
   function remove(isRemoved: (finger: Finger) => boolean) {
     const removed = fingers.getState().filter(isRemoved);
     if (removed.length > 0)
@@ -58,19 +54,20 @@ export function followFingers(fingers: Fingers, { grid, hasDecimals, press }: Ke
   }
 
   function finish(isFinished: (finger: Finger) => boolean) {
-    for (const { key } of remove(isFinished)) if (actsOnRelease(key)) press(key);
+    for (const { key, turn } of remove(isFinished))
+      if (actsOnRelease(key)) turn.act(() => press(key));
   }
 
   function land(touch: TouchData) {
     // An id is used again, and a finger whose end was never reported must not act for it.
     remove(({ id }) => id === touch.id);
     const [key, landedAt] = [keyAt(touch, grid), spotOf(touch)];
-    if (!key || (key === 'decimal' && !hasDecimals) || !admitTouch(landedAt, 'key')) return;
+    if (!key || !admitTouch(landedAt)) return;
     // Keys count in the order that they landed, so one that waits for its release acts now.
     finish((finger) => actsOnRelease(finger.key));
-    const takeBack = actsOnRelease(key) ? undefined : press(key);
-    const finger = { id: touch.id, key, landedAt, landing: countLandings(), takeBack };
-    fingers.setState((all) => [...all, finger], true);
+    const turn = takeTurn();
+    const takeBack = actsOnRelease(key) ? undefined : turn.act(() => press(key));
+    fingers.setState((all) => [...all, { id: touch.id, key, landedAt, turn, takeBack }], true);
   }
 
   function move(touch: TouchData) {

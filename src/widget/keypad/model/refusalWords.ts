@@ -1,5 +1,10 @@
 import { MAX_NUMBERS, type SumRefusal } from '~/entity/converter';
-import { MAX_WHOLE_DIGITS, type Refusal } from '~/entity/currency';
+import {
+  groupsWithDecimalSign,
+  MAX_WHOLE_DIGITS,
+  type CurrencyCode,
+  type Refusal,
+} from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { getWords } from '~/shared/i18n';
 
@@ -9,20 +14,27 @@ export function limitOf(refusal: Refusal | SumRefusal) {
     const limit = refusal.limit === 'numbers' ? MAX_NUMBERS : MAX_WHOLE_DIGITS;
     return t(`key.sum.${refusal.limit}`, { limit });
   }
-  const { limit, subject, decimals } = refusal;
+  const { limit, subject, code, decimals } = refusal;
   if (subject === 'rate')
     return t(`key.rate.${limit}`, { limit: limit === 'decimals' ? decimals : MAX_WHOLE_DIGITS });
   if (limit !== 'decimals') return t(`key.${limit}`, { limit: MAX_WHOLE_DIGITS });
   if (subject === 'factor') return t('key.sum.decimals', { limit: decimals });
   return decimals === 0
-    ? t('key.noDecimals', { code: subject })
-    : t('key.decimals', { code: subject, count: decimals });
+    ? t('key.noDecimals', { code })
+    : t('key.decimals', { code, count: decimals });
 }
 
-/** Some price tags group with a dot and a fuel price has three decimals, so it names no price. */
-export function groupingHint(refusal: Refusal | SumRefusal) {
-  const isThirdDecimal = refusal.limit === 'decimals' && refusal.decimals === 2;
-  if (!isThirdDecimal && refusal.limit !== 'secondDecimalSign') return null;
-  const isComma = useNumberStyle.getState().decimalSeparator === ',';
-  return getWords().t(isComma ? 'key.leaveOutComma' : 'key.leaveOutPoint');
+export function groupingHint(code: CurrencyCode) {
+  const style = useNumberStyle.getState();
+  if (!groupsWithDecimalSign(code, style)) return null;
+  return getWords().t(style.decimalSeparator === ',' ? 'key.leaveOutComma' : 'key.leaveOutPoint');
+}
+
+/** A key past the decimals may start a new price, or go on with one that groups its thousands. */
+export function adviceOn(refusal: Refusal | SumRefusal) {
+  if (!('subject' in refusal)) return null;
+  const { limit, subject, code, decimals } = refusal;
+  if (subject === 'rate' || limit === 'wholeDigits' || decimals === 0) return null;
+  const mayBeGrouped = limit === 'secondDecimalSign' || decimals === 2;
+  return (mayBeGrouped && groupingHint(code)) || getWords().t('key.newAmount');
 }

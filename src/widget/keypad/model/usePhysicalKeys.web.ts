@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useNumberStyle } from '~/entity/preferences';
+import { takeTurn } from '~/shared/lib/touch/keyTurns';
 import { keyForKeystroke } from '../lib/keyForKeystroke';
 import type { KeyName } from '../lib/keyGrid';
 
@@ -9,12 +10,13 @@ export function usePhysicalKeys(press: (key: KeyName) => void, isInFront: boolea
     function onKeyDown(event: KeyboardEvent) {
       const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
       const isInSheet = event.target instanceof Element && event.target.closest('[aria-modal]');
+      const isForControl = event.key === 'Enter' && event.target !== document.body;
       const key = keyForKeystroke(event, useNumberStyle.getState());
-      if (!key || isShortcut || isInSheet) return;
+      if (!key || isShortcut || isInSheet || isForControl) return;
       event.preventDefault();
       // People end an amount with Enter, which would press whatever they clicked last.
       if (event.target instanceof HTMLElement) event.target.blur();
-      press(key);
+      takeTurn().act(() => press(key));
     }
     window.addEventListener('keydown', onKeyDown);
     return () => window.removeEventListener('keydown', onKeyDown);

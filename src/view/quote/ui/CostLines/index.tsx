@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import type { CurrencyCode } from '~/entity/currency';
 import { usePreferences } from '~/entity/preferences';
 import type { Verdict } from '~/entity/quote';
-import { HoldArea } from '~/shared/ui';
-import { copyDigits } from '../../model/copyDigits';
+import { Copyable } from '../Copyable';
 import { show } from '../../model/quoteWords';
 import { QuoteNumber } from '../QuoteNumber';
 
@@ -19,18 +18,33 @@ export function CostLines({ verdict: { cost, percent, homeCost }, payCode, room 
   const look = { room, tone: 'on-accent' } as const;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <HoldArea onHold={() => copyDigits(cost)}>
-        <QuoteNumber testID="quote-cost" suffix={` ${payCode}`} size="large" {...look}>
-          {show(cost)}
-        </QuoteNumber>
-      </HoldArea>
+      <Copyable digits={cost} code={payCode}>
+        {(isHeld) => (
+          <QuoteNumber
+            isHeld={isHeld}
+            testID="quote-cost"
+            suffix={` ${payCode}`}
+            size="large"
+            {...look}>
+            {show(cost)}
+          </QuoteNumber>
+        )}
+      </Copyable>
 
       {homeCost !== null && (
-        <HoldArea onHold={() => copyDigits(homeCost)}>
-          <QuoteNumber testID="quote-home" prefix="= " suffix={` ${home}`} size="body" {...look}>
-            {show(homeCost)}
-          </QuoteNumber>
-        </HoldArea>
+        <Copyable digits={homeCost} code={home}>
+          {(isHeld) => (
+            <QuoteNumber
+              isHeld={isHeld}
+              testID="quote-home"
+              prefix="= "
+              suffix={` ${home}`}
+              size="body"
+              {...look}>
+              {show(homeCost)}
+            </QuoteNumber>
+          )}
+        </Copyable>
       )}
       <QuoteNumber testID="quote-percent" suffix="%" size="heading" isStrong={false} {...look}>
         {show(percent)}

@@ -1,13 +1,14 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
+import type { CurrencyCode } from '~/entity/currency';
 import { selectField, type Field } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
-import { actionProps } from '~/shared/lib/access/screenReader';
+import { buttonProps } from '~/shared/lib/access/screenReader';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
-import { PinnedText, Touchable } from '~/shared/ui';
+import { PinnedText } from '~/shared/ui';
 import { FIELD_BORDER, measureQuote } from '../../lib/measureQuote';
-import { copyDigits } from '../../model/copyDigits';
+import { Copyable, copyDigits } from '../Copyable';
 import { QuoteNumber } from '../QuoteNumber';
 
 const PADDING = 5;
@@ -17,6 +18,7 @@ const NUMBER_PADDING = 4;
 interface NumberFieldProps {
   field: Field;
   digits: string;
+  code: CurrencyCode;
   text: string;
   spoken: string;
   isActive: boolean;
@@ -26,7 +28,7 @@ interface NumberFieldProps {
 
 /** A field for the app's own keypad, so the system's never opens. */
 export const NumberField = memo(function NumberField(props: NumberFieldProps) {
-  const { field, digits, text, spoken, isActive, isSelected, isWorkedOut } = props;
+  const { field, digits, code, text, spoken, isActive, isSelected, isWorkedOut } = props;
   const { t } = useWords();
   const { wide, narrow, rowHeight } = measureQuote(useWindowLayout());
   const width = field === 'fee' ? narrow : wide;
@@ -34,39 +36,40 @@ export const NumberField = memo(function NumberField(props: NumberFieldProps) {
   const fill = isWorkedOut ? 'bg-surface' : 'bg-ground';
   const edge = isWorkedOut ? 'border-surface' : 'border-pressed';
   const select = () => selectField(field);
-  const copy = () => digits !== '' && copyDigits(digits);
+  const copy = () => copyDigits(digits, code);
   const actions = [{ name: 'copy', label: t('row.copy'), run: copy }];
   return (
-    <Touchable
+    <Copyable
+      digits={digits}
+      code={code}
       testID={`quote-${field}`}
       aria-label={[spoken, ...notes].filter(Boolean).join(t('app.comma'))}
-      {...actionProps(actions)}
-      className={clsx(
-        'select-none justify-center rounded active:opacity-70',
-        fill,
-        isActive ? 'border-accent-ink' : edge
-      )}
+      {...buttonProps(select, actions)}
+      className={clsx('justify-center rounded', fill, isActive ? 'border-accent-ink' : edge)}
       style={{ width, height: rowHeight, borderWidth: FIELD_BORDER, paddingHorizontal: PADDING }}
-      isRepeatable
       onFocus={() => isActive || select()}
-      onPress={select}
-      onLongPress={copy}>
-      <PinnedText size="caption" tone="muted" className="px-1">
-        {t(`quote.${field}`)}
-      </PinnedText>
-      <View
-        className={clsx(
-          'self-start rounded-sm px-1',
-          isSelected && digits !== '' ? 'bg-accent-soft' : fill
-        )}>
-        <QuoteNumber
-          testID={`quote-${field}-number`}
-          room={width - 2 * (FIELD_BORDER + PADDING + NUMBER_PADDING)}
-          size="title"
-          tone={digits === '' ? 'muted' : 'ink'}>
-          {text}
-        </QuoteNumber>
-      </View>
-    </Touchable>
+      onPress={select}>
+      {(isHeld) => (
+        <>
+          <PinnedText size="caption" tone="muted" className="px-1">
+            {t(`quote.${field}`)}
+          </PinnedText>
+          <View
+            className={clsx(
+              'self-start rounded-sm px-1',
+              isSelected && digits !== '' ? 'bg-accent-soft' : fill
+            )}>
+            <QuoteNumber
+              testID={`quote-${field}-number`}
+              room={width - 2 * (FIELD_BORDER + PADDING + NUMBER_PADDING)}
+              size="title"
+              isHeld={isHeld}
+              tone={digits === '' ? 'muted' : 'ink'}>
+              {text}
+            </QuoteNumber>
+          </View>
+        </>
+      )}
+    </Copyable>
   );
 });

@@ -18,6 +18,7 @@ export function QuoteFields({ form, price, gap }: QuoteFieldsProps) {
       key={field}
       field={field}
       digits={price[field]}
+      code={field === 'get' ? form.getCode : form.payCode}
       text={fieldText(field, form, price)}
       spoken={speakField(field, form, price)}
       isActive={form.active === field}

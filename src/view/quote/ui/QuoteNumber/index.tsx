@@ -12,6 +12,7 @@ interface QuoteNumberProps {
   room: number;
   size: FontSize;
   isStrong?: boolean;
+  isHeld?: boolean;
   tone?: Tone;
   testID?: string;
 }

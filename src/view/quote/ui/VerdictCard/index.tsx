@@ -6,9 +6,9 @@ import { keepOffer, swapSides, type Pair, type Verdict } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
-import { HoldArea, PinnedText, Touchable } from '~/shared/ui';
+import { PinnedText, Touchable } from '~/shared/ui';
 import { measureQuote } from '../../lib/measureQuote';
-import { copyDigits } from '../../model/copyDigits';
+import { Copyable } from '../Copyable';
 import { gapLine, show } from '../../model/quoteWords';
 import { CheapestMark } from '../CheapestMark';
 import { CostLines } from '../CostLines';
@@ -95,21 +95,27 @@ export function VerdictCard(props: VerdictCardProps) {
             </PinnedText>
           )}
           {total !== null && (
-            <HoldArea
+            <Copyable
               className="select-none flex-row flex-wrap items-center gap-x-1.5"
-              onHold={() => copyDigits(total)}>
-              <PinnedText size="note" tone={look.tone}>
-                {t('quote.total')}
-              </PinnedText>
-              <QuoteNumber
-                testID="quote-total"
-                suffix={` ${payCode}`}
-                room={room}
-                size="note"
-                tone={look.tone}>
-                {show(total)}
-              </QuoteNumber>
-            </HoldArea>
+              digits={total}
+              code={payCode}>
+              {(isHeld) => (
+                <>
+                  <PinnedText size="note" tone={look.tone}>
+                    {t('quote.total')}
+                  </PinnedText>
+                  <QuoteNumber
+                    testID="quote-total"
+                    isHeld={isHeld}
+                    suffix={` ${payCode}`}
+                    room={room}
+                    size="note"
+                    tone={look.tone}>
+                    {show(total)}
+                  </QuoteNumber>
+                </>
+              )}
+            </Copyable>
           )}
         </View>
         {isInFavour && <SwapHint look={look} code={getCode} />}

@@ -1,41 +1,32 @@
-import type { ViewProps } from 'react-native';
-import { selectAmount, useConverter } from '~/entity/converter';
-import { usePreferences } from '~/entity/preferences';
+import { View, type ViewProps } from 'react-native';
+import { selectAmount } from '~/entity/converter';
+import type { CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
-import { actionProps } from '~/shared/lib/access/screenReader';
-import { HoldArea, Touchable } from '~/shared/ui';
-import { cardActions, copyAmount } from '../../model/rowActions';
+import { buttonProps } from '~/shared/lib/access/screenReader';
+import { cardActions } from '../../model/rowActions';
 import { cardLabel } from '../../model/spokenLabels';
 import { usePaintedConversion } from '../../model/useConversion';
 import { ActionsButton } from '../ActionsButton';
 
-/** What the card's amounts do for a finger, and say to a screen reader. */
-export function AmountButton({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
-  const baseCode = useConverter((state) => state.baseCode);
-  const homeCode = usePreferences((state) => state.home);
+interface AmountButtonProps extends Pick<ViewProps, 'style' | 'children'> {
+  baseCode: CurrencyCode;
+  homeCode: CurrencyCode;
+}
+
+/** The card's amounts as one button, for a screen reader or a keyboard. */
+export function AmountButton({ baseCode, homeCode, style, children }: AmountButtonProps) {
   const painted = usePaintedConversion();
   const actions = cardActions(baseCode, homeCode, useWords().t);
   return (
     <>
-      <Touchable
+      <View
         testID="base"
         aria-label={painted ? cardLabel(painted) : undefined}
-        {...actionProps(actions)}
-        className="flex-1 justify-center rounded active:opacity-80"
-        style={style}
-        isRepeatable
-        onPress={selectAmount}
-        onLongPress={() => copyAmount(baseCode)}>
+        {...buttonProps(selectAmount, actions)}
+        className="absolute inset-0 rounded web:cursor-pointer"
+        style={style}>
         {children}
-        {homeCode !== baseCode && (
-          <HoldArea
-            testID="home-line"
-            className="absolute inset-x-0 bottom-0 h-[44%]"
-            onPress={selectAmount}
-            onHold={() => copyAmount(homeCode)}
-          />
-        )}
-      </Touchable>
+      </View>
       <ActionsButton code={baseCode} actions={actions} />
     </>
   );

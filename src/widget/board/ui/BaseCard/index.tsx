@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useConverter } from '~/entity/converter';
 import { currencyName } from '~/entity/currency';
+import { usePreferences } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Touchable } from '~/shared/ui';
@@ -18,7 +19,10 @@ const FILL = { position: 'absolute', inset: 0 } as const;
 export function BaseCard({ fade, rise }: Record<'fade' | 'rise', AnimatedViewStyle>) {
   const { t, language } = useWords();
   const code = useConverter((state) => state.baseCode);
-  const { margin, padding, gapAbove, gapBelow, height, radius } = measureCard(useWindowLayout());
+  const homeCode = usePreferences((state) => state.home);
+  const card = measureCard(useWindowLayout());
+  const { margin, padding, gapAbove, gapBelow, height, radius } = card;
+  const upperBox = homeCode === code ? { height } : card.upperBox;
   return (
     <View
       testID="card"
@@ -31,22 +35,25 @@ export function BaseCard({ fade, rise }: Record<'fade' | 'rise', AnimatedViewSty
         marginBottom: gapBelow,
       }}>
       <Animated.View pointerEvents="none" style={[FILL, rise]}>
-        <View className="flex-1 bg-accent" style={{ borderRadius: radius }} />
+        <View testID="card-face" className="flex-1 bg-accent" style={{ borderRadius: radius }} />
       </Animated.View>
       <Touchable
         testID="open-base"
         aria-label={[t('base.title'), currencyName(code, language), code].join(t('app.comma'))}
-        className="justify-center rounded active:opacity-70"
-        style={{ height }}
+        className="z-10 justify-center rounded active:opacity-70"
+        style={card.isHomeUnderName ? upperBox : { height }}
         onPress={() => router.navigate('/base')}>
         <Animated.View pointerEvents="none" style={rise}>
           <CardName />
         </Animated.View>
       </Touchable>
-      <AmountButton style={{ height }}>
-        <Animated.View pointerEvents="none" style={[rise, fade]}>
-          <CardAmounts />
-        </Animated.View>
+      <AmountButton baseCode={code} homeCode={homeCode} style={{ paddingHorizontal: padding }}>
+        <CardAmounts
+          baseCode={code}
+          homeCode={homeCode}
+          upperBox={upperBox}
+          motion={[rise, fade]}
+        />
       </AmountButton>
     </View>
   );

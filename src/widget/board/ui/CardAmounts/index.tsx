@@ -1,49 +1,50 @@
-import { clsx } from 'clsx';
-import { View } from 'react-native';
-import { useConverter } from '~/entity/converter';
-import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
-import { NumberText, PinnedText } from '~/shared/ui';
-import { cardFaceOf } from '../../model/cardFace';
-import { useConversion } from '../../model/useConversion';
+import type { ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { selectAmount } from '~/entity/converter';
+import type { CurrencyCode } from '~/entity/currency';
+import { hapticTick } from '~/entity/preferences';
+import { HoldArea } from '~/shared/ui';
+import type { AnimatedViewStyle } from '../../model/boardMotion';
+import { copyAmount } from '../../model/rowActions';
+import { CardAmount } from '../CardAmount';
+import { HomeLine } from '../HomeLine';
 
-export function CardAmounts() {
-  const { t, language } = useWords();
-  const conversion = useConversion();
-  const { baseCode, homeCode } = conversion;
-  const face = cardFaceOf(conversion, useWindowLayout(), language);
-  const { amount, amountSize, homeAmount, homeSize } = face;
-  const isSelected = useConverter((state) => state.isSelected);
+interface CardAmountsProps {
+  baseCode: CurrencyCode;
+  homeCode: CurrencyCode;
+  upperBox: ViewStyle;
+  motion: AnimatedViewStyle;
+}
+
+/** Each line takes the touches from where the two meet to its own edge of the card. */
+export function CardAmounts({ baseCode, homeCode, upperBox, motion }: CardAmountsProps) {
+  const touches = { onPress: selectAmount, onHold: hapticTick };
   return (
     <>
-      <View
-        testID="selection"
-        className={clsx(
-          'self-end rounded-sm px-2',
-          isSelected ? 'bg-accent-selected' : 'bg-accent'
-        )}>
-        <NumberText testID="base-amount" tone="on-accent" fontSize={amountSize}>
-          {amount}
-        </NumberText>
-      </View>
-      {homeCode !== baseCode && (
-        <View className="self-end pe-2">
-          {homeAmount === null ? (
-            <PinnedText size="caption" tone="on-accent-muted">
-              {t('card.noRate', { code: homeCode })}
-            </PinnedText>
-          ) : (
-            <NumberText
-              testID="home-amount"
-              tone="on-accent"
-              fontSize={homeSize}
-              prefix="= "
-              suffix={` ${homeCode}`}>
-              {homeAmount}
-            </NumberText>
-          )}
-        </View>
-      )}
+      <HoldArea
+        testID="base-line"
+        className="justify-center"
+        style={upperBox}
+        onHoldRelease={() => copyAmount(baseCode)}
+        {...touches}>
+        {(isHeld) => (
+          <Animated.View pointerEvents="none" style={motion}>
+            <CardAmount isHeld={isHeld} />
+          </Animated.View>
+        )}
+      </HoldArea>
+      {/* At home it has no height. It stays, so that a swap need not set its motion up. */}
+      <HoldArea
+        testID="home-line"
+        className="grow"
+        onHoldRelease={() => copyAmount(homeCode)}
+        {...touches}>
+        {(isHeld) => (
+          <Animated.View pointerEvents="none" style={motion}>
+            {homeCode !== baseCode && <HomeLine isHeld={isHeld} />}
+          </Animated.View>
+        )}
+      </HoldArea>
     </>
   );
 }

@@ -11,7 +11,7 @@ import { rowActions } from '../../model/rowActions';
 import { rowLabel } from '../../model/spokenLabels';
 import { usePaintedConversion } from '../../model/useConversion';
 import { ActionsButton } from '../ActionsButton';
-import { rowClassName, RowContent } from '../RowContent';
+import { rowBox, RowContent } from '../RowContent';
 
 interface RowProps {
   position: number;
@@ -31,7 +31,7 @@ function Row({ code, position, fade, onSwap }: RowProps & { code: CurrencyCode }
         ref={useFollowingFocus(code)}
         testID={`row-${code}`}
         aria-label={painted ? rowLabel(code, painted) : undefined}
-        className={rowClassName(useWindowLayout())}
+        {...rowBox(useWindowLayout())}
         {...buttonProps(() => onSwap(code), actions)}>
         <RowContent code={code} position={position} fade={isPainted ? fade : undefined} />
       </View>

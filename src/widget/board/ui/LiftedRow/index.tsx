@@ -3,7 +3,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { Icon } from '~/shared/ui';
 import { useTouchedRow, type Lift } from '../../model/useTouchedRow';
-import { rowClassName, RowContent } from '../RowContent';
+import { rowBox, RowContent } from '../RowContent';
 
 const FILLS = { swipe: 'bg-ground', drag: 'rounded bg-accent-soft' };
 
@@ -23,7 +23,7 @@ function Following({ kind, code, top, height, windowHeight, travel }: Lift) {
       )}
       <Animated.View testID="lifted-row" style={follow}>
         <View className={FILLS[kind]}>
-          <View className={rowClassName(useWindowLayout())}>
+          <View {...rowBox(useWindowLayout())}>
             <RowContent code={code} />
           </View>
         </View>

@@ -7,7 +7,8 @@ import { useWords } from '~/shared/i18n';
 import { onPresenceChange } from '~/shared/lib/lifecycle/appState';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { preventFling } from '../../model/preventFling';
-import { rowGesture, type RowFinger } from '../../model/rowGesture';
+import type { RowFinger } from '../../model/rowFinger';
+import { rowGesture } from '../../model/rowGesture';
 import type { RowList } from '../../model/rowList';
 import { rowResponses } from '../../model/rowResponses';
 

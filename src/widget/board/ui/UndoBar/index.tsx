@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { forgetRemoval, useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
@@ -14,17 +15,27 @@ function Bar({ code }: { code: CurrencyCode }) {
   const { t } = useWords();
   const barRef = useRef<View>(null);
   const [isHeld, setIsHeld] = useState(false);
+  const navigation = useNavigation();
+
+  // A finger may be on its way to Undo as it goes, unless another screen covers it.
+  const guardItsPlace = useCallback(() => {
+    if (barRef.current && navigation.isFocused()) guardArea(barRef.current.getBoundingClientRect());
+  }, [navigation]);
 
   // Its time starts again when a finger leaves it.
   useEffect(() => {
     if (isHeld) return;
     const timer = setTimeout(() => {
-      // A finger may already be on its way to Undo.
-      if (barRef.current) guardArea(barRef.current.getBoundingClientRect());
+      guardItsPlace();
       forgetRemoval();
     }, UNDO_TIME);
     return () => clearTimeout(timer);
-  }, [isHeld]);
+  }, [isHeld, guardItsPlace]);
+
+  function undo() {
+    guardItsPlace();
+    void restoreRow(code);
+  }
 
   return (
     <View
@@ -39,7 +50,7 @@ function Bar({ code }: { code: CurrencyCode }) {
       <Touchable
         testID="undo"
         className="min-h-11 justify-center px-4 active:opacity-60"
-        onPress={() => restoreRow(code)}>
+        onPress={undo}>
         <PinnedText size="note" tone="on-inverse" isStrong className="underline">
           {t('row.undo')}
         </PinnedText>

@@ -12,6 +12,9 @@ test.each([
   ['de-DE', '.', 'NumpadDecimal', 'decimal'],
   ['fr-FR', '.', 'Period', 'decimal'],
   ['en-QA', '*', 'NumpadMultiply', 'times'],
+  ['en-QA', 'x', 'KeyX', 'times'],
+  ['en-QA', 'X', 'KeyX', 'times'],
+  ['en-QA', 'Enter', 'NumpadEnter', 'equals'],
   ['en-QA', 'F1', 'F1', null],
   ['en-QA', ' ', 'Space', null],
 ])('in %s, "%s" on %s is %s', (languageTag, key, code, expected) => {

@@ -61,7 +61,9 @@ export const Key = memo(function Key(props: KeyProps) {
       testID={isInFront ? `key-${name}` : undefined}
       aria-label={labelOf(props)}
       aria-disabled={isDisabled}
-      {...buttonProps(() => !isDisabled && onPress(name))}
+      // A disabled button may swallow its touch, which the keypad needs in order to say why.
+      pointerEvents={isDisabled ? 'none' : 'auto'}
+      {...buttonProps(() => onPress(name))}
       className={clsx(
         'absolute items-center justify-center rounded web:cursor-pointer',
         fillOf(name),

@@ -38,8 +38,8 @@ export function Keypad({ onKey, onSumKey, hasDecimals, strip }: KeypadProps) {
     [onKey, onSumKey]
   );
   const gesture = useMemo(
-    () => keyGesture(followFingers(fingers, { grid, hasDecimals, press })),
-    [fingers, grid, hasDecimals, press]
+    () => keyGesture(followFingers(fingers, { grid, press })),
+    [fingers, grid, press]
   );
   usePhysicalKeys(press, isInFront);
 
