@@ -137,6 +137,7 @@ export const ar: Record<ArabicKey, string> = {
   'heading.near': 'هل تقصد',
   'heading.own': 'عملاتك',
   'heading.taken': 'في قائمتك',
+  'heading.otherSide': 'العملة المقابلة في هذه العملية',
   'heading.gulf': 'الخليج العربي',
   'heading.middleEast': 'الشرق الأوسط وشمال أفريقيا',
   'heading.asia': 'آسيا والمحيط الهادئ',

@@ -107,6 +107,7 @@ export const en = {
   'heading.near': 'Did you mean',
   'heading.own': 'Your currencies',
   'heading.taken': 'Already on your list',
+  'heading.otherSide': 'The other side of this quote',
   'heading.gulf': 'The Gulf',
   'heading.middleEast': 'Middle East and North Africa',
   'heading.asia': 'Asia and the Pacific',

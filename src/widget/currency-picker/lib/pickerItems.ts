@@ -8,7 +8,10 @@ import {
 } from '~/entity/currency';
 import type { Language } from '~/shared/i18n';
 
-type Heading = Region | 'own' | 'taken' | 'near';
+/** Why a currency cannot be picked: it is on the list, or is the other side of a quote. */
+export type TakenAs = 'taken' | 'otherSide';
+
+type Heading = Region | TakenAs | 'own' | 'near';
 
 export type Item = Heading | CurrencyCode | 'noMatch';
 
@@ -23,6 +26,7 @@ export function searchItems(query: string): Item[] {
 /** All 60: the user's own in their order, the rest by region and name, and the taken last. */
 export function browseItems(
   { own, taken }: Record<'own' | 'taken', readonly CurrencyCode[]>,
+  takenAs: TakenAs,
   language: Language
 ) {
   const { compare } = new Intl.Collator(language);
@@ -36,6 +40,6 @@ export function browseItems(
     ...(Object.keys(REGIONS) as Region[]).flatMap((region) =>
       section(region, byName(REGIONS[region]).filter(isUnlisted))
     ),
-    ...section('taken', byName(taken)),
+    ...section(takenAs, byName(taken)),
   ];
 }

@@ -6,21 +6,22 @@ import { AppText, Flag, Icon, Touchable } from '~/shared/ui';
 
 interface CurrencyOptionProps {
   code: CurrencyCode;
-  /** Already on the list that it would be added to. */
-  isTaken: boolean;
+  /** Why it cannot be picked, if it cannot. */
+  takenNote: string | null;
   isCurrent: boolean;
   onPick: (code: CurrencyCode) => void;
 }
 
 export const CurrencyOption = memo(function CurrencyOption({
   code,
-  isTaken,
+  takenNote,
   isCurrent,
   onPick,
 }: CurrencyOptionProps) {
   const { t, language } = useWords();
   const name = currencyName(code, language);
-  const notes = [isTaken && t('heading.taken'), isCurrent && t('picker.current')];
+  const isTaken = takenNote !== null;
+  const notes = [takenNote, isCurrent && t('picker.current')];
   return (
     <Touchable
       testID={`option-${code}`}
@@ -34,7 +35,7 @@ export const CurrencyOption = memo(function CurrencyOption({
           {name}
         </AppText>
         <AppText size="note" tone="muted">
-          {isTaken ? `${code} · ${t('heading.taken')}` : code}
+          {isTaken ? `${code} · ${takenNote}` : code}
         </AppText>
       </View>
       {(isTaken || isCurrent) && <Icon name="checkmark" tone="accent-ink" />}

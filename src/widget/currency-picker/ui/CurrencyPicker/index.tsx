@@ -5,7 +5,7 @@ import { currencyName, isCurrencyCode, type CurrencyCode } from '~/entity/curren
 import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
 import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
-import { browseItems, searchItems, type Item } from '../../lib/pickerItems';
+import { browseItems, searchItems, type Item, type TakenAs } from '../../lib/pickerItems';
 import { CurrencyOption } from '../CurrencyOption';
 import { NoMatch } from '../NoMatch';
 import { SearchField } from '../SearchField';
@@ -14,21 +14,24 @@ interface CurrencyPickerProps {
   title: string;
   /** Those that come first. */
   own?: readonly CurrencyCode[];
-  /** Those that are on the list already, and cannot be picked. */
+  /** Those that cannot be picked. */
   taken?: readonly CurrencyCode[];
+  takenAs?: TakenAs;
   /** The one that a pick would replace. */
   current?: CurrencyCode;
+  /** It is a step on the way to another screen, and not a modal. */
+  isStep?: boolean;
   onPick: (code: CurrencyCode) => void;
   onClose: () => void;
 }
 
 /** A whole screen on which to find one of the 60. */
-export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPickerProps) {
+export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: CurrencyPickerProps) {
   // As they were on opening, so that the pick does not jump while the screen closes.
-  const [{ own = [], taken = [], current }] = useState(codes);
+  const [{ own = [], taken = [], takenAs = 'taken', current }] = useState(codes);
   const { t, language } = useWords();
   const [matches, setMatches] = useState<Item[] | null>(null);
-  const [everyItem] = useState(() => browseItems({ own, taken }, language));
+  const [everyItem] = useState(() => browseItems({ own, taken }, takenAs, language));
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
 
@@ -46,7 +49,8 @@ export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPic
   function renderItem({ item }: { item: Item }) {
     if (item === 'noMatch') return <NoMatch />;
     if (isCurrencyCode(item)) {
-      const marks = { isTaken: taken.includes(item), isCurrent: item === current };
+      const takenNote = taken.includes(item) ? t(`heading.${takenAs}`) : null;
+      const marks = { takenNote, isCurrent: item === current };
       return <CurrencyOption code={item} onPick={onPick} {...marks} />;
     }
     return (
@@ -63,7 +67,7 @@ export function CurrencyPicker({ title, onPick, onClose, ...codes }: CurrencyPic
   }
 
   return (
-    <Screen isSystemSheet={process.env.EXPO_OS === 'ios'}>
+    <Screen isSystemSheet={process.env.EXPO_OS === 'ios' && !isStep}>
       <TitleBar title={title} onBack={onClose} />
       <SearchField onSearch={search} onEscape={onClose} />
       <AboveKeyboard>
