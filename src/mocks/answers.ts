@@ -44,9 +44,7 @@ export const dated =
     json(successBody(now + offset, rates));
 
 const everyRate = (change: (rate: number) => number) =>
-  success(
-    Object.fromEntries(Object.entries(STAND_IN_RATES).map(([code, rate]) => [code, change(rate)]))
-  );
+  Object.fromEntries(Object.entries(STAND_IN_RATES).map(([code, rate]) => [code, change(rate)]));
 
 /** Every kind of reply that must leave the old rates in place. */
 export const BAD_ANSWERS: Record<string, Answer> = {
@@ -64,8 +62,11 @@ export const BAD_ANSWERS: Record<string, Answer> = {
   'a listed rate that is negative': success({ EUR: -0.88 }),
   'a listed rate of 1e-300': success({ EUR: 1e-300 }),
   'a euro at 999,999,999': success({ EUR: 999_999_999 }),
-  'a table of ones': everyRate(() => 1),
-  'an inverted table': everyRate((rate) => 1 / rate),
+  'a table of ones': success(everyRate(() => 1)),
+  'a table of ones but for the riyal': success({ ...everyRate(() => 1), QAR: 3.64 }),
+  'an inverted table': success(everyRate((rate) => 1 / rate)),
+  'three Gulf rates at 1': success({ AED: 1, SAR: 1, KWD: 1 }),
+  'three Gulf rates inverted': success({ KWD: 3.2394, BHD: 2.6596, OMR: 2.6008 }),
   'a riyal at 36.4': success({ QAR: 36.4 }),
   'a dollar worth 7 dollars': success({ USD: 7 }),
   'an answer 40 days old': dated(-40 * DAY),

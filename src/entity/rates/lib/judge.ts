@@ -1,7 +1,7 @@
-import type { CurrencyCode } from '~/entity/currency';
+import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
 import { SEED } from '../model/seed';
-import { pickRates, type RateSnapshot } from '../model/snapshot';
+import { isPositive, pickRates, type RateSnapshot } from '../model/snapshot';
 import { RatesError } from './failure';
 
 export interface ListedCodes {
@@ -9,21 +9,28 @@ export interface ListedCodes {
   removable: readonly CurrencyCode[];
 }
 
-/** Wide enough for a sudden tenfold devaluation. */
-const GREATEST_DRIFT = 50;
+/** How many times off a rate must be to be wrong. A broken peg and a tenfold devaluation pass. */
+const DRIFT_BOUNDS = { gulf: 2, other: 50 };
+
+/** One or two currencies can collapse. When this many seem to, the table is at fault. */
+const TOO_MANY_WRONG = 3;
 
 /** The built-in rate is the yardstick, because no bad answer can move it. */
-function isNearBuiltIn(rate: unknown, code: CurrencyCode, factor: number) {
+function isNearBuiltIn(rate: unknown, code: CurrencyCode) {
   const builtIn = Number(SEED.rates[code]);
-  return typeof rate === 'number' && rate >= builtIn / factor && rate <= builtIn * factor;
+  const bound = CURRENCIES[code].isGcc ? DRIFT_BOUNDS.gulf : DRIFT_BOUNDS.other;
+  return typeof rate === 'number' && rate > builtIn / bound && rate < builtIn * bound;
 }
 
-/** An answer's valid rates. It throws if the dollar or the pegged riyal shows it wrong throughout. */
+/** An answer's valid rates. It throws if the table is wrong throughout. */
 export function validRates(table: Record<string, unknown>) {
-  const { USD = 1, QAR = SEED.rates.QAR } = table;
-  if (USD !== 1 || !isNearBuiltIn(QAR, 'QAR', 3))
-    throw new RatesError({ cause: 'implausible' }, JSON.stringify({ USD, QAR }));
-  return pickRates(table, (rate, code) => isNearBuiltIn(rate, code, GREATEST_DRIFT));
+  const { USD = 1 } = table;
+  if (USD !== 1) throw new RatesError({ cause: 'implausible' }, `USD is ${JSON.stringify(USD)}`);
+  const valid = pickRates(table, isNearBuiltIn);
+  const wrong = CURRENCY_CODES.filter((code) => isPositive(table[code]) && !valid[code]);
+  if (wrong.length >= TOO_MANY_WRONG)
+    throw new RatesError({ cause: 'implausible' }, wrong.join(' '));
+  return valid;
 }
 
 /** Only a download counts, and only if its date can be right: not after it, nor after the present. */

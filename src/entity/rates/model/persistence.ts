@@ -1,10 +1,8 @@
 import { z } from 'zod/v3';
 import { defineRecord } from '~/shared/lib/storage/records';
 import { goesBackInTime } from '../lib/judge';
-import { epochSecondsSchema, pickRates, type RateSnapshot } from './snapshot';
-import { useRates } from './useRates';
-
-const isPositive = (rate: unknown) => Number.isFinite(rate) && Number(rate) > 0;
+import { epochSecondsSchema, isPositive, pickRates, type RateSnapshot } from './snapshot';
+import { getSnapshot, useRates } from './useRates';
 
 const snapshotRecord = defineRecord<RateSnapshot>('snapshot', {
   1: z.object({
@@ -27,7 +25,7 @@ export const saveSnapshot = snapshotRecord.write;
  */
 export async function adoptStoredSnapshot() {
   const hasNews = await snapshotRecord.load();
-  const [stored, inHand] = [snapshotRecord.data(), useRates.getState().snapshot];
+  const [stored, inHand] = [snapshotRecord.data(), getSnapshot()];
   if (!stored || goesBackInTime(stored, inHand, Date.now())) {
     if (inHand.source === 'network') await saveSnapshot(inHand);
     return false;

@@ -11,6 +11,8 @@ export interface RateSnapshot {
   source: 'seed' | 'network';
 }
 
+export const isPositive = (rate: unknown) => Number.isFinite(rate) && Number(rate) > 0;
+
 /** Keeps the catalogue's codes that pass the test, and drops all else. */
 export const pickRates = (
   table: Record<string, unknown>,

@@ -4,4 +4,6 @@ import type { RateSnapshot } from './snapshot';
 
 export const useRates = create<{ snapshot: RateSnapshot }>(() => ({ snapshot: SEED }));
 
-export const getRates = () => useRates.getState().snapshot.rates;
+export const getSnapshot = () => useRates.getState().snapshot;
+
+export const getRates = () => getSnapshot().rates;

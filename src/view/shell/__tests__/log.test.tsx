@@ -27,7 +27,8 @@ test.each([
   ['an HTML page', 'invalid (text/html, bad body)'],
   ['an error with HTTP 200', 'invalid (application/json, unknown-code)'],
   ['a missing date', 'invalid (application/json, bad time_last_update_unix)'],
-  ['a table of ones', 'implausible ({"USD":1,"QAR":1})'],
+  ['a dollar worth 7 dollars', 'implausible (USD is 7)'],
+  ['three Gulf rates at 1', 'implausible (AED SAR KWD)'],
   ['a euro at 999,999,999', 'missingRates (EUR)'],
   ['an answer 40 days old', 'older (dated 1795770000, before 1799218800)'],
 ])('%s is logged as %s', async (kind, cause) => {
