@@ -14,7 +14,11 @@ export const asyncStorage = {
 export const netInfo = {
   settings: null,
   configure: (settings) => (netInfo.settings = settings),
-  addEventListener: (listener) => listenTo(phone.listeners.connection, listener).remove,
+  // Like the real one, it tells a new listener how things stand.
+  addEventListener(listener) {
+    listener(connectionState());
+    return listenTo(phone.listeners.connection, listener).remove;
+  },
   // Like the real one, a check is echoed to every listener.
   async refresh() {
     await Promise.resolve();

@@ -9,6 +9,7 @@ export const phone = {
   unreadableKeys: new Set(),
   isDiskFull: false,
   isConnected: true,
+  connectionType: 'wifi',
   languageTag: 'en-QA',
   listHeight: 0,
   listeners: { appState: new Set(), connection: new Set(), reduceMotion: new Set() },
@@ -29,11 +30,14 @@ export function setAppState(state) {
 /** Android calls a connection that it cannot name "unknown", and not connected. */
 export function connectionState() {
   if (phone.isConnected === null) return { type: 'unknown', isConnected: false };
-  return { type: phone.isConnected ? 'wifi' : 'none', isConnected: phone.isConnected };
+  return {
+    type: phone.isConnected ? phone.connectionType : 'none',
+    isConnected: phone.isConnected,
+  };
 }
 
-export function setConnected(isConnected) {
-  phone.isConnected = isConnected;
+export function setConnected(isConnected, connectionType = phone.connectionType) {
+  Object.assign(phone, { isConnected, connectionType });
   tell(phone.listeners.connection, connectionState());
 }
 
@@ -43,7 +47,12 @@ export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
 
 export function resetPhone() {
-  Object.assign(phone, { isDiskFull: false, isConnected: true, languageTag: 'en-QA' });
+  Object.assign(phone, {
+    isDiskFull: false,
+    isConnected: true,
+    connectionType: 'wifi',
+    languageTag: 'en-QA',
+  });
   // Tall enough to show the whole starter list.
   phone.listHeight = 1000;
   phone.disk.clear();

@@ -1,8 +1,10 @@
-export { onConnection } from './api/connection';
+export { onNewConnection } from './api/connection';
 export { ATTRIBUTION } from './api/provider';
 export { failureKind, type RefreshFailure } from './lib/failure';
 export { freshnessOf, publishedAt, untilFreshnessChanges, type Freshness } from './lib/freshness';
 export { loadLastReturn, useLastReturn } from './model/lastReturn';
-export { connectRefresh, loadSnapshot, refreshOn, type RefreshReport } from './model/refresh';
+export { loadSnapshot } from './model/refresh';
+export { refreshEvents } from './model/refreshEvents';
+export { onRefreshReport, type RefreshReport } from './model/reports';
 export { getRates, useRates } from './model/useRates';
 export { useRefresh } from './model/useRefresh';

@@ -14,25 +14,22 @@ configure({ reachabilityShouldRun: () => false });
 const isNone = (state: NetInfoState) =>
   process.env.EXPO_OS === 'web' ? state.isConnected === false : state.type === 'none';
 
-let checksUnderWay = 0;
-
 /** Asks afresh, as a suspended app hears of no changes. Unknown does not count as offline. */
 export async function isOffline() {
-  checksUnderWay += 1;
   const state = await refresh().catch((error) => logFailure('NetInfo failed', error));
-  checksUnderWay -= 1;
   return state ? isNone(state) : false;
 }
 
 /**
- * Calls back when a connection is reported, saying whether it is of another type than the last.
- * NetInfo echoes each check to its listeners, and passing those on would make a retry loop.
+ * Calls back when a connection appears, or gives way to one of another type. NetInfo also reports
+ * each check, and changes such as 4G to 5G, which are no reason to ask the provider again.
  */
-export function onConnection(listener: (isAnother: boolean) => void) {
+export function onNewConnection(listener: () => void) {
   let lastType: string | undefined;
   return addEventListener((state) => {
-    const isAnother = lastType !== undefined && state.type !== lastType;
-    lastType = state.type;
-    if (!isNone(state) && checksUnderWay === 0) listener(isAnother);
+    const type = isNone(state) ? 'none' : state.type;
+    const isNew = type !== 'none' && lastType !== undefined && type !== lastType;
+    lastType = type;
+    if (isNew) listener();
   });
 }

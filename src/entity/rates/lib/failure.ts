@@ -10,6 +10,9 @@ export type RefreshFailure =
 export const failureKind = ({ cause }: RefreshFailure) =>
   cause === 'noConnection' || cause === 'noAnswer' ? 'failedOffline' : 'failedError';
 
+export const isUnanswered = ({ cause }: RefreshFailure) =>
+  cause === 'noAnswer' || cause === 'timeout';
+
 /** A failure that is no fault of the app's. Its message is for the log. */
 export class RatesError extends Error {
   constructor(

@@ -1,144 +1,88 @@
-import { isOnScreen } from '~/shared/lib/lifecycle/appState';
 import { logBug, logFailure } from '~/shared/lib/feedback/log';
+import { isOnScreen } from '~/shared/lib/lifecycle/appState';
 import { fetchRates } from '../api/fetchRates';
 import { isLive } from '../api/provider';
-import { failureKind, RatesError, type RefreshFailure } from '../lib/failure';
-import { isAgeUnknown, isDue } from '../lib/freshness';
+import { isUnanswered, RatesError, type RefreshFailure } from '../lib/failure';
 import { checkAnswer, type ListedCodes } from '../lib/judge';
-import { mayRepeatToast, pauseLeft, retryDelay } from '../lib/timing';
-import { updateLastReturn, useLastReturn } from './lastReturn';
+import { fullerFeedback, pauseLeft, planRetry, TRIGGERS, type Trigger } from '../lib/policy';
 import { adoptStoredSnapshot, saveSnapshot } from './persistence';
+import { reportFailure, reportSuccess } from './reports';
 import type { RateSnapshot } from './snapshot';
-import { useRates } from './useRates';
-import { ASKERS, enter, IDLE, requestOf, useRefresh, type Asker, type Refresh } from './useRefresh';
+import { getSnapshot, useRates } from './useRates';
+import { enter, IDLE, NO_FAILURES, useRefresh, type Attempt } from './useRefresh';
 
-/** What the user is to hear of. Even a silent success is reported, as it ends a failure's toast. */
-export type RefreshReport =
-  | { failure: RefreshFailure }
-  | { success: 'silent' | 'spoken' | 'shown'; hasNothingNewer?: boolean };
+const { getState, setState } = useRefresh;
 
-/** What the layer above supplies. With no screen there is nobody to report to. */
-const client = {} as { getListedCodes(): ListedCodes; report?(report: RefreshReport): void };
-
-export const connectRefresh = (given: typeof client) => void Object.assign(client, given);
-
-const state = useRefresh.getState;
-const inHand = () => useRates.getState().snapshot;
-const isOwed = () => state().phase.name !== 'idle';
-const areRatesDue = () => isDue(inHand(), useLastReturn.getState().futureDownload, Date.now());
-
-/** Joins the request under way or starts one, on behalf of whoever hears most. */
-function ask(newAsker: Asker, retries = 0) {
-  if (!isOnScreen() && newAsker !== 'background') return;
-  const { phase, rateLimitedAt } = state();
-  const isOutranked = 'asker' in phase && ASKERS.indexOf(phase.asker) > ASKERS.indexOf(newAsker);
-  const asker = isOutranked ? phase.asker : newAsker;
-  if (phase.name === 'refreshing' && isLive(phase.request.startedAt, Date.now()))
-    return enter({ phase: { ...phase, asker }, retries });
-  const pause = asker === 'pull' && isOnScreen() ? 0 : pauseLeft(rateLimitedAt, Date.now());
-  return pause > 0 ? owe(asker, pause, { retries }) : start(asker, retries);
+/** Joins the request under way or starts one. While a 429 is waited out, that is the answer. */
+export function tryRefresh(trigger: Trigger, getListedCodes: () => ListedCodes) {
+  const { phase, feedback, backoff } = getState();
+  setState({ feedback: fullerFeedback(feedback, TRIGGERS[trigger].feedback) });
+  if (phase.name === 'refreshing' && isLive(phase.request.startedAt, Date.now())) {
+    const triggers = [...new Set([...phase.attempt.triggers, trigger])];
+    return enter({ phase: { ...phase, attempt: { triggers, getListedCodes } } });
+  }
+  const attempt = { triggers: [trigger], getListedCodes };
+  const pause = TRIGGERS[trigger].waitsAfter429 ? pauseLeft(backoff, Date.now()) : 0;
+  return pause > 0 ? owe(attempt, { cause: 'rateLimited' }, pause) : start(attempt);
 }
 
-function start(asker: Asker, retries = 0) {
+/** Makes a request, in place of any that is under way. */
+export function start(attempt: Attempt) {
   const controller = new AbortController();
-  const request = { startedAt: Date.now(), controller, done: download(controller) };
-  enter({ phase: { name: 'refreshing', asker, request, wasLeft: !isOnScreen() }, retries });
+  const request = { startedAt: Date.now(), controller, done: download(attempt, controller) };
+  enter({ phase: { name: 'refreshing', attempt, request, wasLeft: !isOnScreen() } });
 }
 
-function owe(asker: Asker, delay: number, change?: Partial<Refresh>) {
-  if (!isOnScreen()) return enter({ ...change, phase: { name: 'parked', asker } });
-  const timer = setTimeout(() => ask('retry', state().retries + 1), delay);
-  enter({ ...change, phase: { name: 'waiting', timer } });
-}
-
-async function download(controller: AbortController) {
+async function download({ getListedCodes }: Attempt, controller: AbortController) {
   const outcome = await fetchRates(controller.signal)
-    .then((answer) => checkAnswer(answer, inHand(), client.getListedCodes()))
+    .then((answer) => checkAnswer(answer, getSnapshot(), getListedCodes()))
     .catch((error: unknown) => ({ error }));
-  const { phase } = state();
+  const { phase } = getState();
   if (phase.name !== 'refreshing' || phase.request.controller !== controller) return;
-  return 'error' in outcome ? fail(outcome.error, phase) : succeed(outcome, phase.asker);
+  if (!('error' in outcome)) return succeed(outcome);
+
+  const { attempt, wasLeft } = phase;
+  const failure = logAsFailure(outcome.error, attempt);
+  // The system may have cut it off while the app was away, which says nothing of the network.
+  if (wasLeft && isOnScreen() && isUnanswered(failure)) return start(attempt);
+  const { backoff, delay } = planRetry(getState().backoff, failure, attempt.triggers, Date.now());
+  setState({ backoff });
+  owe(attempt, failure, delay);
+  return failure;
 }
 
-async function succeed(answer: RateSnapshot, asker: Asker) {
-  const isSilent = asker === 'background' || !isOnScreen();
-  const success = isSilent ? 'silent' : asker === 'pull' ? 'shown' : 'spoken';
-  const hasNothingNewer = answer.providerUpdatedAt === inHand().providerUpdatedAt;
+function logAsFailure(error: unknown, { triggers }: Attempt): RefreshFailure {
+  const what = `A refresh (${triggers.join(', ')})`;
+  if (error instanceof RatesError) {
+    logFailure(`${what} failed`, error.message);
+    return error.failure;
+  }
+  logBug(`${what} met a bug`, error);
+  return { cause: 'bug' };
+}
+
+async function succeed(answer: RateSnapshot) {
+  const { feedback } = getState();
+  const hasSameRates = answer.providerUpdatedAt === getSnapshot().providerUpdatedAt;
   useRates.setState({ snapshot: answer });
   enter(IDLE);
-  client.report?.({ success, hasNothingNewer });
+  reportSuccess(feedback, hasSameRates);
   await saveSnapshot(answer);
 }
 
-function fail(error: unknown, { asker, wasLeft }: { asker: Asker; wasLeft: boolean }) {
-  const failure: RefreshFailure = error instanceof RatesError ? error.failure : { cause: 'bug' };
-  if (error instanceof RatesError) logFailure(`A refresh (${asker}) failed`, error.message);
-  else logBug(`A refresh (${asker}) met a bug`, error);
-  // The system may have cut it off while the app was away, which says nothing of the network.
-  if (wasLeft && isOnScreen() && ['noAnswer', 'timeout'].includes(failure.cause))
-    return start(asker);
-
-  const now = Date.now();
-  const rateLimitedAt = failure.cause === 'rateLimited' ? now : state().rateLimitedAt;
-  const delay = Math.max(retryDelay(state().retries), pauseLeft(rateLimitedAt, now));
-  // The background task reports nothing, not even in the label.
-  owe(asker, delay, { rateLimitedAt, ...(asker !== 'background' && { failure }) });
-
-  const shownAt = `${failureKind(failure)}At` as const;
-  const isNews = mayRepeatToast(useLastReturn.getState()[shownAt], inHand().fetchedAt, now);
-  if (isOnScreen() && (asker === 'pull' || (asker === 'return' && isNews))) {
-    updateLastReturn({ [shownAt]: now });
-    client.report?.({ failure });
-  }
-  return failure;
+function owe({ triggers, getListedCodes }: Attempt, failure: RefreshFailure, delay: number) {
+  const { feedback } = getState();
+  if (triggers.some((trigger) => TRIGGERS[trigger].setsLabel)) setState({ failure });
+  if (!isOnScreen()) return enter({ phase: { name: 'parked' } });
+  const timer = setTimeout(() => tryRefresh('timer', getListedCodes), delay);
+  enter({ phase: { name: 'waiting', timer }, feedback: 'none' });
+  reportFailure(feedback, failure);
 }
 
 /** Reads the stored rates. New ones, from the background task or another tab, are a success. */
 export async function loadSnapshot() {
   if (!(await adoptStoredSnapshot())) return;
-  const { phase } = state();
-  enter(phase.name === 'refreshing' ? { ...IDLE, phase } : IDLE);
-  client.report?.({ success: 'silent' });
+  if (getState().phase.name === 'refreshing') setState(NO_FAILURES);
+  else enter(IDLE);
+  reportSuccess('none');
 }
-
-/** All that can happen to a refresh from outside. One that failed is owed until one succeeds. */
-export const refreshOn = {
-  pull: () => ask('pull'),
-
-  async return() {
-    const [snapshot, now] = [inHand(), Date.now()];
-    const isAhead = snapshot.source === 'network' && isAgeUnknown(snapshot, now);
-    const futureDownload = isAhead ? snapshot.fetchedAt : useLastReturn.getState().futureDownload;
-    updateLastReturn({ lastForegroundCheck: now, futureDownload });
-    await loadSnapshot();
-    if (areRatesDue()) ask('return');
-    else if (isOwed()) ask('retry');
-  },
-
-  leave() {
-    const { phase } = state();
-    if (phase.name === 'refreshing') enter({ phase: { ...phase, wasLeft: true } });
-    if (phase.name === 'waiting') enter({ phase: { name: 'parked', asker: 'retry' } });
-  },
-
-  connection(isAnother: boolean) {
-    const { phase } = state();
-    // A request may hang for good on the network that has gone.
-    if (phase.name === 'refreshing' && isAnother && isOnScreen()) start(phase.asker);
-    else if (isOwed()) ask('retry');
-  },
-
-  listChange() {
-    const { failure } = state();
-    if (failure?.cause !== 'missingRates') return;
-    if (failure.codes.some((code) => !client.getListedCodes().needed.includes(code))) ask('retry');
-  },
-
-  async backgroundTask() {
-    const before = inHand();
-    if (areRatesDue() || isOwed()) ask('background');
-    const failure = await requestOf(state().phase)?.done;
-    if (failure && failureKind(failure) === 'failedError') return 'failed';
-    return inHand() === before ? 'skipped' : 'updated';
-  },
-};

@@ -1,17 +1,14 @@
 import { create } from 'zustand';
 import type { RefreshFailure } from '../lib/failure';
+import type { ListedCodes } from '../lib/judge';
+import type { Backoff, Feedback, Trigger } from '../lib/policy';
 
-/** Who wants a refresh, from the one who hears least of it to the one who hears most. */
-export const ASKERS = ['background', 'retry', 'return', 'pull'] as const;
-
-export type Asker = (typeof ASKERS)[number];
-
-/** Waiting and parked both owe a refresh: on screen by a timer, and off it at the return. */
-type Phase =
-  | { name: 'idle' }
-  | { name: 'refreshing'; asker: Asker; request: RatesRequest; wasLeft: boolean }
-  | { name: 'waiting'; timer: ReturnType<typeof setTimeout> }
-  | { name: 'parked'; asker: Asker };
+/** One try at a refresh, which all the triggers that overlap it share. */
+export interface Attempt {
+  triggers: Trigger[];
+  /** Asked when the answer lands, since the list can change meanwhile. */
+  getListedCodes: () => ListedCodes;
+}
 
 interface RatesRequest {
   startedAt: number;
@@ -19,27 +16,31 @@ interface RatesRequest {
   done: Promise<RefreshFailure | void>;
 }
 
-export interface Refresh {
+/** Waiting and parked both owe a refresh: on screen by a timer, and off it at the return. */
+type Phase =
+  | { name: 'idle' }
+  | { name: 'refreshing'; attempt: Attempt; request: RatesRequest; wasLeft: boolean }
+  | { name: 'waiting'; timer: ReturnType<typeof setTimeout> }
+  | { name: 'parked' };
+
+interface Refresh {
   phase: Phase;
-  /** The last one, until a success. */
+  /** What the user has yet to be told. It outlasts a try that fails off the screen. */
+  feedback: Feedback;
+  /** The one that the label shows, until a success. */
   failure: RefreshFailure | null;
-  /** Timed tries since anything else last asked. */
-  retries: number;
-  rateLimitedAt: number | null;
+  backoff: Backoff;
 }
 
-export const IDLE: Refresh = {
-  phase: { name: 'idle' },
-  failure: null,
-  retries: 0,
-  rateLimitedAt: null,
-};
+export const NO_FAILURES = { failure: null, backoff: { failedRequests: 0, rateLimitedAt: null } };
+
+export const IDLE: Refresh = { phase: { name: 'idle' }, feedback: 'none', ...NO_FAILURES };
 
 export const useRefresh = create<Refresh>(() => IDLE);
 
 export const requestOf = (phase: Phase) => (phase.name === 'refreshing' ? phase.request : null);
 
-/** The only way that the state changes. The phase that ends takes its timer or request with it. */
+/** The only way that the phase changes. The one that ends takes its timer or request with it. */
 export function enter(next: Partial<Refresh> & { phase: Phase }) {
   const { phase } = useRefresh.getState();
   if (phase.name === 'waiting') clearTimeout(phase.timer);

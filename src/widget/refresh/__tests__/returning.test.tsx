@@ -46,8 +46,9 @@ testInBothLanguages(
     standIn.answerWith(noAnswer);
     await pull();
     const offline = say(OFFLINE, 'لا يوجد اتصال — تُعرض الأسعار المحفوظة');
-    expect(toast()).toHaveTextContent(new RegExp(offline));
-    expect(spoken()).toEqual([offline]);
+    const unreached = say('The rates service could not be reached', 'تعذّر الوصول إلى خدمة الأسعار');
+    expect(toast()).toHaveTextContent(new RegExp(offline + unreached));
+    expect(spoken()).toEqual([`${offline}. ${unreached}`]);
     expect(byId('amount-EUR')).toHaveTextContent(OLD_EUROS);
   }
 );
@@ -179,7 +180,7 @@ describe('the offline toast of a return', () => {
     await launch({ snapshot: null });
   });
 
-  const toasts = () => spoken().filter((words) => words === OFFLINE).length;
+  const toasts = () => spoken().filter((words) => words.startsWith(OFFLINE)).length;
 
   test('comes again after 24 hours, and not sooner for a relaunch', async () => {
     await returnAfter(DAY - MINUTE);
@@ -205,15 +206,15 @@ describe('the offline toast of a return', () => {
   });
 });
 
-testInBothLanguages('a pull that brings the same date says that nothing is newer', async (say) => {
+testInBothLanguages('a pull that brings the same rates says why', async (say) => {
   await launch({ snapshot: snapshotAt(NOW - 10 * MINUTE) });
   standIn.answerWith(success({}, { time_last_update_unix: NOW / SECOND }));
   await pull();
   await pull();
   const done = say('Rates updated', 'تم تحديث الأسعار');
-  const nothingNewer = say('The rates service has nothing newer yet', 'لم تصدر أسعار أحدث بعد');
-  expect(spoken()).toEqual([done, `${done}. ${nothingNewer}`]);
-  expect(toast()).toHaveTextContent(new RegExp(nothingNewer));
+  const onceADay = say('Rates are set once a day', 'تُحدَّد الأسعار مرة واحدة يوميًا');
+  expect(spoken()).toEqual([done, `${done}. ${onceADay}`]);
+  expect(toast()).toHaveTextContent(new RegExp(onceADay));
 });
 
 test('"Offline" leaves the label with the connection, also when no rates are due', async () => {

@@ -1,27 +1,26 @@
 import { getListedCodes, useConverter } from '~/entity/converter';
 import { usePreferences } from '~/entity/preferences';
-import { connectRefresh, onConnection, refreshOn, useRefresh } from '~/entity/rates';
+import { onNewConnection, onRefreshReport, refreshEvents, useRefresh } from '~/entity/rates';
 import { isOnScreen, onPresenceChange, onReturn } from '~/shared/lib/lifecycle/appState';
 import { reportOutcome } from './reportOutcome';
 
+const refreshOn = refreshEvents(() => getListedCodes(usePreferences.getState().home));
+
 // At module scope, because the label can be tapped before the services have started.
-connectRefresh({
-  getListedCodes: () => getListedCodes(usePreferences.getState().home),
-  report: reportOutcome,
-});
+onRefreshReport(reportOutcome);
 
 export const { pull } = refreshOn;
 
 /** Only a refresh that the user asked for shows that it is under way. */
 export const useIsPulling = () =>
-  useRefresh(({ phase }) => phase.name === 'refreshing' && phase.asker === 'pull');
+  useRefresh(({ phase, feedback }) => phase.name === 'refreshing' && feedback === 'full');
 
 /** Passes on what happens on the phone. The launch is the first return. */
 export function startAutoRefresh() {
   const stops = [
     onReturn(refreshOn.return),
     onPresenceChange(() => isOnScreen() || refreshOn.leave()),
-    onConnection(refreshOn.connection),
+    onNewConnection(refreshOn.newConnection),
     useConverter.subscribe(refreshOn.listChange),
     usePreferences.subscribe(refreshOn.listChange),
   ];

@@ -5,9 +5,9 @@ import { showToast, withdrawToast, type ToastMessage } from '~/shared/lib/feedba
 
 function messageFor(failure: RefreshFailure): ToastMessage {
   const { t } = getWords();
-  if (failure.cause === 'noConnection' || failure.cause === 'noAnswer') {
-    return { icon: 'cloud-offline-outline', title: t('refresh.offline') };
-  }
+  const offline = { icon: 'cloud-offline-outline', title: t('refresh.offline') } as const;
+  if (failure.cause === 'noConnection') return offline;
+  if (failure.cause === 'noAnswer') return { ...offline, detail: t('refresh.noAnswer') };
   const error = { icon: 'alert-circle-outline', title: t('refresh.failed') } as const;
   if (failure.cause !== 'missingRates') return { ...error, detail: t(`refresh.${failure.cause}`) };
   const missing = t('refresh.missingRates', { codes: failure.codes.join(t('app.comma')) });
@@ -21,7 +21,7 @@ export function reportOutcome(report: RefreshReport) {
   withdrawToast('refresh');
   const { t } = getWords();
   const title = t('refresh.done');
-  const detail = report.hasNothingNewer ? t('refresh.nothingNewer') : null;
+  const detail = report.hasSameRates ? t('refresh.sameRates') : null;
   if (report.success === 'shown') showToast({ icon: 'checkmark-circle-outline', title, detail });
   if (report.success === 'spoken') announce(title);
 }
