@@ -1,11 +1,53 @@
+import { listen } from '../scripts/serve';
 import seed from '../src/entity/rates/model/seedRates.json';
-import { BAD_ANSWERS, dated, loginPage, noAnswer, success } from '../src/mocks/answers';
+import {
+  BAD_ANSWERS,
+  dated,
+  loginPage,
+  noAnswer,
+  rateLimited,
+  serverError,
+  success,
+} from '../src/mocks/answers';
 import { snapshotAt } from '../src/mocks/records';
 import { DAY, HOUR, MINUTE, SECOND } from '../src/shared/consts/time';
 import { App } from './support/App';
 import { expect, test } from './support/test';
 
 const [OLD_EUROS, NEW_EUROS] = ['25.00', '24.18'];
+const CORS = { 'Access-Control-Allow-Origin': '*' };
+
+/**
+ * Moves the open app's stand-in to a real server on loopback, because Playwright's interception
+ * bypasses the browser's cache and CORS. Its errors carry no CORS header unless told to.
+ */
+async function serveOverHttp({ page, standIn }, errorHeaders = {}) {
+  const received = [];
+  const server = await listen(async ({ method, url }, response) => {
+    received.push(`${method} ${url}`);
+    const { status, contentType, body } = await standIn.reply();
+    const headers =
+      status === 200 ? { ...CORS, 'Cache-Control': 'public, max-age=3600' } : errorHeaders;
+    response.writeHead(status, { 'Content-Type': contentType, ...headers }).end(body);
+  });
+  await page.evaluate((origin) => {
+    // With the interception off, this policy keeps the page from reaching any other host.
+    const policy = {
+      httpEquiv: 'Content-Security-Policy',
+      content: `connect-src 'self' ${origin}`,
+    };
+    document.head.append(Object.assign(document.createElement('meta'), policy));
+    const moved = (url) => url.replace('https://open.er-api.com', origin);
+    const [{ fetch }, { open }] = [window, XMLHttpRequest.prototype];
+    window.fetch = (request, options) => fetch(new Request(moved(request.url), request), options);
+    XMLHttpRequest.prototype.open = function (method, url) {
+      open.call(this, method, moved(url));
+    };
+  }, server.url);
+  await page.unrouteAll();
+  page.on('close', server.close);
+  return received;
+}
 
 test('check 6: a return after two hours makes one request; one after 59 minutes, none', async ({
   say,
@@ -231,7 +273,36 @@ test('a request left hanging does not hold up the next return', async ({ app }) 
 test('a request times out', async ({ app }) => {
   app.standIn.holdNext();
   await app.launch({ snapshot: null });
-  await expect(app.id('toast')).toContainText("Couldn't update rates", { timeout: 20_000 });
+  await expect.poll(() => app.standIn.calls).toBe(1);
+  await app.wait(10 * SECOND);
+  await expect(app.id('toast')).toContainText('The rates service took too long');
+});
+
+test("a pull within the hour of a cacheable answer asks the provider, not the browser's cache", async ({
+  app,
+}) => {
+  await app.launch();
+  const received = await serveOverHttp(app, CORS);
+  await app.pull();
+  await expect(app.id('amount-EUR')).toHaveText(NEW_EUROS);
+  app.standIn.answerWith(serverError);
+  await app.pull();
+  await expect(app.id('toast')).toContainText('The rates service has a problem');
+  expect(received).toEqual(['GET /v6/latest/USD', 'GET /v6/latest/USD']);
+});
+
+test('a 429 that the browser hides for want of a CORS header blames the service @both', async ({
+  app,
+  say,
+}) => {
+  await app.launch();
+  await serveOverHttp(app);
+  app.standIn.answerWith(rateLimited);
+  await app.pull();
+  await expect(app.id('toast')).toContainText(
+    say('The rates service could not be reached', 'تعذّر الوصول إلى خدمة الأسعار')
+  );
+  expect(app.standIn.calls).toBe(1);
 });
 
 test('no bad answer changes a number', async ({ app, page }) => {

@@ -1,5 +1,6 @@
-import axios, { AxiosError, HttpStatusCode, isAxiosError } from 'axios';
+import axios, { AxiosError, HttpStatusCode, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod/v3';
+import { clamp } from '~/shared/lib/numbers/clamp';
 import { RatesError, type RequestFailure } from '../lib/failure';
 import { validRates } from '../lib/judge';
 import { epochSecondsSchema, type RateSnapshot } from '../model/snapshot';
@@ -14,6 +15,22 @@ const answerSchema = z.object({
   rates: z.record(z.unknown()),
 });
 
+// A browser's cache would answer for an hour, even with the provider down, and only fetch can make
+// it check first. On a phone these options would add a query and a User-Agent header.
+const REVALIDATION: AxiosRequestConfig =
+  process.env.EXPO_OS === 'web' ? { adapter: 'fetch', fetchOptions: { cache: 'no-cache' } } : {};
+
+/** Offline, the system's cache could answer and pass old rates off as new. */
+async function requireConnection() {
+  let timer: ReturnType<typeof setTimeout>;
+  const deadline = new Promise<never>((_, reject) => {
+    const giveUp = () => reject(new RatesError({ cause: 'timeout' }, 'NetInfo gave no answer'));
+    timer = setTimeout(giveUp, REQUEST_TIMEOUT);
+  });
+  if (await Promise.race([isOffline(), deadline]).finally(() => clearTimeout(timer)))
+    throw new RatesError({ cause: 'noConnection' }, 'no request was made');
+}
+
 function causeOf({ code, response }: AxiosError, isInTime: boolean): RequestFailure {
   if (response)
     return response.status === HttpStatusCode.TooManyRequests ? 'rateLimited' : 'server';
@@ -24,13 +41,15 @@ function causeOf({ code, response }: AxiosError, isInTime: boolean): RequestFail
 /** The app's only request. Whatever it rejects with but a RatesError is a bug. */
 export async function fetchRates(signal?: AbortSignal): Promise<RateSnapshot> {
   const startedAt = Date.now();
-  // Offline, the system's cache could answer and pass old rates off as new.
-  if (await isOffline()) throw new RatesError({ cause: 'noConnection' }, 'no request was made');
+  await requireConnection();
+  // The check and the request share one timeout. To axios, 0 would mean none.
+  const timeLeft = clamp(startedAt + REQUEST_TIMEOUT - Date.now(), 1, REQUEST_TIMEOUT);
 
   const { data, headers } = await axios
     .get(RATES_URL, {
+      ...REVALIDATION,
       signal,
-      timeout: REQUEST_TIMEOUT,
+      timeout: timeLeft,
       transitional: { clarifyTimeoutError: true },
       // React Native sends cookies, and axios its own Accept header, unless told not to.
       withCredentials: false,

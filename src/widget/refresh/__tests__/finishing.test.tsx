@@ -6,7 +6,7 @@ import { byId, isSpinning, launch, pull, returnAfter, toast, wait } from '~/test
 import { NOW, shiftClock } from '~/test-utils/clock';
 import { store } from '~/test-utils/disk';
 import { testInBothLanguages } from '~/test-utils/languages';
-import { runBackgroundTask } from '~/test-utils/nativeMocks';
+import { netInfo, runBackgroundTask } from '~/test-utils/nativeMocks';
 import { phone, setAppState, setConnected, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 
@@ -200,6 +200,55 @@ test("the background task's failure sets no timer and leaves the label alone", a
   await returnAfter(0);
   expect(standIn.calls).toBe(2);
   expect(byId('freshness')).toHaveTextContent('Updated 6 hours ago');
+});
+
+test.each([
+  ['failed', () => standIn.answerWith(serverError), "Updated 6 hours agoCouldn't update"],
+  ['was left hanging', () => standIn.holdNext(), 'Updated 6 hours ago'],
+])("the task's failure leaves the label alone after a pull that %s", async (_, prepare, label) => {
+  await launch();
+  prepare();
+  await pull();
+  act(() => setAppState('background'));
+  shiftClock(6 * HOUR);
+  standIn.answerWith(noAnswer);
+  await act(runBackgroundTask);
+  standIn.holdNext();
+  await returnAfter(0);
+  expect(standIn.calls).toBe(3);
+  expect(byId('freshness')).toHaveTextContent(label);
+});
+
+test("a return that joins the task's request hears of its failure", async () => {
+  await launch();
+  act(() => setAppState('background'));
+  shiftClock(6 * HOUR);
+  standIn.answerWith(serverError);
+  const release = standIn.holdNext();
+  const task = runBackgroundTask();
+  await wait();
+  await returnAfter(0);
+  release();
+  await act(() => task);
+  expect(standIn.calls).toBe(1);
+  expect(toast()).toHaveTextContent(/Couldn't update rates/);
+  expect(byId('freshness')).toHaveTextContent("Updated 6 hours agoCouldn't update");
+});
+
+test.each([
+  ['never answers', () => {}],
+  ['takes 6 of them', (resolve) => setTimeout(resolve, 6 * SECOND, { type: 'wifi' })],
+])('a pull ends after 10 seconds when NetInfo %s', async (_, answer) => {
+  await launch();
+  jest.spyOn(netInfo, 'refresh').mockImplementationOnce(() => new Promise(answer));
+  standIn.holdNext();
+  await pull();
+  await wait(6 * SECOND);
+  await wait(3.9 * SECOND);
+  expect(isSpinning()).toBe(true);
+  await wait(0.1 * SECOND);
+  expect(isSpinning()).toBe(false);
+  expect(toast()).toHaveTextContent(/Couldn't update rates/);
 });
 
 test('no retry waits in the background', async () => {
