@@ -291,10 +291,13 @@ test("a pull within the hour of a cacheable answer asks the provider, not the br
   expect(received).toEqual(['GET /v6/latest/USD', 'GET /v6/latest/USD']);
 });
 
-test('a 429 that the browser hides for want of a CORS header blames the service @both', async ({
-  app,
+test('a 429 that the browser hides for want of a CORS header says the service was not reached @both', async ({
+  page,
+  siteUrl,
   say,
 }) => {
+  // The app fixture would fail the test for the browser's own line about CORS.
+  const app = await App.attach(page, siteUrl);
   await app.launch();
   await serveOverHttp(app);
   app.standIn.answerWith(rateLimited);
