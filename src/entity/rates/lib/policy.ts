@@ -55,13 +55,11 @@ export function planRetry(
 ) {
   if (cause === 'noConnection') {
     const needsSecondLook = triggers.some((trigger) => trigger !== 'timer');
-    const delay = needsSecondLook ? SECOND_LOOK_DELAY : STEADY_DELAY;
-    return { backoff: before, delay: Math.max(delay, pauseLeft(before, now)) };
+    return { backoff: before, delay: needsSecondLook ? SECOND_LOOK_DELAY : STEADY_DELAY };
   }
   const backoff = {
     failedRequests: before.failedRequests + 1,
     rateLimitedAt: cause === 'rateLimited' ? now : before.rateLimitedAt,
   };
-  const delay = FIRST_DELAYS[before.failedRequests] ?? STEADY_DELAY;
-  return { backoff, delay: Math.max(delay, pauseLeft(backoff, now)) };
+  return { backoff, delay: FIRST_DELAYS[before.failedRequests] ?? STEADY_DELAY };
 }

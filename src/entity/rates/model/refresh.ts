@@ -13,7 +13,7 @@ import { enter, IDLE, NO_FAILURES, useRefresh, type Attempt } from './useRefresh
 
 const { getState, setState } = useRefresh;
 
-/** Joins the request under way or starts one. While a 429 is waited out, that is the answer. */
+/** Joins the request under way or starts one. A try that a 429 holds back fails with that 429. */
 export function tryRefresh(trigger: Trigger, getListedCodes: () => ListedCodes) {
   const { phase, feedback, backoff } = getState();
   setState({ feedback: fullerFeedback(feedback, TRIGGERS[trigger].feedback) });
@@ -71,10 +71,11 @@ async function succeed(answer: RateSnapshot) {
 }
 
 function owe({ triggers, getListedCodes }: Attempt, failure: RefreshFailure, delay: number) {
-  const { feedback } = getState();
+  const { feedback, backoff } = getState();
   if (triggers.some((trigger) => TRIGGERS[trigger].setsLabel)) setState({ failure });
   if (!isOnScreen()) return enter({ phase: { name: 'parked' } });
-  const timer = setTimeout(() => tryRefresh('timer', getListedCodes), delay);
+  const wait = Math.max(delay, pauseLeft(backoff, Date.now()));
+  const timer = setTimeout(() => tryRefresh('timer', getListedCodes), wait);
   enter({ phase: { name: 'waiting', timer }, feedback: 'none' });
   reportFailure(feedback, failure);
 }

@@ -219,6 +219,43 @@ test.each([
   expect(byId('freshness')).toHaveTextContent(label);
 });
 
+test('rates that land after the user has left are not spoken over another app', async () => {
+  await launch();
+  const release = standIn.holdNext();
+  await returnAfter(2 * HOUR);
+  act(() => setAppState('background'));
+  release();
+  await wait();
+  expectFreshRates();
+  expect(spoken()).toEqual([]);
+});
+
+test("the task's success is silent even on screen", async () => {
+  await launch();
+  shiftClock(6 * HOUR);
+  await act(runBackgroundTask);
+  await wait();
+  expectFreshRates();
+  expect(spoken()).toEqual([]);
+});
+
+test.each([
+  ['the task joins it', () => {}],
+  ['rates stored elsewhere are found', () => store({ snapshot: snapshotAt(Date.now()) })],
+])("a pull's failure is told and labelled when %s meanwhile", async (_, prepare) => {
+  await launch();
+  standIn.answerWith(serverError);
+  const release = standIn.holdNext();
+  await pull();
+  prepare();
+  const task = runBackgroundTask();
+  await wait();
+  release();
+  await act(() => task);
+  expect(toast()).toHaveTextContent(/Couldn't update rates/);
+  expect(byId('freshness')).toHaveTextContent("Updated just nowCouldn't update");
+});
+
 test("a return that joins the task's request hears of its failure", async () => {
   await launch();
   act(() => setAppState('background'));

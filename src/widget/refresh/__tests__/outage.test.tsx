@@ -5,6 +5,7 @@ import { HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import { byId, isSpinning, launch, pull, returnAfter, wait } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { logged } from '~/test-utils/log';
+import { runBackgroundTask } from '~/test-utils/nativeMocks';
 import { phone, setAppState, setConnected, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 
@@ -124,10 +125,18 @@ test('a pull that meets a 429 off the screen is told on the return, which waits 
   expect(spoken()).toEqual([BUSY, 'Rates updated']);
 });
 
+test('the background task waits out a 429 too', async () => {
+  await launchInto(rateLimited);
+  act(() => setAppState('background'));
+  await act(runBackgroundTask);
+  expect(standIn.calls).toBe(1);
+});
+
 test('"Offline" does not outlast the loss of connection while a 429 is waited out', async () => {
   await launchInto(rateLimited);
   act(() => setConnected(false));
   await pull();
+  await stay(MINUTE);
   expect(byId('freshness')).toHaveTextContent('Updated 2 hours agoOffline');
   await connect();
   expect(byId('freshness')).toHaveTextContent("Updated 2 hours agoCouldn't update");
