@@ -18,6 +18,9 @@ const isMeant = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
 /** A tap or a swipe dismisses it, and reaches nothing beneath. */
 function Toast({ message }: { message: ToastMessage }) {
   const { icon, title, detail } = message;
+  const { density } = useWindowLayout();
+  // Over the header, two lines of larger text would reach down to the amount.
+  const scale = density === 'tight' && detail ? 1 : undefined;
   const ref = useRef<View>(null);
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withTiming(1, easeOut(FADE_DURATION))), [opacity]);
@@ -43,11 +46,11 @@ function Toast({ message }: { message: ToastMessage }) {
         onResponderRelease={dismiss}>
         <Icon name={icon} size="medium" tone="on-inverse" />
         <View className="flex-1">
-          <PinnedText size="note" tone="on-inverse">
+          <PinnedText size="note" scale={scale} tone="on-inverse">
             {title}
           </PinnedText>
           {detail ? (
-            <PinnedText size="caption" tone="on-inverse">
+            <PinnedText size="caption" scale={scale} tone="on-inverse">
               {detail}
             </PinnedText>
           ) : null}
