@@ -21,7 +21,8 @@ const drawnOrder = (text) =>
     return drawn
       .sort((a, b) => a.left - b.left)
       .map(({ character }) => character)
-      .join('');
+      .join('')
+      .replace(/[\u2066\u2069]/g, '');
   });
 
 test('choosing Arabic mirrors the layout at once, but not the keypad, and loses nothing', async ({
@@ -76,10 +77,12 @@ for (const [locale, price, home, rate] of [
       const riyal = [...'ريال قطري'].reverse().join('');
       expect(await drawnOrder(app.id('home-amount').locator('..'))).toBe(`${riyal}${home}=`);
       expect(await drawnOrder(app.id('unit-AED'))).toBe(`1 TRY = ${rate} AED`);
-      await app.tapAndPause('open-quote', 'quote-rate');
-      await app.type('13');
-      await app.id('quote-keep').tap();
-      expect(await drawnOrder(app.id('offer-1').getByText('يكلّف'))).toMatch(/127[.,]58 QAR/);
+      await app.tapAndPause('open-quote');
+      await app.startQuote('exact', 'TRY');
+      await app.type('>13');
+      await app.id('quote-another').tap();
+      expect(await drawnOrder(app.id('offer-1').getByText('تخسر'))).toMatch(/127[.,]58 QAR/);
+      expect(await drawnOrder(app.id('offer-1').getByText('تستلم'))).toContain(price);
     });
   });
 }

@@ -52,17 +52,16 @@ for (const viewport of WINDOWS) {
         await expectSoundLayout();
 
         await app.launch(
-          { ...LONGEST, preferences: { language: project.name, home: 'KWD', quoteTarget: 'LBP' } },
+          { ...LONGEST, preferences: { language: project.name, home: 'KWD' } },
           '/quote'
         );
         await expectSoundLayout();
-        for (const [field, keys] of Object.entries({ rate: '0.000003512345', fee: '999999.999' })) {
-          await app.id(`quote-${field}`).focus();
-          await page.keyboard.type(keys);
-        }
+        await app.startQuote('send', 'LBP');
+        await page.keyboard.type('999999999999.999\n0.000003512345\n999999.999');
         await app.id('quote-cost').waitFor();
         await expectSoundLayout();
-        await app.id('quote-keep').press('Enter');
+        await app.id('quote-another').press('Enter');
+        await page.keyboard.type('285000\n1');
         await expectSoundLayout();
         await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });
       });
@@ -109,13 +108,16 @@ for (const theme of ['light', 'dark']) {
     await app.id('back').tap();
     await app.id('open-quote').tap();
     await expectAccessible();
-    await app.id('quote-rate').tap();
-    await app.type('3.6');
-    await app.id('quote-keep').tap();
-    await app.type('3.7');
+    await app.startQuote('send', 'AED');
+    await app.type('100>0.9>5');
     await expectAccessible();
-    await app.type('C9');
-    await app.id('quote-keep').waitFor();
+    await app.tapAndPause('reading-1-QAR', 'quote-another');
+    await app.type('1>>');
+    await expectAccessible();
+    await app.tapAndPause('quote-rate');
+    await app.type('9>');
+    await expectAccessible();
+    await app.id('back').tap();
     await expectAccessible();
     await app.id('back').tap();
     await app.id('open-settings').tap();

@@ -2,6 +2,7 @@ import { noAnswer } from '../src/mocks/answers';
 import { QUOTE_RATES } from '../src/mocks/quoteRates';
 import { snapshotAt } from '../src/mocks/records';
 import { DAY } from '../src/shared/consts/time';
+import { findLayoutFaults } from './support/findLayoutFaults';
 import { expect, test } from './support/test';
 
 /** Old rates, no provider, and a converter that shows this price. */
@@ -18,71 +19,105 @@ async function expectInView(app, ...ids) {
   for (const id of ids) await expect(app.id(id)).toBeInViewport({ ratio: 0.99 });
 }
 
+const SCENES = [
+  { start: ['send', 'PHP'], steps: { pay: '1Z', rate: '17.05', fee: '15' }, cost: '22.01' },
+  { start: ['exact', 'PHP'], steps: { get: '50Z', rate: '17.05', fee: '15' }, cost: '35.56' },
+  { start: ['sell', 'GBP', 'QAR'], steps: { pay: '200', rate: '4.70', fee: '15' }, cost: '39.24' },
+  { start: ['card', 'GBP'], steps: { get: '200', pay: '1022' }, cost: '57.76' },
+];
+
 for (const [width, height, scale] of [
   [320, 568, 1],
   [320, 568, 2],
-  [360, 640, 1],
   [568, 320, 1],
 ]) {
-  test(`at ${width} × ${height} and ${scale * 100}% text, with old rates, the field and the cost are both in view @both`, async ({
+  test(`at ${width} × ${height} and ${scale * 100}% text, each choice keeps the field and the answer in view @both`, async ({
     app,
     page,
   }) => {
     await page.setViewportSize({ width, height });
     await app.setTextScale(scale);
     await launchOn(app, '100', 'QAR');
-    await expectInView(app, 'open-quote');
-    await app.tapAndPause('open-quote', 'quote-get-code');
-    await app.id('search').fill('philippines');
-    await app.tapAndPause('option-PHP');
-    for (const [field, keys] of Object.entries({ rate: '17.05', fee: '15', pay: '1000' })) {
-      await app.id(`quote-${field}`).tap();
-      await app.type(keys);
-      await expectInView(app, `quote-${field}`, 'quote-cost', 'stale-warning');
+    await app.tapAndPause('open-quote');
+    for (const { start, steps, cost } of SCENES) {
+      await app.startQuote(...start);
+      for (const [field, keys] of Object.entries(steps)) {
+        await app.type(keys);
+        await expectInView(app, `quote-${field}`, 'quote-result', 'stale-warning');
+        expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+        await app.type('>');
+      }
+      await expect(app.id('quote-cost')).toHaveText(cost);
+      await expect(app.id('keypad')).toHaveCount(0);
+      await app.tapAndPause('back');
     }
-    const sums = { 'get-number': '17,050.00', total: '1,015.00', cost: '22.01', percent: '2.17' };
-    for (const [name, sum] of Object.entries(sums))
-      await expect(app.id(`quote-${name}`)).toHaveText(sum);
     await app.id('back').tap();
     await expect(app.id('base-amount')).toHaveText('100');
   });
 }
 
 test('at 320 points and 200% text, both readings and then the warning are in view @both', async ({
+  say,
   app,
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.setTextScale(2);
   await launchOn(app, '500', 'AED');
-  await app.tapAndPause('open-quote', 'quote-rate');
-  await app.type('1.03');
+  await app.tapAndPause('open-quote');
+  await app.startQuote('card', 'AED');
+  await app.type('>>1.03');
   await expectInView(app, 'quote-rate', 'reading-1-QAR', 'reading-1-AED');
-  await app.id('reading-1-AED').tap();
+  await app.doubleTap('reading-1-AED');
   await expect(app.id('quote-cost')).toHaveText('19.42');
-  await app.pause();
   await app.type('9');
-  await expectInView(app, 'quote-rate', 'quote-keep', 'quote-result');
+  await expect(app.id('quote-result')).toContainText(
+    say('Check the currencies', 'تحقّق من العملتين')
+  );
+  await expectInView(app, 'quote-rate', 'quote-result');
 });
 
-test('a keyboard works the quote, and leaves the converter alone', async ({ app, page }) => {
-  await app.launch();
-  await app.id('open-quote').click();
-  await app.id('quote-rate').focus();
-  await page.keyboard.type('3.65');
-  await expect(app.id('quote-get-number')).toHaveText('27.40');
+test('after a reload at the next counter, Continue has both offers @both', async ({ app }) => {
+  await launchOn(app, '100', 'QAR');
+  await app.tapAndPause('open-quote');
+  await app.startQuote('exact', 'PHP');
+  await app.type('50Z>17.05>15');
+  await app.tapAndPause('quote-another');
+  await app.type('16.9>5');
+  await app.relaunch();
+  await app.id('continue-1').tap();
+  await expect(app.id('quote-cost')).toHaveText('51.58');
+  await expect(app.id('offer-1').getByTestId('cheapest')).toBeVisible();
+});
+
+test('a keyboard works the quote, with Enter for Next, and leaves the converter alone', async ({
+  app,
+  page,
+}) => {
+  await app.launch({}, '/quote');
+  await app.id('quote-send').press('Enter');
+  await app.id('option-USD').press('Enter');
+  await app.id('key-next').waitFor();
+  await page.keyboard.type('10+0\n3.65');
   await expect(page.getByRole('status')).toHaveText(
-    'Their rate, 1 USD = 3.65 QAR. You get, 27.40 USD. This quote costs you 0.26 QAR, 0.26%'
+    'Their rate, 1 USD = 3.65 QAR. Against the market rate you lose 0.26 QAR, 0.26%. In all you pay 100.00 QAR and get 27.40 USD'
   );
-  await app.id('quote-keep').press('Enter');
-  await expect(app.id('offer-1')).toContainText('3.65 · no fee');
+  await page.keyboard.type('\n\n');
+  await app.id('quote-get').press('Enter');
+  await page.keyboard.type('27');
+  await expect(app.id('quote-cost')).toHaveText('1.72');
   expect(await app.stored('converter')).toBeUndefined();
 });
 
-test('holding what is to be paid copies it', async ({ app }) => {
+test('holding what is to be paid copies it, and a scroll from a field selects nothing', async ({
+  app,
+}) => {
   await launchOn(app, '200', 'GBP');
-  await app.tapAndPause('open-quote', 'quote-rate');
-  await app.type('5.1');
-  await app.finger.longPress(app.id('quote-pay'));
+  await app.tapAndPause('open-quote');
+  await app.startQuote('exact', 'GBP');
+  await app.type('>5.1>>');
+  await app.finger.longPress(app.id('quote-pay-number'));
   expect(await app.clipboard()).toBe('1020.00');
+  await app.finger.slide(app.id('quote-rate'), 0, -60);
+  await expect(app.id('keypad')).toHaveCount(0);
 });

@@ -22,15 +22,11 @@ const SCENES: Record<string, (app: App) => Promise<void>> = {
   arabic: (app) => app.launch({ ...fresh(app), preferences: { language: 'ar' } }),
   async quote(app) {
     const snapshot = snapshotAt(app.now(), { rates: QUOTE_RATES });
-    await app.launch({ snapshot, converter: { baseCode: 'PHP', amountText: '50000' } }, '/quote');
-    for (const [rate, fee] of Object.entries({ '17.05': '15', '17.12': '20', '16.9': '' })) {
-      await app.id('quote-rate').tap();
-      await app.type(rate);
-      if (!fee) return;
-      await app.id('quote-fee').tap();
-      await app.type(fee);
-      await app.id('quote-keep').tap();
-    }
+    await app.launch({ snapshot }, '/quote');
+    await app.startQuote('exact', 'PHP');
+    await app.type('50Z>17.05>15');
+    await app.tapAndPause('quote-another');
+    await app.type('17.12>20');
   },
   settings: (app) => app.launch({}, '/settings'),
 };

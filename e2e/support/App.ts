@@ -110,6 +110,15 @@ export class App {
     await this.id(`option-${code}`).tap();
   }
 
+  /** From the quote's choices to its fields. */
+  async startQuote(purpose: string, ...codes: string[]) {
+    await this.tapAndPause(`quote-${purpose}`);
+    for (const code of codes) {
+      await this.id('search').fill(code);
+      await this.tapAndPause(`option-${code}`);
+    }
+  }
+
   setVisibility(state: 'hidden' | 'visible') {
     return this.page.evaluate((value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });

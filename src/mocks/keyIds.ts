@@ -8,9 +8,10 @@ const NAMES: Record<string, string> = {
   '*': 'times',
   '/': 'divide',
   '=': 'equals',
+  '>': 'next',
 };
 
-/** Tests spell keys as on a keyboard, with "<" for backspace, "C" for clear and "Z" for 000. */
+/** Tests spell keys with "<" for backspace, ">" for Next, "C" for clear and "Z" for 000. */
 export const keyNames = (keys: string) => [...keys].map((key) => NAMES[key] ?? key);
 
 export const keyIds = (keys: string) => keyNames(keys).map((name) => `key-${name}`);

@@ -1,2 +1,2 @@
 export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
-export { QuotePage as default } from '~/view/quote';
+export { PurposePage as default } from '~/view/quote';

@@ -1,16 +1,36 @@
-export { decimalsOf, givenSide, type Field, type QuoteForm, type Side } from './lib/form';
-export { lowestLoss, offersFor, priceOffer, type Offer } from './lib/offers';
-export { marketRate, priceQuote, type Need, type QuotePrice } from './lib/priceQuote';
-export { isSameReading, otherCode, type Pair, type Reading } from './lib/reading';
-export type { Verdict } from './lib/verdict';
-export { loadOffers, removeOffer, useOffers } from './model/useOffers';
+export { cheapestOf } from './lib/cheapest';
+export { nextField, numberIn, type QuoteForm } from './lib/form';
+export { isDoubtful, marketRate, priceOffer, type Need, type Price } from './lib/priceOffer';
 export {
+  canAddOffer,
+  codeOf,
+  currentOffer,
+  feeSide,
+  isTyped,
+  ownSide,
+  PURPOSES,
+  theirSide,
+  type Field,
+  type Offer,
+  type Pair,
+  type Purpose,
+  type Quote,
+  type Reading,
+  type Side,
+} from './lib/quote';
+export { isSameReading, otherCode } from './lib/reading';
+export type { Verdict } from './lib/verdict';
+export {
+  addOffer,
+  advance,
   chooseCurrency,
   chooseReading,
-  keepOffer,
-  openQuote,
+  continueQuote,
+  removeOffer,
   selectField,
-  swapSides,
+  selectOffer,
+  startQuote,
   typeIntoQuote,
-  useQuote,
-} from './model/useQuote';
+  useQuoteForm,
+} from './model/useQuoteForm';
+export { loadQuotes, recentQuotes, useQuotes } from './model/useQuotes';

@@ -1,2 +1,3 @@
+export { OffersPage } from './ui/OffersPage';
+export { PurposePage } from './ui/PurposePage';
 export { QuoteCurrencyPage } from './ui/QuoteCurrencyPage';
-export { QuotePage } from './ui/QuotePage';

@@ -1,63 +1,78 @@
-import { CURRENCIES, divide, type Exact } from '~/entity/currency';
-import { isLikely, lossOf, weigh, type Exchange, type Market } from './reading';
+import { CURRENCIES, divide, type CurrencyCode, type Exact } from '~/entity/currency';
+import { compare, weigh, type Exchange, type Market } from './exchange';
+import { ownSide, type Purpose } from './quote';
+
+export interface Loss {
+  cost: string;
+  /** The home currency, or where that has no rate, the one paid. */
+  code: CurrencyCode;
+  /** In the currency paid, where home is neither side. */
+  costAsPaid: string | null;
+  /** Of all that is paid; for a card, of the bill, as a card's own margin is. */
+  percent: string;
+}
 
 export interface Verdict {
-  kind: 'cost' | 'same' | 'better' | 'unlikely';
-  /** In the currency paid, and as a percentage of all that is paid. Neither has a sign. */
-  cost: string;
-  percent: string;
-  /** The cost in the home currency, where that is another. */
-  homeCost: string | null;
-  /** All that is paid, where there is a fee. */
-  total: string | null;
-  /** How far the rate alone lies from mid-market, as a percentage, and which way. */
-  gap: string;
-  isInFavour: boolean;
-  /** Lower for a cheaper offer. */
-  loss: number;
+  /** All that is paid and got, with the fee. */
+  totals: Exchange;
+  paid: string;
+  got: string;
+  isSame: boolean;
+  /** By what percentage the rate alone is in the user's favour, if it is. */
+  favour: string | null;
+  loss: Loss | null;
 }
 
-export interface Home {
-  rate: number;
-  decimals: number;
+interface Deal extends Record<'rate' | 'beforeFee' | 'totals', Exchange> {
+  purpose: Purpose;
 }
+
+const placesOf = (code: CurrencyCode) => CURRENCIES[code].decimals;
 
 const quotient = (dividend: Exact, divisor: Exact, places: number) =>
   divide(dividend, divisor, places).toFixed(places);
 
-const percentApart = ({ paid, got }: ReturnType<typeof weigh>) =>
-  quotient(paid.minus(got).abs().times(100), paid, 2);
+/** An amount that was typed before its currency was corrected may have more decimals than that has. */
+const digitsOf = (amount: Exact, code: CurrencyCode) =>
+  amount.toFixed(Math.max(placesOf(code), amount.decimalPlaces() ?? 0));
 
-interface Deal {
-  amounts: Exchange;
-  rate: Exchange;
-  fee: string;
-}
+/** The loss is all that is paid less all that is got, at the market rate. It is never a gain. */
+export function judge(
+  { purpose, rate, beforeFee, totals }: Deal,
+  market: Market,
+  home: CurrencyCode,
+  homeRate: number | undefined
+): Verdict {
+  const { payCode, getCode } = market;
 
-/** The cost is all that is paid, less what is got valued at mid-market. */
-export function judge({ amounts, rate, fee }: Deal, market: Market, home: Home | null): Verdict {
-  const payPlaces = CURRENCIES[market.payCode].decimals;
-  const whole = { pay: amounts.pay.plus(fee || 0), get: amounts.get };
-  const [deal, rateAlone] = [weigh(whole, market), weigh(rate, market)];
-  const difference = deal.paid.minus(deal.got).abs();
-  const [cost, percent] = [quotient(difference, market.get, payPlaces), percentApart(deal)];
+  function isAsMarket(amounts: Exchange) {
+    const { paid, got } = weigh(amounts, market);
+    if (divide(paid, market.pay, placesOf(getCode)).eq(amounts.get)) return true;
+    return ownSide(purpose) === 'get' && divide(got, market.get, placesOf(payCode)).eq(amounts.pay);
+  }
 
-  const atMarket = divide(deal.paid, market.pay, CURRENCIES[market.getCode].decimals);
-  const isSame = atMarket.eq(amounts.get) || (Number(cost) === 0 && Number(percent) === 0);
-
-  const side = deal.got.gt(deal.paid) ? 'better' : 'cost';
-  const likelyKind = isSame ? 'same' : side;
-  const kind = isLikely(rate, market) ? likelyKind : 'unlikely';
-
+  const [{ paid, got }, rateAlone] = [weigh(totals, market), weigh(rate, market)];
+  const [lost, gained] = [paid.minus(got), rateAlone.got.minus(rateAlone.paid)];
+  const isSame = isAsMarket(totals);
+  const isInFavour = compare(beforeFee, market) > 0 && !isAsMarket(beforeFee);
+  const code = homeRate ? home : payCode;
+  const loss = () => ({
+    code,
+    cost: quotient(
+      lost.times(homeRate ?? market.pay),
+      market.get.times(market.pay),
+      placesOf(code)
+    ),
+    costAsPaid:
+      code === payCode || code === getCode ? null : quotient(lost, market.get, placesOf(payCode)),
+    percent: quotient(lost.times(100), purpose === 'card' ? got : paid, 2),
+  });
   return {
-    kind,
-    cost,
-    percent,
-    homeCost:
-      home && quotient(difference.times(home.rate), market.get.times(market.pay), home.decimals),
-    total: whole.pay.eq(amounts.pay) ? null : whole.pay.toFixed(payPlaces),
-    gap: percentApart(rateAlone),
-    isInFavour: kind !== 'same' && rateAlone.got.gt(rateAlone.paid),
-    loss: lossOf(whole, market),
+    totals,
+    paid: digitsOf(totals.pay, payCode),
+    got: digitsOf(totals.get, getCode),
+    isSame,
+    favour: isInFavour ? quotient(gained.times(100), rateAlone.paid, 2) : null,
+    loss: lost.gt(0) && !isSame ? loss() : null,
   };
 }

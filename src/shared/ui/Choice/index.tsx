@@ -1,7 +1,6 @@
-import type { PressableProps } from 'react-native';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 
-interface ChoiceProps extends PressableProps {
+interface ChoiceProps extends TouchableProps {
   role: 'radio' | 'switch';
   isChosen: boolean;
   onPress: () => void;

@@ -6,6 +6,7 @@ import { NOW, shiftClock } from '~/test-utils/clock';
 import { landOnArea, landOnKey, tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken, WINDOW } from '~/test-utils/phone';
+import { startQuote } from '~/test-utils/quotes';
 
 const inBase = (baseCode) => ({ converter: { baseCode, amountText: '1' } });
 const strip = () => screen.queryByTestId('sum');
@@ -168,7 +169,7 @@ test("in a window with no room for it, the sum takes the label's place", async (
 
 test("the quote's keypad has 000 and no signs", async () => {
   await launch({}, '/quote');
-  await type('5Z');
+  await startQuote('send PHP', '5Z');
   expect(byId('quote-pay-number')).toHaveTextContent('5,000');
   expect(screen.queryAllByTestId(/^key-(plus|minus|times|divide|equals)$/)).toEqual([]);
 });

@@ -1,9 +1,12 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
-import { useQuote } from '~/entity/quote';
+import { ownSide, useQuoteForm, type QuoteForm } from '~/entity/quote';
 import { clamp } from '~/shared/lib/numbers/clamp';
 
-const ROW_OF = { pay: 0, get: 1, rate: 2, fee: 2 };
+function rowOf({ quote, active }: QuoteForm) {
+  if (active === ownSide(quote.purpose)) return 0;
+  return active === 'rate' || active === 'fee' ? 2 : 1;
+}
 
 /** Scrolls just far enough to show the field being typed, and with it all it can of the answer. */
 export function useKeepInView(rowPitch: number) {
@@ -12,12 +15,14 @@ export function useKeepInView(rowPitch: number) {
 
   const reveal = useCallback(() => {
     const { offset, windowHeight, answerEnd } = place.current;
-    const fieldTop = ROW_OF[useQuote.getState().active] * rowPitch;
+    const form = useQuoteForm.getState();
+    if (!form?.active) return;
+    const fieldTop = rowOf(form) * rowPitch;
     const y = clamp(offset, answerEnd - windowHeight, fieldTop);
     if (y !== offset) ref.current?.scrollTo({ y, animated: false });
   }, [rowPitch]);
 
-  useEffect(() => useQuote.subscribe(reveal), [reveal]);
+  useEffect(() => useQuoteForm.subscribe(reveal), [reveal]);
 
   function measure(part: 'windowHeight' | 'answerEnd', { nativeEvent }: LayoutChangeEvent) {
     place.current[part] = nativeEvent.layout.height;

@@ -23,6 +23,7 @@ import { NOW, shiftClock } from '~/test-utils/clock';
 import { swipe, tapRow, type } from '~/test-utils/fingers';
 import { store, stored } from '~/test-utils/disk';
 import { phone, setAppState, spoken } from '~/test-utils/phone';
+import { expectShown } from '~/test-utils/quotes';
 
 // What each release stored, to the letter. Every later one has to open these.
 const RELEASE_1_0 = {
@@ -50,6 +51,14 @@ const RELEASE_1_2 = {
     '{"version":1,"data":[{"payCode":"KWD","getCode":"INR","rate":"3.25","reading":{"unit":"INR","per":1000},"fee":"1.25","keptAt":1799225400000}]}',
   lastReturn:
     '{"version":2,"data":{"lastForegroundCheck":1799225400000,"futureDownload":null,"failedOfflineAt":1799225400000,"failedErrorAt":null}}',
+};
+
+const RELEASE_1_3 = {
+  ...RELEASE_1_2,
+  converter:
+    '{"version":1,"data":{"baseCode":"KWD","amountText":"12.500","steps":[{"text":"10","sign":"plus"},{"text":"2.5","sign":"plus"}],"typedAt":1799225400000}}',
+  offers:
+    '{"version":2,"data":[{"id":"1799225300000","purpose":"exact","payCode":"QAR","getCode":"INR","feeCode":"QAR","amount":"50000","offers":[{"number":1,"rate":"3.82","reading":{"unit":"INR","per":100},"theirAmount":"","forAmount":"","fee":"15"},{"number":2,"rate":"","reading":null,"theirAmount":"1920","forAmount":"50000","fee":"0"}],"current":2,"changedAt":1799225400000}]}',
 };
 
 const WHOLE = { amount: '12.5 KWD', list: 'INR QAR', theme: 'dark', source: 'network' };
@@ -80,7 +89,20 @@ test('the records of 1.2.0 open whole', async () => {
   await launch(RELEASE_1_2);
   expect(opened()).toEqual(WHOLE);
   await press('open-quote');
-  expect(byId('offer-1')).toHaveTextContent(/^3.25 · fee 1.251.450 KWD/);
+  await press('continue-1');
+  expectShown({ 'rate-number': '1,000 INR = 3.25 KWD', 'fee-number': '1.25 KWD' });
+  await type('12.5');
+  expectShown({ paid: '13.750', cost: '1.450' });
+});
+
+test('the records of 1.3.0 open whole', async () => {
+  await launch(RELEASE_1_3);
+  expect(opened()).toEqual({ ...WHOLE, amount: '12.500 KWD' });
+  expect(byId('sum')).toHaveTextContent('10 + 2.5 +');
+  await press('open-quote');
+  await press('continue-1');
+  expect(byId('offer-1')).toHaveTextContent(/100 INR = 3.82 QAR · fee 15pay 1,925.00/);
+  expectShown({ rate: /^Offer 2/, paid: '1,920.00', got: '50,000.00' });
 });
 
 test('the records of 1.1.0 open whole', async () => {

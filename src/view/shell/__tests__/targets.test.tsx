@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
-import { launch } from '~/test-utils/app';
-import { swipe } from '~/test-utils/fingers';
+import { launch, press } from '~/test-utils/app';
+import { swipe, type } from '~/test-utils/fingers';
 import { phone, WINDOW } from '~/test-utils/phone';
+import { startQuote } from '~/test-utils/quotes';
 
 const TARGET_ROLES = /^(button|link|radio|switch|searchbox)$/;
 
@@ -13,6 +14,12 @@ function leastHeight(view) {
 }
 
 const isSmall = (view) => leastHeight(view) < 44 || StyleSheet.flatten(view.props.style).width < 44;
+
+async function compareTwoOffers() {
+  await startQuote('send AED', '100>1');
+  await press('quote-another');
+  await type('1.03');
+}
 
 describe.each([
   [844, 'en-QA'],
@@ -27,6 +34,7 @@ describe.each([
       Dimensions.set({ window: { ...WINDOW, height } });
       await launch({}, path);
       if (path === '/') await swipe('AED');
+      if (path === '/quote') await compareTwoOffers();
       const targets = screen.root.findAll(
         ({ type, props }) => typeof type === 'string' && TARGET_ROLES.test(props.role)
       );

@@ -1,13 +1,13 @@
 import { loadConverter } from '~/entity/converter';
 import { loadPreferences } from '~/entity/preferences';
-import { loadOffers } from '~/entity/quote';
+import { loadQuotes } from '~/entity/quote';
 import { loadSnapshot } from '~/entity/rates';
 import { onPresenceChange, onReturn } from '~/shared/lib/lifecycle/appState';
 import { retryFailedWrites } from '~/shared/lib/storage/records';
 import { onStoredElsewhere } from '~/shared/lib/storage/storedElsewhere';
 
 export const loadUsersRecords = () =>
-  Promise.all([loadConverter(), loadPreferences(), loadOffers()]);
+  Promise.all([loadConverter(), loadPreferences(), loadQuotes()]);
 
 /**
  * Keeps the app and its storage level: what failed is written again on leaving and returning, and

@@ -5,7 +5,7 @@ import { clamp } from '~/shared/lib/numbers/clamp';
 import type { Spot } from '~/shared/lib/touch/finger';
 import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 
-export type KeyName = AmountKey | SumKey;
+export type KeyName = AmountKey | SumKey | 'next';
 
 // The tables from which the keys are both drawn and found. A key repeats in each row that it spans.
 const DIGIT_COLUMNS: KeyName[][] = [
@@ -13,7 +13,7 @@ const DIGIT_COLUMNS: KeyName[][] = [
   ['2', '5', '8', '0'],
   ['3', '6', '9', '000'],
 ];
-const ERASING_COLUMNS: KeyName[][] = [['backspace', 'backspace', 'clear', 'clear']];
+const FORM_COLUMNS: KeyName[][] = [['backspace', 'clear', 'next', 'next']];
 const SUM_COLUMNS: KeyName[][] = [
   ['divide', 'times', 'minus', 'plus'],
   ['backspace', 'backspace', 'clear', 'equals'],
@@ -25,7 +25,7 @@ const SUM_COLUMN_SHARE = 0.17;
 
 /** These wait for the release, so a swipe from the screen's edge erases and ends nothing. */
 export const actsOnRelease = (key: KeyName) =>
-  key === 'backspace' || key === 'clear' || key === 'equals';
+  key === 'backspace' || key === 'clear' || key === 'equals' || key === 'next';
 
 const DENSITIES = {
   regular: { margin: 9, gap: 6, keyHeight: 52 },
@@ -45,7 +45,7 @@ export function measureGrid(layout: WindowLayout, hasSums: boolean) {
   const { margin, gap, keyHeight } = DENSITIES[density === 'tight' ? tightest : density];
   const width = keypadWidth - 2 * margin;
   const rowHeight = Math.max(keyHeight, Math.ceil(LABEL_HEIGHT * pinnedScale)) + gap;
-  const others = hasSums ? SUM_COLUMNS : ERASING_COLUMNS;
+  const others = hasSums ? SUM_COLUMNS : FORM_COLUMNS;
   const otherWidth = hasSums ? Math.max(width * SUM_COLUMN_SHARE, LEAST_TARGET + gap) : width / 4;
   const digitsWidth = width - others.length * otherWidth;
   const digitWidth = digitsWidth / DIGIT_COLUMNS.length;

@@ -2,30 +2,34 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useWords } from '~/shared/i18n';
 import { PinnedText } from '~/shared/ui';
-import { Attribution, useRatesDate } from '~/widget/refresh';
+import { Attribution } from '~/widget/refresh';
 import { QuoteNumber } from '../QuoteNumber';
 
-/** The rate that the quote is held against, its date and its source. */
-export const MarketLine = memo(function MarketLine(props: { rate: string | null; room: number }) {
+interface MarketLineProps {
+  rate: string | null;
+  date: string;
+  room: number;
+}
+
+/** The rate that the offers are held against, its date and its source. */
+export const MarketLine = memo(function MarketLine({ rate, date, room }: MarketLineProps) {
   const { t } = useWords();
   return (
-    <View className="pt-2">
-      {props.rate !== null && (
-        <View accessible className="flex-row flex-wrap items-center gap-x-1.5">
-          <PinnedText size="note" tone="muted">
-            {t('quote.market')}
+    <View className="items-start pt-2">
+      {rate !== null && (
+        <View
+          accessible
+          testID="quote-market"
+          className="w-full flex-row flex-wrap items-center gap-x-1">
+          <PinnedText size="caption" tone="muted">
+            {t('quote.market', { date })}
           </PinnedText>
-          <QuoteNumber room={props.room} size="note" tone="muted" isStrong={false}>
-            {props.rate}
+          <QuoteNumber room={room} size="caption" tone="muted" isStrong={false}>
+            {rate}
           </QuoteNumber>
         </View>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <PinnedText testID="quote-date" size="caption" tone="muted">
-          {useRatesDate()}
-        </PinnedText>
-        <Attribution />
-      </View>
+      <Attribution />
     </View>
   );
 });

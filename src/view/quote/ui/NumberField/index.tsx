@@ -5,9 +5,8 @@ import type { CurrencyCode } from '~/entity/currency';
 import { selectField, type Field } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/access/screenReader';
-import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { PinnedText } from '~/shared/ui';
-import { FIELD_BORDER, measureQuote } from '../../lib/measureQuote';
+import { FIELD_BORDER } from '../../lib/measureQuote';
 import { Copyable, copyDigits } from '../Copyable';
 import { QuoteNumber } from '../QuoteNumber';
 
@@ -17,8 +16,11 @@ const NUMBER_PADDING = 4;
 
 interface NumberFieldProps {
   field: Field;
+  width: number;
+  height: number;
   digits: string;
-  code: CurrencyCode;
+  code: CurrencyCode | null;
+  label: string;
   text: string;
   spoken: string;
   isActive: boolean;
@@ -28,11 +30,10 @@ interface NumberFieldProps {
 
 /** A field for the app's own keypad, so the system's never opens. */
 export const NumberField = memo(function NumberField(props: NumberFieldProps) {
-  const { field, digits, code, text, spoken, isActive, isSelected, isWorkedOut } = props;
+  const { field, width, height, digits, code, label, text, spoken } = props;
+  const { isActive, isSelected, isWorkedOut } = props;
   const { t } = useWords();
-  const { wide, narrow, rowHeight } = measureQuote(useWindowLayout());
-  const width = field === 'fee' ? narrow : wide;
-  const notes = [isWorkedOut && t('quote.workedOut'), isActive && t('quote.editing')];
+  const notes = [isWorkedOut && t('field.workedOut'), isActive && t('field.editing')];
   const fill = isWorkedOut ? 'bg-surface' : 'bg-ground';
   const edge = isWorkedOut ? 'border-surface' : 'border-pressed';
   const select = () => selectField(field);
@@ -45,14 +46,18 @@ export const NumberField = memo(function NumberField(props: NumberFieldProps) {
       testID={`quote-${field}`}
       aria-label={[spoken, ...notes].filter(Boolean).join(t('app.comma'))}
       {...buttonProps(select, actions)}
-      className={clsx('justify-center rounded', fill, isActive ? 'border-accent-ink' : edge)}
-      style={{ width, height: rowHeight, borderWidth: FIELD_BORDER, paddingHorizontal: PADDING }}
+      className={clsx(
+        'justify-center rounded web:cursor-pointer',
+        fill,
+        isActive ? 'border-accent-ink' : edge
+      )}
+      style={{ width, height, borderWidth: FIELD_BORDER, paddingHorizontal: PADDING }}
       onFocus={() => isActive || select()}
       onPress={select}>
       {(isHeld) => (
         <>
           <PinnedText size="caption" tone="muted" className="px-1">
-            {t(`quote.${field}`)}
+            {label}
           </PinnedText>
           <View
             className={clsx(

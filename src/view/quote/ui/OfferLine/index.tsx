@@ -1,64 +1,68 @@
+import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { isAboveZero } from '~/entity/currency';
-import { removeOffer, type Offer, type Verdict } from '~/entity/quote';
-import { useWords, type Translate } from '~/shared/i18n';
+import { removeOffer, selectOffer } from '~/entity/quote';
+import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
-import { AppText, IconButton } from '~/shared/ui';
-import { rateLine, show } from '../../model/quoteWords';
-import { CheapestMark } from '../CheapestMark';
+import { AppText, IconButton, Touchable } from '~/shared/ui';
+import type { offerWords } from '../../model/offerWords';
 
-function resultOf({ kind, cost, percent, gap }: Verdict, code: string, t: Translate) {
-  if (kind === 'same') return t('quote.same');
-  if (kind === 'unlikely') return t('offer.unlikely', { gap: show(gap) });
-  return t(`offer.${kind}`, { cost: show(cost), code, percent: show(percent) });
-}
-
-interface OfferLineProps {
-  offer: Offer;
+interface OfferLineProps extends ReturnType<typeof offerWords> {
   number: number;
-  verdict: Verdict | null;
+  isCurrent: boolean;
   isCheapest: boolean;
-  /** Its bare number would do only while all boards quote the same way. */
-  showsReading: boolean;
 }
+
+const ROW = 'flex-row flex-wrap items-center gap-x-1.5';
+const AT_END = { align: 'end', className: 'max-w-full grow' } as const;
 
 export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
-  const { offer, number, verdict, isCheapest, showsReading } = props;
+  const { number, terms, outcome, totals, isDoubtful, isCurrent, isCheapest } = props;
   const { t } = useWords();
-  const name = t(isAboveZero(offer.fee) ? 'offer.withFee' : 'offer.noFee', {
-    rate: rateLine(offer.rate, showsReading ? offer.reading : null, offer),
-    fee: show(offer.fee),
-  });
 
-  async function remove() {
-    if (await removeOffer(offer)) announce(t('offer.removed'));
+  function remove() {
+    removeOffer(number);
+    announce(t('offer.removed'));
   }
 
   return (
-    <View testID={`offer-${number}`} className="flex-row items-center border-b border-line">
-      <View
-        accessible
-        className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1">
-        <AppText size="note" className="shrink grow">
-          {name}
-        </AppText>
-        {isCheapest && <CheapestMark />}
-        {verdict && (
-          <AppText
-            size="note"
-            tone={verdict.kind === 'unlikely' ? 'warning' : 'ink'}
-            isStrong
-            className="shrink">
-            {resultOf(verdict, offer.payCode, t)}
+    <View className={clsx('flex-row items-center rounded', isCurrent ? 'bg-surface' : 'bg-ground')}>
+      <Touchable
+        testID={`offer-${number}`}
+        className="min-h-13 flex-1 py-2 ps-2.5 active:opacity-60"
+        onPress={() => selectOffer(number)}>
+        <View className={ROW}>
+          <AppText size="note" isStrong>
+            {t('offer.name', { number })}
           </AppText>
-        )}
-      </View>
+          {isCheapest && (
+            <AppText
+              testID="cheapest"
+              size="caption"
+              tone="success"
+              isStrong
+              className="rounded-sm bg-success-soft px-1.5">
+              {t('offer.cheapest')}
+            </AppText>
+          )}
+          <AppText size="note" tone={isDoubtful ? 'warning' : 'ink'} isStrong {...AT_END}>
+            {outcome}
+          </AppText>
+        </View>
+        <View className={ROW}>
+          <AppText size="caption" tone="muted" className="max-w-full">
+            {terms}
+          </AppText>
+          <AppText size="caption" tone="muted" {...AT_END}>
+            {totals}
+          </AppText>
+        </View>
+      </Touchable>
       <IconButton
         testID={`remove-offer-${number}`}
         icon="close"
         tone="muted"
-        label={t('offer.remove', { rate: rateLine(offer.rate, offer.reading, offer) })}
+        label={t('offer.remove', { number })}
         onPress={remove}
       />
     </View>

@@ -1,37 +1,60 @@
 import { View } from 'react-native';
-import type { Field, QuoteForm, QuotePrice } from '~/entity/quote';
-import { fieldText, speakField } from '../../model/quoteWords';
+import {
+  codeOf,
+  numberIn,
+  ownSide,
+  theirSide,
+  type Field,
+  type Price,
+  type QuoteForm,
+  type Side,
+} from '~/entity/quote';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
+import { measureQuote } from '../../lib/measureQuote';
+import { fieldLabel, fieldText, speakField } from '../../model/fieldWords';
 import { CurrencyButton } from '../CurrencyButton';
 import { NumberField } from '../NumberField';
 
-const FIELDS: Field[] = ['pay', 'get', 'rate', 'fee'];
+export function QuoteFields({ form, price }: { form: QuoteForm; price: Price }) {
+  const { quote, active, isSelected, canChangeCurrency } = form;
+  const { purpose } = quote;
+  const { width, wide, narrow, gap, rowHeight } = measureQuote(useWindowLayout());
+  const hasFee = purpose !== 'card';
 
-interface QuoteFieldsProps {
-  form: QuoteForm;
-  price: QuotePrice;
-  gap: number;
-}
-
-export function QuoteFields({ form, price, gap }: QuoteFieldsProps) {
-  const [pay, get, rate, fee] = FIELDS.map((field) => (
+  const numberField = (field: Field, fieldWidth: number) => (
     <NumberField
-      key={field}
       field={field}
+      width={fieldWidth}
+      height={rowHeight}
       digits={price[field]}
-      code={field === 'get' ? form.getCode : form.payCode}
-      text={fieldText(field, form, price)}
-      spoken={speakField(field, form, price)}
-      isActive={form.active === field}
-      isSelected={form.active === field && form.isSelected}
+      code={field === 'rate' ? null : numberIn(field, quote).code}
+      label={fieldLabel(field, quote, price)}
+      text={fieldText(field, quote, price)}
+      spoken={speakField(field, quote, price)}
+      isActive={active === field}
+      isSelected={active === field && isSelected}
       isWorkedOut={price.workedOut === field}
     />
-  ));
+  );
+
+  const sideRow = (side: Side) => (
+    <>
+      {numberField(side, wide)}
+      <CurrencyButton
+        purpose={purpose}
+        side={side}
+        code={codeOf(side, quote)}
+        canChange={canChangeCurrency}
+      />
+    </>
+  );
+
+  const rate = numberField('rate', hasFee ? wide : width);
+  const fee = hasFee && numberField('fee', narrow);
   return (
     <View className="flex-row flex-wrap justify-between" style={{ rowGap: gap }}>
-      {pay}
-      <CurrencyButton side="pay" code={form.payCode} />
-      {get}
-      <CurrencyButton side="get" code={form.getCode} />
+      {sideRow(ownSide(purpose))}
+      {sideRow(theirSide(purpose))}
       {rate}
       {fee}
     </View>

@@ -1,11 +1,36 @@
+import { useCallback, useRef } from 'react';
+import type { View } from 'react-native';
 import type { AmountKey } from '~/entity/currency';
-import { decimalsOf, typeIntoQuote, useQuote } from '~/entity/quote';
+import { hapticTick } from '~/entity/preferences';
+import { advance, nextField, numberIn, typeIntoQuote, useQuoteForm } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
+import { guardArea } from '~/shared/lib/touch/strayTouch';
 import { Keypad } from '~/widget/keypad';
 
 const type = (key: AmountKey) => typeIntoQuote(key, getRates());
 
 export function QuoteKeypad() {
-  const hasDecimals = useQuote((form) => decimalsOf(form.active, form) > 0);
-  return <Keypad onKey={type} hasDecimals={hasDecimals} />;
+  const ref = useRef<View>(null);
+  const hasDecimals = useQuoteForm(
+    (form) => !form?.active || numberIn(form.active, form.quote).decimals > 0
+  );
+  const isLastField = useQuoteForm((form) => !form || nextField(form) === null);
+
+  const next = useCallback(() => {
+    hapticTick();
+    advance();
+    // Done uncovers the offers, and a second tap must not remove one.
+    if (ref.current && !useQuoteForm.getState()?.active)
+      guardArea(ref.current.getBoundingClientRect());
+  }, []);
+
+  return (
+    <Keypad
+      ref={ref}
+      onKey={type}
+      onNext={next}
+      isLastField={isLastField}
+      hasDecimals={hasDecimals}
+    />
+  );
 }

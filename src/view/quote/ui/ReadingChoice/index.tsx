@@ -1,26 +1,35 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { chooseReading, isSameReading, type Pair, type QuotePrice } from '~/entity/quote';
+import {
+  chooseReading,
+  codeOf,
+  isSameReading,
+  theirSide,
+  type Price,
+  type Quote,
+} from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
-import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
-import { Choice } from '~/shared/ui';
-import { measureQuote } from '../../lib/measureQuote';
-import { rateLine } from '../../model/quoteWords';
+import { Choice, PinnedText } from '~/shared/ui';
+import { rateLine, show } from '../../model/fieldWords';
 import { QuoteNumber } from '../QuoteNumber';
 
+/** What a choice's classes spend on its border and padding. */
+const EDGES = 24;
+
+interface ReadingChoiceProps {
+  price: Price;
+  quote: Quote;
+  width: number;
+}
+
 /** The ways to read the typed rate. They stay once one is chosen, so that a slip can be mended. */
-export function ReadingChoice({ price, pair }: { price: QuotePrice; pair: Pair }) {
+export function ReadingChoice({ price, quote, width }: ReadingChoiceProps) {
   const { t } = useWords();
-  const { width, gap } = measureQuote(useWindowLayout());
-  const half = Math.floor((width - gap) / 2);
+  const side = theirSide(quote.purpose);
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('quote.needs.reading')}
-      className="flex-row flex-wrap"
-      style={{ gap }}>
-      {price.readings.map((reading) => {
-        const isChosen = price.reading !== null && isSameReading(reading, price.reading);
+    <View role="radiogroup" aria-label={t('prompt.reading')} className="gap-1.5">
+      {price.choices.map(({ reading, theirAmount }) => {
+        const isChosen = isSameReading(reading, price.reading);
         const id = `${reading.per}-${reading.unit}`;
         return (
           <Choice
@@ -29,14 +38,18 @@ export function ReadingChoice({ price, pair }: { price: QuotePrice; pair: Pair }
             role="radio"
             isChosen={isChosen}
             className={clsx(
-              'min-h-11 items-center justify-center rounded border-2 bg-accent-soft active:opacity-70',
+              'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded border-2 bg-accent-soft px-2.5 active:opacity-70',
               isChosen ? 'border-accent-ink' : 'border-accent-soft'
             )}
-            style={{ width: half }}
+            // The answer that appears above moves the other choice under the finger.
+            isRepeatable={false}
             onPress={() => chooseReading(reading)}>
-            <QuoteNumber room={half - 4} size="body" tone="accent-ink">
-              {rateLine(price.rate, reading, pair)}
+            <QuoteNumber room={width - EDGES} size="body" tone="accent-ink">
+              {rateLine({ rate: price.rate, reading }, quote)}
             </QuoteNumber>
+            <PinnedText size="note">
+              {t(`reading.${side}`, { amount: show(theirAmount), code: codeOf(side, quote) })}
+            </PinnedText>
           </Choice>
         );
       })}

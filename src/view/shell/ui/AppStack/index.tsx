@@ -17,9 +17,10 @@ export function AppStack() {
       <Stack.Screen name="add" options={MODAL} />
       <Stack.Screen name="base" options={MODAL} />
       <Stack.Screen name="settings" options={CARD} />
+      <Stack.Screen name="quote/index" options={CARD} />
+      <Stack.Screen name="quote/currency" options={CARD} />
       {/* From iOS 26 a swipe anywhere goes back, which a thumb rolling on a key could start. */}
-      <Stack.Screen name="quote/index" options={{ ...CARD, fullScreenGestureEnabled: false }} />
-      <Stack.Screen name="quote/currency" options={MODAL} />
+      <Stack.Screen name="quote/offers" options={{ ...CARD, fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }

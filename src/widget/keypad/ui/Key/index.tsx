@@ -5,7 +5,7 @@ import { isSumKey } from '~/entity/converter';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import type { Translate } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/access/screenReader';
-import { Icon, NumberText } from '~/shared/ui';
+import { Icon, NumberText, PinnedText } from '~/shared/ui';
 import { actsOnRelease, frameOf, type Grid, type KeyName } from '../../lib/keyGrid';
 import { SIGNS } from '../../lib/signs';
 
@@ -14,6 +14,8 @@ interface KeyProps {
   grid: Grid;
   decimalSign: string;
   t: Translate;
+  /** Next is Done in a form's last field. */
+  isDone: boolean;
   isDisabled: boolean;
   /** A covered screen's keys leave their test ids to the keys in front. */
   isInFront: boolean;
@@ -24,7 +26,15 @@ interface KeyProps {
 /** As on calculators in both languages. */
 const CLEAR_SIGN = 'C';
 
-function faceOf({ name, grid, decimalSign }: KeyProps) {
+function faceOf(props: KeyProps) {
+  const { name, grid, decimalSign } = props;
+  if (name === 'next') {
+    return (
+      <PinnedText tone="on-accent" isStrong>
+        {labelOf(props)}
+      </PinnedText>
+    );
+  }
   if (name === 'backspace') return <Icon name="backspace-outline" tone="accent-ink" />;
   if (name === 'clear' || isSumKey(name)) {
     return (
@@ -44,12 +54,14 @@ function faceOf({ name, grid, decimalSign }: KeyProps) {
   );
 }
 
-function labelOf({ name, decimalSign, t }: KeyProps) {
+function labelOf({ name, decimalSign, isDone, t }: KeyProps) {
+  if (isDone) return t('key.done');
   if (name === 'decimal') return t(decimalSign === ',' ? 'key.comma' : 'key.point');
   return name === '000' || actsOnRelease(name) || isSumKey(name) ? t(`key.${name}`) : name;
 }
 
 function fillOf(name: KeyName) {
+  if (name === 'next') return 'bg-accent';
   if (isSumKey(name)) return 'bg-quiet';
   return actsOnRelease(name) ? 'bg-accent-soft' : 'bg-raised';
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,12 +20,17 @@ interface KeypadProps {
   onKey: OnKey<AmountKey>;
   /** Given this, it has the signs too. */
   onSumKey?: OnKey<SumKey>;
+  /** Without them it has Next, which is Done in the last field. */
+  onNext?: () => void;
+  isLastField?: boolean;
   hasDecimals: boolean;
   /** What lies on top of the keys. */
   strip?: ReactNode;
+  ref?: Ref<View>;
 }
 
-export function Keypad({ onKey, onSumKey, hasDecimals, strip }: KeypadProps) {
+export function Keypad(props: KeypadProps) {
+  const { onKey, onSumKey, onNext, isLastField = false, hasDecimals, strip, ref } = props;
   const { t } = useWords();
   const decimalSign = useNumberStyle((style) => style.decimalSeparator);
   const layout = useWindowLayout();
@@ -34,8 +39,12 @@ export function Keypad({ onKey, onSumKey, hasDecimals, strip }: KeypadProps) {
   const grid = useMemo(() => measureGrid(layout, Boolean(onSumKey)), [layout, onSumKey]);
   const [fingers] = useState(createFingers);
   const press = useCallback(
-    (key: KeyName) => (isSumKey(key) ? onSumKey && pressKey(key, onSumKey) : pressKey(key, onKey)),
-    [onKey, onSumKey]
+    (key: KeyName) => {
+      // A keyboard's Enter comes as =.
+      if (key === 'next' || (key === 'equals' && onNext)) return void onNext?.();
+      return isSumKey(key) ? onSumKey && pressKey(key, onSumKey) : pressKey(key, onKey);
+    },
+    [onKey, onSumKey, onNext]
   );
   const gesture = useMemo(
     () => keyGesture(followFingers(fingers, { grid, press })),
@@ -45,6 +54,7 @@ export function Keypad({ onKey, onSumKey, hasDecimals, strip }: KeypadProps) {
 
   return (
     <View
+      ref={ref}
       testID={isInFront ? 'keypad' : undefined}
       className="self-end rounded-t-lg bg-surface"
       style={{
@@ -65,6 +75,7 @@ export function Keypad({ onKey, onSumKey, hasDecimals, strip }: KeypadProps) {
               grid={grid}
               decimalSign={decimalSign}
               t={t}
+              isDone={name === 'next' && isLastField}
               isDisabled={name === 'decimal' && !hasDecimals}
               isInFront={isInFront}
               onPress={press}

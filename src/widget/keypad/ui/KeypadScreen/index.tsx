@@ -10,7 +10,9 @@ export function KeypadScreen({ keypad, children }: PropsWithChildren<{ keypad: R
   return (
     <Screen maxWidth={hasSideKeypad ? listWidth + keypadWidth : undefined}>
       <View className={clsx('flex-1', hasSideKeypad && 'flex-row')}>
-        <View className="flex-1">{children}</View>
+        <View className="flex-1" style={{ maxWidth: listWidth }}>
+          {children}
+        </View>
         {keypad}
       </View>
     </Screen>

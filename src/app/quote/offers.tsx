@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from '~/shared/ui';
+export { OffersPage as default } from '~/view/quote';

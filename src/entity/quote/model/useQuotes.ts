@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+import { DAY } from '~/shared/consts/time';
+import { saveChange } from '~/shared/lib/storage/storageTrouble';
+import { isTyped, type Quote } from '../lib/quote';
+import { quotesRecord } from './quotesRecord';
+
+/** The quotes that are stored. */
+export const useQuotes = create<{ quotes: readonly Quote[] }>(() => ({ quotes: [] }));
+
+/** Newest first. A day counts on either side of now, so that a clock set back a little loses none. */
+export const recentQuotes = (quotes: readonly Quote[], now: number) =>
+  quotes
+    .filter(({ changedAt }) => Math.abs(now - changedAt) < DAY)
+    .sort((one, other) => other.changedAt - one.changedAt);
+
+export async function loadQuotes() {
+  if (await quotesRecord.load()) useQuotes.setState({ quotes: quotesRecord.data() ?? [] });
+}
+
+/** A quote is worth keeping while it has an offer. */
+export function storeQuote(quote: Quote) {
+  const stored = useQuotes.getState().quotes;
+  const others = stored.filter(({ id }) => id !== quote.id);
+  const hasOffer = quote.offers.some(isTyped);
+  if (!hasOffer && others.length === stored.length) return;
+  const quotes = recentQuotes(hasOffer ? [quote, ...others] : others, Date.now());
+  useQuotes.setState({ quotes });
+  void saveChange([quotesRecord.write(quotes)], true);
+}

@@ -1,0 +1,40 @@
+import { QUOTE_RATES } from '~/mocks/quoteRates';
+import { snapshotAt } from '~/mocks/records';
+import { byId, launch, press, search, wait } from './app';
+import { NOW } from './clock';
+import { landOnArea, type } from './fingers';
+import { phone } from './phone';
+
+/** Opens the quote's choices offline, from a converter that shows a price such as "200 GBP". */
+export async function openChoices(price = '100 QAR', records = {}) {
+  const [amountText, baseCode] = price.split(' ');
+  const snapshot = snapshotAt(NOW, { rates: { ...QUOTE_RATES, MXN: undefined } });
+  phone.isConnected = false;
+  const list = [baseCode, 'USD', 'QAR', 'INR'];
+  await launch({ snapshot, converter: { baseCode, amountText }, list, ...records });
+  await press('open-quote');
+}
+
+export async function pick(code) {
+  await search(code);
+  await press(`option-${code}`);
+}
+
+/** Makes a choice and picks its currencies, as in "sell GBP QAR", and then types. */
+export async function startQuote(words, keys = '') {
+  const [purpose, ...codes] = words.split(' ');
+  await press(`quote-${purpose}`);
+  for (const code of codes) await pick(code);
+  await type(keys);
+}
+
+export async function fill(field, keys) {
+  await (await landOnArea(`quote-${field}`)).release();
+  await wait();
+  await type(keys);
+}
+
+export function expectShown(texts) {
+  for (const [id, text] of Object.entries(texts))
+    expect(byId(`quote-${id}`)).toHaveTextContent(text);
+}

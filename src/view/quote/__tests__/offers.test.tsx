@@ -1,0 +1,181 @@
+import { screen, within } from 'expo-router/testing-library';
+import { DAY, HOUR, MINUTE } from '~/shared/consts/time';
+import { byId, press, relaunch, returnAfter, toast } from '~/test-utils/app';
+import { NOW, shiftClock } from '~/test-utils/clock';
+import { store, stored } from '~/test-utils/disk';
+import { tapAt, type } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
+import { phone, spoken } from '~/test-utils/phone';
+import { expectShown, fill, openChoices, startQuote } from '~/test-utils/quotes';
+
+const lines = () => screen.queryAllByTestId(/^offer-\d/);
+const numbers = (found = lines()) => found.map(({ props }) => Number(props.testID.at(-1)));
+const cheapest = () => numbers(lines().filter((line) => within(line).queryByTestId('cheapest')));
+const continueLines = () => screen.queryAllByTestId(/^continue-/);
+
+async function another(keys) {
+  await press('quote-another');
+  await type(keys);
+}
+
+async function twoHouses() {
+  await openChoices();
+  await startQuote('exact PHP', '50Z>17.05>15');
+  await another('16.9>5');
+}
+
+async function reopen() {
+  await relaunch();
+  await press('open-quote');
+}
+
+describe('comparing', () => {
+  test('each offer has its line, and all follow the amount', async () => {
+    await twoHouses();
+    expect(byId('offer-1')).toHaveTextContent(
+      'Offer 1CheapestLose 35.56 QAR17.05 · fee 15pay 2,947.56 · get 50,000.00'
+    );
+    expect(spoken().at(-1)).toMatch(/^Offer 2, Fee, 5 QAR. Offer 2: .*Offer 1, Cheapest$/);
+    await fill('get', '1Z');
+    expect(cheapest()).toEqual([2]);
+  });
+
+  test('a new offer waits for its fee, and Done on an empty one means none', async () => {
+    await twoHouses();
+    await another('');
+    await fill('pay', '2930>');
+    expectShown({ result: 'Type their fee, or tap Done if there is none.' });
+    expect(cheapest()).toEqual([]);
+    await type('>');
+    expect(byId('offer-3')).toHaveTextContent(/CheapestLose 18.00 QAR17.0648 · no fee/);
+    expect(screen.queryByTestId('quote-another')).toBeNull();
+  });
+
+  test('no blank offer is added beside another', async () => {
+    await openChoices();
+    await startQuote('send PHP', '1Z');
+    expect(screen.queryByTestId('quote-another')).toBeNull();
+  });
+
+  test('a tap puts an offer in the fields, which say whose they are', async () => {
+    await twoHouses();
+    await press('offer-1');
+    expectShown({ rate: 'Offer 1: their rate1 QAR = 17.05 PHP', 'fee-number': '15 QAR' });
+    await type('16.8');
+    expect(cheapest()).toEqual([2]);
+  });
+
+  test('removing one renumbers none, and leaves no key aimed at another', async () => {
+    await twoHouses();
+    await press('remove-offer-1');
+    await another('17>');
+    expect(numbers()).toEqual([2, 3]);
+    await another('17.1');
+    expect(numbers()).toEqual([2, 3, 1]);
+    await press('remove-offer-1');
+    expectShown({ rate: /^Offer 3/ });
+    expect([numbers(), screen.queryByTestId('keypad')]).toEqual([[2, 3], null]);
+  });
+
+  test('a double tap on Done removes no offer that it uncovers', async () => {
+    await twoHouses();
+    await type('>');
+    await tapAt('remove-offer-2', { x: 350, y: 360 });
+    expect(numbers()).toEqual([1, 2]);
+  });
+
+  test('boards that write their rates in different ways are told apart', async () => {
+    await twoHouses();
+    await another('.059>>');
+    expect(byId('offer-1')).toHaveTextContent(/1 QAR = 17.05 PHP/);
+    expect(byId('offer-3')).toHaveTextContent(/1 PHP = 0.059 QAR/);
+  });
+});
+
+describe('Continue', () => {
+  testInBothLanguages('opens a quote as it was left, with the keypad away', async (say) => {
+    await twoHouses();
+    shiftClock(25 * MINUTE);
+    await reopen();
+    expect(byId('continue-1')).toHaveTextContent(
+      say('Get 50,000 PHP, pay QAR2 offers · 25 minutes ago', /50,000 PHP.*عرضان · قبل 25 دقيقة/)
+    );
+    await press('continue-1');
+    expectShown({ 'get-number': '50,000', 'fee-number': '5 QAR', cost: '51.58' });
+    expect([cheapest(), screen.queryByTestId('keypad')]).toEqual([[1], null]);
+    expect(byId('quote-get-code')).toBeDisabled();
+  });
+
+  test('lists those with an offer, newest first, for 24 hours from their last change', async () => {
+    await openChoices();
+    for (const [words, keys] of Object.entries({
+      'send PHP': '1Z>17',
+      'card GBP': '200>1022',
+      'send INR': '5',
+      'send USD': '5>3C',
+    })) {
+      await startQuote(words, keys);
+      await press('back');
+      await returnAfter(HOUR);
+    }
+    expect(continueLines()).toHaveLength(2);
+    expect(byId('continue-2')).toHaveTextContent('Pay 1,000 QAR, get PHP1 offer · 4 hours ago');
+    await press('continue-2');
+    await fill('fee', '5');
+    await press('back');
+    expect(byId('continue-2')).toHaveTextContent(/^A bill of 200 GBP/);
+    await returnAfter(23 * HOUR);
+    expect(continueLines()).toHaveLength(1);
+    await returnAfter(-DAY);
+    expect(continueLines()).toHaveLength(2);
+  });
+
+  test('says once that a quote cannot be stored', async () => {
+    await openChoices();
+    await startQuote('send PHP', '1Z>');
+    phone.isDiskFull = true;
+    await type('17.05');
+    expect(toast()).toHaveTextContent(/Couldn't save your changes/);
+    expect(spoken().filter((words) => words.includes("Couldn't save"))).toHaveLength(1);
+  });
+
+  test('a damaged quote or offer is dropped alone', async () => {
+    await twoHouses();
+    const [quote] = stored('offers');
+    quote.offers[1].rate = '1e9';
+    const data = [7, { ...quote, getCode: 'XXX' }, { ...quote, offers: [] }, quote];
+    store({ offers: JSON.stringify({ version: 2, data }) });
+    await reopen();
+    expect(continueLines()).toHaveLength(1);
+    await press('continue-1');
+    expectShown({ cost: '35.56' });
+  });
+
+  test("version 1's offers are grouped by pair, with their readings and fees as they were", async () => {
+    const kept = (payCode, getCode, rate, unit, fee, age) => ({
+      payCode,
+      getCode,
+      rate,
+      reading: { unit, per: 1 },
+      fee,
+      keptAt: NOW - age,
+    });
+    const offers = [
+      kept('QAR', 'AED', '1.03', 'AED', '', 3 * HOUR),
+      kept('GBP', 'QAR', '4.7', 'GBP', '3', 2 * HOUR),
+      'damage',
+      kept('QAR', 'AED', '0.99', 'QAR', '5', HOUR),
+      kept('QAR', 'AED', '0.98', 'QAR', '', HOUR),
+    ];
+    await openChoices('100 QAR', { offers });
+    await press('continue-1');
+    expectShown({ result: /^Type what you will hand over/ });
+    await type('1Z');
+    expect(byId('offer-1')).toHaveTextContent(/1 AED = 1.03 QAR · no fee.*get 970.87/);
+    expect([numbers(), cheapest()]).toEqual([[1, 2, 3], [2]]);
+    await press('back');
+    await press('continue-2');
+    await type('200');
+    expectShown({ 'fee-number': '3 GBP', paid: '203.00', got: '940.00' });
+  });
+});

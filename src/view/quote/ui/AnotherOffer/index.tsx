@@ -1,0 +1,19 @@
+import { memo } from 'react';
+import { addOffer } from '~/entity/quote';
+import { useWords } from '~/shared/i18n';
+import { AppText, Icon, Touchable } from '~/shared/ui';
+
+export const AnotherOffer = memo(function AnotherOffer() {
+  const { t } = useWords();
+  return (
+    <Touchable
+      testID="quote-another"
+      className="min-h-13 flex-row items-center gap-1 rounded px-2 active:bg-pressed"
+      onPress={addOffer}>
+      <Icon name="add" size="medium" tone="accent-ink" />
+      <AppText tone="accent-ink" isStrong className="flex-1">
+        {t('offer.another')}
+      </AppText>
+    </Touchable>
+  );
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { continueQuote, isTyped, recentQuotes, useQuotes, type Quote } from '~/entity/quote';
+import { HOUR, MINUTE } from '~/shared/consts/time';
+import { useWords, type Translate } from '~/shared/i18n';
+import { onReturn } from '~/shared/lib/lifecycle/appState';
+import { AppText, Touchable } from '~/shared/ui';
+import { show } from '../../model/fieldWords';
+
+function ageWords(age: number, t: Translate) {
+  if (age < MINUTE) return t('continue.justNow');
+  const [unit, span] = age < HOUR ? (['minute', MINUTE] as const) : (['hour', HOUR] as const);
+  return t('continue.ago', { age: t(`age.${unit}`, { count: Math.floor(age / span) }) });
+}
+
+function open(quote: Quote) {
+  continueQuote(quote);
+  router.navigate('/quote/offers');
+}
+
+export function ContinueList() {
+  const { t } = useWords();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => onReturn(() => setNow(Date.now())), []);
+  const quotes = recentQuotes(useQuotes().quotes, now);
+  if (quotes.length === 0) return null;
+  return (
+    <>
+      <AppText
+        role="heading"
+        aria-level={2}
+        size="note"
+        tone="accent-ink"
+        isStrong
+        className="mx-4 mt-4">
+        {t('continue.title')}
+      </AppText>
+      {quotes.map((quote, index) => {
+        const { id, purpose, amount, payCode, getCode, offers, changedAt } = quote;
+        const count = offers.filter(isTyped).length;
+        return (
+          <Touchable
+            key={id}
+            testID={`continue-${index + 1}`}
+            className="mx-4 min-h-13 border-b border-line py-2.5 active:opacity-60"
+            onPress={() => open(quote)}>
+            <AppText isStrong>
+              {t(`continue.${purpose}`, { amount: show(amount), payCode, getCode })}
+            </AppText>
+            <AppText size="caption" tone="muted">
+              {t('continue.offers', { count, age: ageWords(now - changedAt, t) })}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </>
+  );
+}
