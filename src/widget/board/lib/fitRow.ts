@@ -59,7 +59,8 @@ export function fitUnitLine(text: string, caption: string, layout: WindowLayout)
   const room = lineWidth(layout) - captionWidth;
   return {
     fontSize: fitNumber(text, room, FONT_SIZES.caption, textScale) * textScale,
-    lineSize: FONT_SIZES.caption * textScale,
+    // A caption's line is a little higher than a number's, and the two have to be level.
+    lineSize: FONT_SIZES.caption * textScale * (caption ? LINE_HEIGHTS.en / NUMBER_LINE_HEIGHT : 1),
   };
 }
 

@@ -81,7 +81,7 @@ export const RowContent = memo(function RowContent({ code, position, fade }: Row
       )}
       {fade ? <Animated.View style={fade}>{amount}</Animated.View> : amount}
       {rowsHaveFlags(layout) && <Flag emoji={CURRENCIES[code].flag} className="absolute start-0" />}
-      <View className="w-full flex-row items-baseline gap-x-2">
+      <View className="w-full flex-row items-start gap-x-2">
         {!isStacked && (
           <AppText {...FOLLOWING} numberOfLines={mayWrapName(layout) ? 2 : 1} className="shrink">
             {caption}
