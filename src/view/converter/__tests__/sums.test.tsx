@@ -103,6 +103,13 @@ describe('a sum that ends in a sign', () => {
 
   const step = (text, sign = 'plus') => ({ text, sign });
 
+  test('comes back at its longest', async () => {
+    const steps = Array(39).fill(step('5'));
+    await launch({ converter: { baseCode: 'TRY', amountText: '195', steps, typedAt: NOW } });
+    await type('5');
+    expectAmount('200');
+  });
+
   test.each([
     ['no list', 7],
     ['an unknown sign', [step('5', 'root')]],

@@ -293,3 +293,11 @@ test("a second tap's guard has its own full time", async () => {
   await tapRow('AED');
   expect(base()).toMatch(/^From US dollar/);
 });
+
+test('a key between two taps on one spot shows that the second is meant', async () => {
+  await launch();
+  await tapRow('AED', 50);
+  await type('5');
+  await tapRow('QAR');
+  expect(base()).toMatch(/^From Qatari riyal, 4.96/);
+});
