@@ -81,3 +81,21 @@ test('a held digit that is cancelled after a swap takes nothing back', async ({ 
   await app.pause();
   expect(await app.stored('converter')).toEqual({ baseCode: 'JPY', amountText: '5' });
 });
+
+test('in a quote, a digit that lands during a tap goes where that tap leads', async ({ app }) => {
+  await app.launch({}, '/quote');
+  await app.startQuote('send', 'INR');
+  await app.type('1Z>26.1');
+  for (const target of ['quote-fee', 'quote-another']) {
+    const thumb = app.finger.another();
+    await app.inAnInstant(async () => {
+      await thumb.down(app.id(target));
+      await app.finger.down(app.id('key-2'));
+      await thumb.up();
+      await app.finger.up();
+    });
+    await app.type('6');
+  }
+  await expect(app.id('offer-1')).toContainText('26.1 · fee 26');
+  await expect(app.id('quote-rate')).toHaveText('Offer 2: their rate1 QAR = 26 INR');
+});

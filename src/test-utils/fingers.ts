@@ -91,6 +91,8 @@ export async function landOnArea(testId, spot = { x: 200, y: 100 }) {
   return {
     moveBy: (x, y, identifier) => send('responderMove', { x, y, identifier }),
     release: () => send('responderRelease'),
+    /** One of several fingers lifts. */
+    end: (identifier) => send('responderEnd', { identifier }),
     cancel: () => send('responderTerminate'),
   };
 }

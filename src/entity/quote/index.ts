@@ -1,12 +1,11 @@
 export { cheapestOf } from './lib/cheapest';
-export { nextField, numberIn, type QuoteForm } from './lib/form';
+export { canChangeCurrency, nextField, numberIn, type QuoteForm } from './lib/form';
 export { isDoubtful, marketRate, priceOffer, type Need, type Price } from './lib/priceOffer';
 export {
   canAddOffer,
   codeOf,
   currentOffer,
   feeSide,
-  isTyped,
   ownSide,
   PURPOSES,
   theirSide,
@@ -26,6 +25,7 @@ export {
   chooseCurrency,
   chooseReading,
   continueQuote,
+  loadQuotes,
   removeOffer,
   selectField,
   selectOffer,
@@ -33,4 +33,4 @@ export {
   typeIntoQuote,
   useQuoteForm,
 } from './model/useQuoteForm';
-export { loadQuotes, recentQuotes, useQuotes } from './model/useQuotes';
+export { recentQuotes, useQuotes } from './model/useQuotes';

@@ -3,6 +3,7 @@ import {
   codeOf,
   currentOffer,
   ownSide,
+  standingAmount,
   theirSide,
   withOfferChanged,
   type Field,
@@ -16,10 +17,14 @@ export interface QuoteForm {
   active: Field | null;
   /** Whether its next digit replaces it. */
   isSelected: boolean;
-  canChangeCurrency: boolean;
+  /** It has not been left since it was started. */
+  isNew: boolean;
 }
 
 const RATE_DECIMALS = 12;
+
+export const canChangeCurrency = ({ isNew, quote }: QuoteForm) =>
+  isNew && quote.offers.length === 1;
 
 /** What kind of number a field takes. */
 export function numberIn(field: Field, quote: Quote) {
@@ -32,9 +37,9 @@ export function numberIn(field: Field, quote: Quote) {
 /** Where the Next key leads; null where it is Done. */
 export function nextField({ quote, active }: QuoteForm): Field | null {
   const { purpose } = quote;
-  const [isCard, hasTheirAmount] = [purpose === 'card', currentOffer(quote).theirAmount !== ''];
-  if (active === ownSide(purpose)) return isCard || hasTheirAmount ? theirSide(purpose) : 'rate';
-  if (isCard) return active === 'rate' || hasTheirAmount ? null : 'rate';
+  const [isCard, offer] = [purpose === 'card', currentOffer(quote)];
+  if (active === ownSide(purpose)) return isCard || offer.theirAmount ? theirSide(purpose) : 'rate';
+  if (isCard) return active === 'rate' || standingAmount(offer, quote) ? null : 'rate';
   return active === 'fee' ? null : 'fee';
 }
 

@@ -12,6 +12,7 @@ import {
   codeOf,
   feeSide,
   ownSide,
+  standingAmount,
   theirSide,
   type Field,
   type Offer,
@@ -92,8 +93,8 @@ function termsOfRate({ rate, reading: chosen }: Offer, quote: Quote, market: Mar
   };
 }
 
-function termsOfAmount({ theirAmount, forAmount }: Offer, quote: Quote): Terms {
-  if (forAmount !== '' && !new Decimal(forAmount).eq(quote.amount || 0)) return NO_TERMS;
+function termsOfAmount(offer: Offer, quote: Quote): Terms {
+  const theirAmount = standingAmount(offer, quote);
   if (!isAboveZero(theirAmount) || !isAboveZero(quote.amount)) return { ...NO_TERMS, theirAmount };
   const exchange = exchangeFor(quote, theirAmount);
   const reading = uprightReading(exchange, quote);

@@ -1,4 +1,4 @@
-import type { CurrencyCode } from '~/entity/currency';
+import { Decimal, type CurrencyCode } from '~/entity/currency';
 
 export const PURPOSES = ['send', 'exact', 'sell', 'card'] as const;
 
@@ -68,6 +68,10 @@ export const feeCodeOf = ({ payCode, getCode }: Pair, home: CurrencyCode) =>
   getCode === home ? home : payCode;
 
 export const isTyped = ({ rate, theirAmount }: Offer) => rate !== '' || theirAmount !== '';
+
+/** Their amount counts only for the sum that it was typed for. */
+export const standingAmount = ({ theirAmount, forAmount }: Offer, { amount }: Quote) =>
+  forAmount === '' || new Decimal(forAmount).eq(amount || 0) ? theirAmount : '';
 
 export const currentOffer = ({ offers, current }: Quote) =>
   offers.find(({ number }) => number === current) ?? blankOffer(current);

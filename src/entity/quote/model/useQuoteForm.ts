@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import {
   editAmount,
   type AmountKey,
@@ -25,7 +26,7 @@ import {
   type Reading,
   type Side,
 } from '../lib/quote';
-import { storeQuote } from './useQuotes';
+import { adoptStoredQuotes, storeQuote, useQuotes } from './useQuotes';
 
 /** The quote that is on screen, or was last. */
 export const useQuoteForm = create<QuoteForm | null>(() => null);
@@ -35,11 +36,19 @@ function update(change: (form: QuoteForm) => Partial<QuoteForm>) {
   const before = useQuoteForm.getState();
   if (!before) return;
   const after = { ...before, ...change(before) };
-  if (after.quote !== before.quote) {
-    after.quote = { ...after.quote, changedAt: Date.now() };
-    storeQuote(after.quote);
-  }
+  // Looking at another offer does not make a quote any newer.
+  const isEdit = !shallow(after.quote, { ...before.quote, current: after.quote.current });
+  if (isEdit) after.quote = { ...after.quote, changedAt: Date.now() };
+  if (after.quote !== before.quote) storeQuote(after.quote);
   useQuoteForm.setState(after);
+}
+
+/** The open quote follows what another tab has made of it, so that no key here undoes that. */
+export async function loadQuotes() {
+  await adoptStoredQuotes();
+  const open = useQuoteForm.getState()?.quote;
+  const quote = useQuotes.getState().quotes.find(({ id }) => id === open?.id);
+  if (quote && quote !== open) useQuoteForm.setState({ quote, isSelected: true });
 }
 
 export function startQuote(purpose: Purpose, pair: Pair, amount: string, home: CurrencyCode) {
@@ -58,14 +67,14 @@ export function startQuote(purpose: Purpose, pair: Pair, amount: string, home: C
     quote,
     active: ownSide(purpose),
     isSelected: true,
-    canChangeCurrency: true,
+    isNew: true,
   });
 }
 
 /** It opens with the keypad away, unless it has yet to be told its amount. */
 export function continueQuote(quote: Quote) {
   const active = quote.amount === '' ? ownSide(quote.purpose) : null;
-  useQuoteForm.setState({ quote, active, isSelected: true, canChangeCurrency: false });
+  useQuoteForm.setState({ quote, active, isSelected: true, isNew: false });
 }
 
 /** Without a field, it selects the one that is being typed. */
@@ -111,7 +120,6 @@ export const addOffer = () =>
     quote: withNewOffer(quote),
     active: 'rate',
     isSelected: true,
-    canChangeCurrency: false,
   }));
 
 /** If the keypad is out, it goes to the number that this offer was typed as. */

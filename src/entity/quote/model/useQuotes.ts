@@ -13,17 +13,16 @@ export const recentQuotes = (quotes: readonly Quote[], now: number) =>
     .filter(({ changedAt }) => Math.abs(now - changedAt) < DAY)
     .sort((one, other) => other.changedAt - one.changedAt);
 
-export async function loadQuotes() {
+export async function adoptStoredQuotes() {
   if (await quotesRecord.load()) useQuotes.setState({ quotes: quotesRecord.data() ?? [] });
 }
 
-/** A quote is worth keeping while it has an offer. */
+/** A quote is worth keeping from its first offer on. */
 export function storeQuote(quote: Quote) {
   const stored = useQuotes.getState().quotes;
   const others = stored.filter(({ id }) => id !== quote.id);
-  const hasOffer = quote.offers.some(isTyped);
-  if (!hasOffer && others.length === stored.length) return;
-  const quotes = recentQuotes(hasOffer ? [quote, ...others] : others, Date.now());
+  if (others.length === stored.length && !quote.offers.some(isTyped)) return;
+  const quotes = recentQuotes([quote, ...others], Date.now());
   useQuotes.setState({ quotes });
   void saveChange([quotesRecord.write(quotes)], true);
 }

@@ -1,17 +1,17 @@
-// A touch on a row is known to be a tap only as it lifts, and by then the other thumb may have begun
-// the new amount. So keys that land meanwhile wait for it, in order.
+// A touch on a row or a field is known to be a tap only as it lifts, and by then the other thumb may
+// have begun the new number. So keys that land meanwhile wait for it, in order.
 
-interface ListTouch {
+interface OtherTouch {
   /** Null once the touch has acted, or can no longer be a tap. */
   waiting: (() => unknown)[] | null;
 }
 
-let lastListTouch: ListTouch = { waiting: null };
+let lastTouch: OtherTouch = { waiting: null };
 
-/** For a finger that lands on the list. Returns the function that lets the keys through. */
+/** For a finger that lands off the keypad. Returns the function that lets the keys through. */
 export function makeKeysWait() {
-  const touch: ListTouch = { waiting: [] };
-  lastListTouch = touch;
+  const touch: OtherTouch = { waiting: [] };
+  lastTouch = touch;
   return function letKeysThrough() {
     const presses = touch.waiting ?? [];
     touch.waiting = null;
@@ -21,12 +21,12 @@ export function makeKeysWait() {
 
 /** For a key as it lands, which is what settles its place, whenever it may act. */
 export function takeTurn() {
-  const ahead = lastListTouch;
+  const ahead = lastTouch;
   return {
     /** Gives the press's result only if it did not have to wait. */
     act: <Result>(press: () => Result) =>
       ahead.waiting ? void ahead.waiting.push(press) : press(),
-    wasListTouchedSince: () => ahead !== lastListTouch,
+    hasTouchFollowed: () => ahead !== lastTouch,
   };
 }
 

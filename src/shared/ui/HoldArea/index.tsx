@@ -1,16 +1,17 @@
 import { clsx } from 'clsx';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { distanceBetween, HOLD_TO_COPY, TAP_SLOP } from '../../lib/touch/finger';
+import { distanceBetween, HOLD_TO_COPY, TAP_SLOP, type Spot } from '../../lib/touch/finger';
+import { makeKeysWait } from '../../lib/touch/keyTurns';
 import { admitTouch } from '../../lib/touch/strayTouch';
 
 export interface HoldAreaProps extends Omit<ViewProps, 'children'> {
   children: (isHeld: boolean) => ReactNode;
-  onPress?: () => void;
+  onPress?: (spot: Spot) => void;
   /** The finger has rested long enough. */
-  onHold: () => void;
-  /** It then lifts, which is when a browser opens its clipboard. */
-  onHoldRelease: () => void;
+  onHold?: () => void;
+  /** It then lifts, which is when a browser opens its clipboard. Without this, it is a slow tap. */
+  onHoldRelease?: () => void;
 }
 
 type Phase = 'idle' | 'pressed' | 'held';
@@ -21,27 +22,37 @@ const fingerOf = ({ nativeEvent: { identifier, pageX, pageY } }: GestureResponde
   y: pageY,
 });
 
-/** Content that takes a tap or a hold. A Pressable cannot tell a hold's release from its cancelling. */
+/**
+ * Content that takes a tap or a hold, and that keys wait for. A Pressable cannot tell a hold's
+ * release from its cancelling, and in a browser it loses a tap that another finger overlaps.
+ */
 export function HoldArea(props: HoldAreaProps) {
-  const { children, onPress, onHold, onHoldRelease, className, ...viewProps } = props;
+  const { children, onPress, onHold, onHoldRelease = onPress, className, ...viewProps } = props;
   const [phase, setPhase] = useState<Phase>('idle');
   const landing = useRef<ReturnType<typeof fingerOf>>(null);
-  const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(holding.current), []);
+  const stopWaiting = useRef<() => void>(undefined);
+  useEffect(() => () => stopWaiting.current?.(), []);
+
+  function hold() {
+    stopWaiting.current?.();
+    setPhase('held');
+    onHold?.();
+  }
 
   function land(event: GestureResponderEvent) {
     if (!admitTouch(fingerOf(event))) return;
     landing.current = fingerOf(event);
     setPhase('pressed');
-    holding.current = setTimeout(() => {
-      setPhase('held');
-      onHold();
-    }, HOLD_TO_COPY);
+    const [timer, letKeysThrough] = [setTimeout(hold, HOLD_TO_COPY), makeKeysWait()];
+    stopWaiting.current = () => {
+      clearTimeout(timer);
+      letKeysThrough();
+    };
   }
 
   function cancel() {
     landing.current = null;
-    clearTimeout(holding.current);
+    stopWaiting.current?.();
     setPhase('idle');
   }
 
@@ -52,18 +63,22 @@ export function HoldArea(props: HoldAreaProps) {
   }
 
   function release() {
-    if (landing.current) (phase === 'held' ? onHoldRelease : onPress)?.();
+    if (landing.current) (phase === 'held' ? onHoldRelease : onPress)?.(landing.current);
     cancel();
   }
 
   return (
     <View
-      className={clsx('select-none', phase === 'pressed' && 'opacity-80', className)}
+      className={clsx('select-none', phase === 'pressed' && 'opacity-70', className)}
       onStartShouldSetResponder={() => true}
       // A browser's own long press would take the touch away. A scroll ends it by its travel.
       onResponderTerminationRequest={() => false}
       onResponderGrant={land}
       onResponderMove={move}
+      // Android counts another finger as ours too, and would hold the release back for it.
+      onResponderEnd={(event) =>
+        fingerOf(event).identifier === landing.current?.identifier && release()
+      }
       onResponderRelease={release}
       onResponderTerminate={cancel}
       {...viewProps}>

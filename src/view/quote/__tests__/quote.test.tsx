@@ -1,10 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
-import { screen } from 'expo-router/testing-library';
-import { TextInput } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { DAY, MINUTE, SECOND } from '~/shared/consts/time';
 import { byId, cellOf, launch, press, returnAfter, search, toast, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
-import { holdArea, landOnKey, type } from '~/test-utils/fingers';
+import { holdArea, landOnArea, landOnKey, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken } from '~/test-utils/phone';
 import { expectShown, fill, openChoices, pick, startQuote } from '~/test-utils/quotes';
@@ -24,7 +24,7 @@ describe('the four choices', () => {
     await openChoices();
     await startQuote('send PHP', '1Z>17.05>15');
     expectShown({ 'get-number': '17,050.00', paid: '1,015.00', cost: '22.01', percent: '2.17' });
-    expectShown({ pay: say('You pay, before the fee1,000', 'تدفع، قبل الرسوم1,000') });
+    expectShown({ pay: say('You pay, before the fee1,000', 'تدفع قبل الرسوم1,000') });
     expect(spoken().at(-1)).toBe(
       say(
         'Fee, 15 QAR. Against the market rate you lose 22.01 QAR, 2.17%. In all you pay 1,015.00 QAR and get 17,050.00 PHP',
@@ -141,6 +141,8 @@ describe('the picker', () => {
     expectShown({ paid: '200.5', 'fee-number': '… JPY' });
     await press('quote-another');
     expect(byId('quote-get-code')).toBeDisabled();
+    await press('remove-offer-2');
+    expect(byId('quote-get-code')).toBeEnabled();
   });
 
   test('a currency without a rate is named', async () => {
@@ -191,12 +193,17 @@ describe('typing', () => {
     expectShown({ 'get-number': '200', 'pay-number': '1,020.00' });
     await fill('pay', '<<<<5');
     expectShown({ 'get-number': '200', 'rate-number': '1 GBP = 5.125 QAR' });
+    await fill('rate', '5C');
+    expectShown({ 'pay-number': '…' });
   });
 
   test('their amount counts only for its own sum, even if it was typed first', async () => {
     await openChoices();
     await startQuote('exact PHP');
     await fill('pay', '2950');
+    await fill('get', '50Z');
+    expectShown({ cost: '38.00' });
+    await fill('get', '51Z');
     await fill('get', '50Z');
     expectShown({ cost: '38.00' });
     await fill('get', '51Z>');
@@ -212,7 +219,7 @@ describe('typing', () => {
     await openChoices();
     await startQuote('send BDT', '1Z>34.9');
     expect(spoken().at(-1)).toBe(
-      'Their rate, 34.9. Which of these do they mean? 1,000 BDT = 34.9 QAR. 1 QAR = 34.9 BDT'
+      'Their rate, 34.9. Which of these do they mean? 1,000 BDT = 34.9 QAR, get 28,653.30 BDT. 1 QAR = 34.9 BDT, get 34,900.00 BDT'
     );
     expect(byId('reading-1000-BDT')).toHaveTextContent(/get 28,653.30 BDT$/);
     await press('reading-1000-BDT');
@@ -230,6 +237,7 @@ describe('typing', () => {
     ['sell TRY GEL', '3Z>.039', /^Check the currencies and the numbers.*59.06 QAR795.00 TRY26.50%/],
     ['send PHP', '>170', /^Check the currencies and the numbers/],
     ['card GBP', '200>1500', /^Check the currencies and the numbersAgainst/],
+    ['card GBP', '200>5.11', /^Check the currencies and the numbersIn all/],
     ['card GBP', '200>950', /^Paying in GBP is usually cheaperIf you pay QAR/],
   ])('in "%s", the note on %s waits for a pause', async (words, keys, note) => {
     await openChoices();
@@ -244,6 +252,49 @@ describe('typing', () => {
     await openChoices();
     await startQuote('send PHP', '1Z>17.25>15');
     expectShown({ result: /0.46%.*With the fee you still lose10.36 QAR/ });
+    await type('C4.64');
+    expectShown({ result: /may have moved.In all/ });
+  });
+
+  test('nor once Done is tapped, whose answer no change of focus can cut short', async () => {
+    await openChoices();
+    await startQuote('card GBP', '200>1500>');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Check the currencies/),
+      { priority: 'high' }
+    );
+  });
+
+  test("a card's charge for another bill is as good as none, so Next goes on to the rate", async () => {
+    await openChoices();
+    await startQuote('card GBP', '200>1022');
+    await fill('get', '210>');
+    expect(byId('quote-pay')).toHaveAccessibleName('They would charge, empty, being typed');
+    await type('>5.11');
+    expectShown({ paid: '1,073.10' });
+  });
+
+  test.each([
+    ['quote-fee', { 'rate-number': '1 QAR = 17.1 PHP', 'fee-number': '17 QAR' }],
+    ['quote-another', { rate: 'Offer 2: their rate1 QAR = 17 PHP' }],
+  ])('a key that lands during the tap on %s follows it', async (target, shown) => {
+    await openChoices();
+    await startQuote('send PHP', '1Z>17.1');
+    const thumb = await landOnArea(target);
+    await type('1');
+    await thumb.end(1);
+    await thumb.end(0);
+    await type('7');
+    expectShown(shown);
+  });
+
+  test('keys stop waiting once the touch on a field is a hold', async () => {
+    await openChoices();
+    await startQuote('send PHP', '1');
+    await landOnArea('quote-rate');
+    await type('2');
+    await wait(SECOND);
+    expectShown({ 'pay-number': '12' });
   });
 
   test('after a minute away, the next digit starts the field afresh', async () => {
@@ -262,6 +313,8 @@ describe('typing', () => {
     await openChoices();
     await startQuote('exact JPY', keys);
     expect(toast()).toHaveTextContent(message);
+    await press('back');
+    expect(toast()).toBeNull();
   });
 
   test("the system's swipe from a digit brings back the offer that it replaced", async () => {
@@ -281,6 +334,10 @@ describe('typing', () => {
     expect(setStringAsync.mock.calls.flat()).toEqual(['2932.56', '2947.56', '35.56', '50000.00']);
     expect(toast()).toHaveTextContent(/Copied 50000.00 PHP$/);
     expect(activeField()).toBe('fee');
+    for (const actionName of ['copyPaid', 'copyLoss', 'copyGot'])
+      fireEvent(byId('quote-result'), 'accessibilityAction', { nativeEvent: { actionName } });
+    await wait();
+    expect(setStringAsync.mock.calls.flat().slice(4)).toEqual(['2947.56', '35.56', '50000.00']);
   });
 
   test('a finger left on Clear as the quote closes clears nothing in the converter', async () => {

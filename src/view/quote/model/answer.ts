@@ -1,6 +1,6 @@
 import { isDoubtful, type Price, type Quote, type QuoteForm, type Verdict } from '~/entity/quote';
 import { getWords } from '~/shared/i18n';
-import { rateLine, show, speakField } from './fieldWords';
+import { choiceWords, show, speakField } from './fieldWords';
 import { promptFor } from './prompts';
 
 /** What the screen says under the fields, in the order that it is read. */
@@ -25,7 +25,7 @@ function leadOf({ loss }: Verdict, { purpose, getCode: code }: Quote) {
 
 function headlineOf({ isSame, favour, loss }: Verdict, { offers, current }: Quote) {
   const { t } = getWords();
-  if (!loss) return isSame ? t('answer.same') : undefined;
+  if (!loss) return isSame && !favour ? t('answer.same') : undefined;
   if (favour) return t('answer.stillLose');
   return offers.length > 1 ? t('answer.offerLoses', { number: current }) : t('answer.lose');
 }
@@ -42,9 +42,10 @@ export function answerTo(form: QuoteForm, price: Price, date: string): Answer {
   return {
     look: isDoubtful(price) ? 'warning' : 'verdict',
     lead: isFar ? t('answer.check') : leadOf(verdict, quote),
-    note: favour
-      ? t('answer.favour', { percent: show(favour), date, code: quote.payCode })
-      : undefined,
+    note:
+      favour && !isFar
+        ? t('answer.favour', { percent: show(favour), date, code: quote.payCode })
+        : undefined,
     headline: headlineOf(verdict, quote),
     verdict,
   };
@@ -78,7 +79,7 @@ export function speakAnswer(
     active && speakField(active, quote, price),
     answer.lead,
     answer.note,
-    ...choices.map(({ reading }) => rateLine({ rate: price.rate, reading }, quote)),
+    ...choices.map((choice) => choiceWords(choice, price, quote).join(t('app.comma'))),
     ...speakVerdict(answer, quote),
     ...cheapest.map((number) => t('offer.name', { number }) + t('app.comma') + t('offer.cheapest')),
   ]

@@ -5,6 +5,7 @@ import {
   feeSide,
   otherCode,
   ownSide,
+  theirSide,
   type Field,
   type Pair,
   type Price,
@@ -24,6 +25,17 @@ export const show = (digits: string) =>
 export function rateLine({ rate, reading }: { rate: string; reading: Reading | null }, pair: Pair) {
   if (!reading) return show(rate);
   return `${show(String(reading.per))} ${reading.unit} = ${show(rate)} ${otherCode(reading.unit, pair)}`;
+}
+
+/** A reading of the typed rate, and what it comes to. */
+export function choiceWords(
+  { reading, theirAmount }: Price['choices'][number],
+  { rate }: Price,
+  quote: Quote
+) {
+  const side = theirSide(quote.purpose);
+  const sum = { amount: show(theirAmount), code: codeOf(side, quote) };
+  return [rateLine({ rate, reading }, quote), getWords().t(`reading.${side}`, sum)] as const;
 }
 
 export function currencyQuestion(purpose: Purpose, side: Side) {
@@ -55,7 +67,8 @@ export function speakField(field: Field, quote: Quote, price: Price) {
   const code = field === 'pay' || field === 'get' ? ` ${codeOf(field, quote)}` : '';
   const needsOwner =
     quote.offers.length > 1 && field !== 'rate' && field !== ownSide(quote.purpose);
-  const parts = [fieldLabel(field, quote, price), fieldText(field, quote, price) + code];
+  const text = price[field] === '' ? t('field.empty') : fieldText(field, quote, price) + code;
+  const parts = [fieldLabel(field, quote, price), text];
   return (needsOwner ? [t('offer.name', { number: quote.current }), ...parts] : parts).join(
     t('app.comma')
   );

@@ -26,8 +26,12 @@ const stepOf = (field: Field, { purpose }: Quote) =>
 
 /** It speaks of the field being typed, unless Next would never lead to the one that is missing. */
 function askToFill(missing: Field, { quote, active }: QuoteForm) {
-  if (active && stepOf(active, quote) <= stepOf(missing, quote)) return askFor(active, quote);
-  return getWords().t('prompt.tap', { name: fieldName(missing, quote) });
+  const { t } = getWords();
+  if (!active || stepOf(active, quote) > stepOf(missing, quote))
+    return t('prompt.tap', { name: fieldName(missing, quote) });
+  return missing === 'fee' && stepOf(active, quote) === 1
+    ? t('prompt.thenFee')
+    : askFor(active, quote);
 }
 
 export function promptFor(need: Need, form: QuoteForm) {

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { announce } from '~/shared/lib/access/screenReader';
 
-/** Speaks the words whenever they change, in a way that the next key can cut short. */
-export function useSpokenChange(words: string) {
+/** Speaks the words whenever they change. */
+export function useSpokenChange(words: string, priority: 'default' | 'high') {
   const last = useRef(words);
   useEffect(() => {
-    if (words !== last.current) announce(words, 'default');
+    if (words !== last.current) announce(words, priority);
     last.current = words;
-  }, [words]);
+  }, [words, priority]);
 }

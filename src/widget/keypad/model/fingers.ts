@@ -34,7 +34,7 @@ function isSwipeFromEdge({ landedAt, turn }: Finger, lastSpot: Spot) {
   return (
     Math.min(landedAt.x, width - landedAt.x, height - landedAt.y) <= EDGE_WIDTH &&
     distanceBetween(landedAt, lastSpot) > SWIPE_START &&
-    !turn.wasListTouchedSince()
+    !turn.hasTouchFollowed()
   );
 }
 

@@ -136,6 +136,7 @@ test.each([
   ['the best where none is near', [{ rate: '22' }, { rate: '21' }], [0]],
   ['none where the best may be a slip', [{ rate: '17' }, { rate: '27' }], []],
   ['none while a fee is awaited', [{ rate: '17', fee: '5' }, { rate: '16', fee: '0' }, { rate: '16' }], []],
+  ['one that need not wait, after a fee of none', [{ rate: '17', fee: '0' }, { rate: '17.1' }], [1]],
   ['no lone offer', [{ rate: '17' }], []],
 ])('Cheapest marks %s', (_, offers, expected) => {
   const prices = priceAll('send 1000 QAR PHP', offers);

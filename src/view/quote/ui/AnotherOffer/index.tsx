@@ -1,19 +1,20 @@
 import { memo } from 'react';
 import { addOffer } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
-import { AppText, Icon, Touchable } from '~/shared/ui';
+import { AppText, Icon } from '~/shared/ui';
+import { OfferButton } from '../OfferButton';
 
 export const AnotherOffer = memo(function AnotherOffer() {
   const { t } = useWords();
   return (
-    <Touchable
+    <OfferButton
       testID="quote-another"
-      className="min-h-13 flex-row items-center gap-1 rounded px-2 active:bg-pressed"
+      className="min-h-13 flex-row items-center gap-1 rounded px-2 web:cursor-pointer"
       onPress={addOffer}>
       <Icon name="add" size="medium" tone="accent-ink" />
       <AppText tone="accent-ink" isStrong className="flex-1">
         {t('offer.another')}
       </AppText>
-    </Touchable>
+    </OfferButton>
   );
 });

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import type { CurrencyCode } from '~/entity/currency';
 import type { Quote } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
+import { actionProps } from '~/shared/lib/access/screenReader';
 import { PinnedText } from '~/shared/ui';
 import type { Answer } from '../../model/answer';
 import { show } from '../../model/fieldWords';
-import { Copyable } from '../Copyable';
+import { Copyable, copyDigits } from '../Copyable';
 import { QuoteNumber } from '../QuoteNumber';
 
 // A prompt has no fill, so that nobody takes it for a button or an answer.
@@ -63,10 +64,26 @@ export function AnswerCard({ answer, quote, width }: AnswerCardProps) {
   const words = { tone, size: 'note' } as const;
   const number = { ...words, room: width - 2 * PADDING };
   const loss = verdict?.loss;
+  const copyAction = (name: string, digits: string | undefined, code = payCode) =>
+    digits
+      ? [
+          {
+            name,
+            label: t('answer.copy', { amount: show(digits), code }),
+            run: () => copyDigits(digits, code),
+          },
+        ]
+      : [];
+  const actions = [
+    ...copyAction('copyLoss', loss?.cost, loss?.code),
+    ...copyAction('copyPaid', verdict?.paid),
+    ...copyAction('copyGot', verdict?.got, getCode),
+  ];
   return (
     <View
       accessible
       testID="quote-result"
+      {...actionProps(actions)}
       className={clsx('rounded py-1.5', fill)}
       style={{ paddingHorizontal: PADDING }}>
       {lead && (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { continueQuote, isTyped, recentQuotes, useQuotes, type Quote } from '~/entity/quote';
+import { continueQuote, recentQuotes, useQuotes, type Quote } from '~/entity/quote';
 import { HOUR, MINUTE } from '~/shared/consts/time';
 import { useWords, type Translate } from '~/shared/i18n';
 import { onReturn } from '~/shared/lib/lifecycle/appState';
@@ -37,7 +37,6 @@ export function ContinueList() {
       </AppText>
       {quotes.map((quote, index) => {
         const { id, purpose, amount, payCode, getCode, offers, changedAt } = quote;
-        const count = offers.filter(isTyped).length;
         return (
           <Touchable
             key={id}
@@ -48,7 +47,7 @@ export function ContinueList() {
               {t(`continue.${purpose}`, { amount: show(amount), payCode, getCode })}
             </AppText>
             <AppText size="caption" tone="muted">
-              {t('continue.offers', { count, age: ageWords(now - changedAt, t) })}
+              {t('continue.offers', { count: offers.length, age: ageWords(now - changedAt, t) })}
             </AppText>
           </Touchable>
         );

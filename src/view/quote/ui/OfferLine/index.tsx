@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { removeOffer, selectOffer } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
-import { AppText, IconButton, Touchable } from '~/shared/ui';
+import { AppText, IconButton } from '~/shared/ui';
 import type { offerWords } from '../../model/offerWords';
+import { OfferButton } from '../OfferButton';
 
 interface OfferLineProps extends ReturnType<typeof offerWords> {
   number: number;
@@ -27,9 +28,9 @@ export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
 
   return (
     <View className={clsx('flex-row items-center rounded', isCurrent ? 'bg-surface' : 'bg-ground')}>
-      <Touchable
+      <OfferButton
         testID={`offer-${number}`}
-        className="min-h-13 flex-1 py-2 ps-2.5 active:opacity-60"
+        className="min-h-13 flex-1 py-2 ps-2.5 web:cursor-pointer"
         onPress={() => selectOffer(number)}>
         <View className={ROW}>
           <AppText size="note" isStrong>
@@ -57,7 +58,7 @@ export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
             {totals}
           </AppText>
         </View>
-      </Touchable>
+      </OfferButton>
       <IconButton
         testID={`remove-offer-${number}`}
         icon="close"

@@ -39,7 +39,8 @@ function Priced({ form, onAnswerLayout }: QuoteBodyProps & { form: QuoteForm }) 
   const { width, gap } = measureQuote(useWindowLayout());
 
   const price = useSettledPrice(priceOffer(currentOffer(quote), quote, rates, home), form);
-  const lines = quote.offers.map((offer) => ({
+  const offers = [...quote.offers].sort((one, other) => one.number - other.number);
+  const lines = offers.map((offer) => ({
     number: offer.number,
     price: offer.number === quote.current ? price : priceOffer(offer, quote, rates, home),
   }));
@@ -49,7 +50,8 @@ function Priced({ form, onAnswerLayout }: QuoteBodyProps & { form: QuoteForm }) 
 
   const answer = answerTo(form, price, date);
   const market = marketRate(quote, price.reading, rates);
-  useSpokenChange(speakAnswer(form, price, answer, cheapest));
+  // The next key has to be able to cut it short, but not the change of focus that Done brings.
+  useSpokenChange(speakAnswer(form, price, answer, cheapest), form.active ? 'default' : 'high');
 
   return (
     <View>

@@ -3,6 +3,7 @@ import { useState, type ComponentProps } from 'react';
 import type { CurrencyCode } from '~/entity/currency';
 import { usePreferences } from '~/entity/preferences';
 import {
+  canChangeCurrency,
   codeOf,
   otherCode,
   PURPOSES,
@@ -85,7 +86,7 @@ function CorrectionPicker({ quote, side }: { quote: Quote; side: Side }) {
 export function QuoteCurrencyPage() {
   const params = useLocalSearchParams();
   const purpose = PURPOSES.find((each) => each === params.purpose);
-  const quote = useQuoteForm((form) => form?.quote);
+  const quote = useQuoteForm((form) => form && canChangeCurrency(form) && form.quote);
   if (purpose) return <NewQuotePicker purpose={purpose} />;
   if (!quote) return <Redirect href="/quote" />;
   return <CorrectionPicker quote={quote} side={params.side === 'pay' ? 'pay' : 'get'} />;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import {
+  canChangeCurrency,
   codeOf,
   numberIn,
   ownSide,
@@ -16,7 +17,7 @@ import { CurrencyButton } from '../CurrencyButton';
 import { NumberField } from '../NumberField';
 
 export function QuoteFields({ form, price }: { form: QuoteForm; price: Price }) {
-  const { quote, active, isSelected, canChangeCurrency } = form;
+  const { quote, active, isSelected } = form;
   const { purpose } = quote;
   const { width, wide, narrow, gap, rowHeight } = measureQuote(useWindowLayout());
   const hasFee = purpose !== 'card';
@@ -44,7 +45,7 @@ export function QuoteFields({ form, price }: { form: QuoteForm; price: Price }) 
         purpose={purpose}
         side={side}
         code={codeOf(side, quote)}
-        canChange={canChangeCurrency}
+        canChange={canChangeCurrency(form)}
       />
     </>
   );

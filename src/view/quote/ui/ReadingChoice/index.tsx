@@ -1,16 +1,9 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import {
-  chooseReading,
-  codeOf,
-  isSameReading,
-  theirSide,
-  type Price,
-  type Quote,
-} from '~/entity/quote';
+import { chooseReading, isSameReading, type Price, type Quote } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { Choice, PinnedText } from '~/shared/ui';
-import { rateLine, show } from '../../model/fieldWords';
+import { choiceWords } from '../../model/fieldWords';
 import { QuoteNumber } from '../QuoteNumber';
 
 /** What a choice's classes spend on its border and padding. */
@@ -25,10 +18,11 @@ interface ReadingChoiceProps {
 /** The ways to read the typed rate. They stay once one is chosen, so that a slip can be mended. */
 export function ReadingChoice({ price, quote, width }: ReadingChoiceProps) {
   const { t } = useWords();
-  const side = theirSide(quote.purpose);
   return (
     <View role="radiogroup" aria-label={t('prompt.reading')} className="gap-1.5">
-      {price.choices.map(({ reading, theirAmount }) => {
+      {price.choices.map((choice) => {
+        const { reading } = choice;
+        const [rate, sum] = choiceWords(choice, price, quote);
         const isChosen = isSameReading(reading, price.reading);
         const id = `${reading.per}-${reading.unit}`;
         return (
@@ -38,18 +32,16 @@ export function ReadingChoice({ price, quote, width }: ReadingChoiceProps) {
             role="radio"
             isChosen={isChosen}
             className={clsx(
-              'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded border-2 bg-accent-soft px-2.5 active:opacity-70',
+              'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded border-2 bg-accent-soft px-2.5 py-0.5 active:opacity-70',
               isChosen ? 'border-accent-ink' : 'border-accent-soft'
             )}
             // The answer that appears above moves the other choice under the finger.
             isRepeatable={false}
             onPress={() => chooseReading(reading)}>
             <QuoteNumber room={width - EDGES} size="body" tone="accent-ink">
-              {rateLine({ rate: price.rate, reading }, quote)}
+              {rate}
             </QuoteNumber>
-            <PinnedText size="note">
-              {t(`reading.${side}`, { amount: show(theirAmount), code: codeOf(side, quote) })}
-            </PinnedText>
+            <PinnedText size="note">{sum}</PinnedText>
           </Choice>
         );
       })}
