@@ -136,6 +136,8 @@ export const ar: Record<ArabicKey, string> = {
   'picker.placeholder': 'البلد أو العملة',
   'picker.noMatch': 'لا توجد عملة مطابقة',
   'picker.noMatchDetail': 'يضم التطبيق {{total}} عملة، وقد لا تكون هذه منها.',
+  'picker.notCarried': 'عملة {{country}} ليست من العملات الـ{{total}} المتوفرة في التطبيق',
+  'picker.tryCountry': 'جرّب البحث باسم الدولة',
   'picker.current': 'العملة المختارة',
   'heading.near': 'هل تقصد',
   'heading.own': 'عملاتك',
@@ -275,6 +277,9 @@ export const ar: Record<ArabicKey, string> = {
   'help.pull': 'اسحب القائمة إلى الأسفل لتحديث الأسعار.',
   'about.title': 'حول التطبيق',
   'about.privacy': 'لا نجمع أي بيانات. تبقى قائمتك وإعداداتك على هذا الجهاز.',
+  'about.offline.ready': 'التطبيق محفوظ في هذا المتصفح، ويُفتح دون اتصال.',
+  'about.offline.pending': 'لم يُحفظ التطبيق بعد للعمل دون اتصال. أبقِه مفتوحًا وأنت متصل.',
+  'about.offline.unavailable': 'لا يستطيع هذا المتصفح حفظ التطبيق هنا، لذا يحتاج فتحه إلى اتصال.',
   'about.rates':
     'الأسعار هي المتوسط اليومي لأسعار السوق من ExchangeRate-API، وتختلف عن أسعار محلات الصرافة. قبل أول تحديث يستخدم التطبيق أسعارًا محفوظة مسبقًا من بيانات Fawaz Ahmed المتاحة للجميع بترخيص CC0.',
 

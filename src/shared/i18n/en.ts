@@ -106,6 +106,8 @@ export const en = {
   'picker.placeholder': 'Country or code',
   'picker.noMatch': 'No currency matches',
   'picker.noMatchDetail': 'The app carries {{total}} currencies, and this may not be one of them.',
+  'picker.notCarried': '{{country}}: its currency is not among the {{total}} that the app carries',
+  'picker.tryCountry': "Try the country's name",
   'picker.current': 'Chosen',
   'heading.near': 'Did you mean',
   'heading.own': 'Your currencies',
@@ -241,6 +243,10 @@ export const en = {
   'help.pull': 'Pull the list down to refresh the rates.',
   'about.title': 'About',
   'about.privacy': 'No data is collected. Your list and settings stay on this device.',
+  'about.offline.ready': 'Saved in this browser. It opens with no connection.',
+  'about.offline.pending': 'Not saved for offline use yet. Keep it open while online.',
+  'about.offline.unavailable':
+    'This browser cannot save the app here, so it needs a connection to open.',
   'about.rates':
     'Rates are daily mid-market rates from ExchangeRate-API, which an exchange house will not match. Until the first download the app uses built-in rates from the free currency data of Fawaz Ahmed (CC0).',
 
