@@ -14,9 +14,11 @@ test("the search's words are not loaded until the first search", async ({ app, p
   await app.launch();
   await app.pause();
   const atLaunch = await page.coverage.stopJSCoverage();
-  expect(
-    ['Qatari riyal', 'Liechtenstein', 'Sharjah'].map((text) => hasRun(atLaunch, text))
-  ).toEqual([true, false, false]);
+  expect(hasRun(atLaunch, 'Qatari riyal')).toBe(true);
+  // One word from each file of the search's data.
+  const words = ['Liechtenstein', 'Renminbi', 'Tbilisi', 'Sharjah', 'Damascus'];
+  const bundle = atLaunch.map(({ source }) => source).join();
+  expect(words.filter((word) => bundle.includes(word) && !hasRun(atLaunch, word))).toEqual(words);
 });
 
 test('the first rows come in their own font, and nothing shifts after them', async ({

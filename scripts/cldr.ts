@@ -1,25 +1,17 @@
-// Rewrites what the app knows from Unicode's CLDR: each currency's names, symbols and countries,
-// and the sign that groups its thousands at home.
+// Rewrites what the app knows from Unicode's CLDR: each currency's names, symbols, countries and
+// cities, the sign that groups its thousands at home, and the countries that use none of the 60.
 import { writeFileSync } from 'node:fs';
 import { z } from 'zod/v3';
-import { CURRENCY_CODES, type CurrencyCode } from '../src/entity/currency/model/catalogue';
-import { installData } from './installData';
+import {
+  CURRENCY_CODES,
+  isCurrencyCode,
+  type CurrencyCode,
+} from '../src/entity/currency/model/catalogue';
+import { citiesOf } from './cldrCities';
+import { labels, readAt, VERSION } from './readCldr';
 
-const VERSION = '48.2.0';
 const TARGET = 'src/entity/currency/model';
 const LANGUAGES = ['en', 'ar'];
-
-const read = installData(
-  ...['cldr-core', 'cldr-numbers-full', 'cldr-localenames-full'].map((name) => `${name}@${VERSION}`)
-);
-
-const labels = z.record(z.string());
-
-function readAt<Value>(file: string, path: string[], schema: z.ZodType<Value>) {
-  return schema.parse(
-    path.reduce((node, key) => z.record(z.unknown()).parse(node)[key], read(file))
-  );
-}
 
 const currenciesIn = (language: string) =>
   readAt(
@@ -41,10 +33,14 @@ const tenders = readAt(
   z.record(z.array(z.record(labels)))
 );
 
+const currenciesOf = (territory: string) =>
+  (tenders[territory] ?? [])
+    .flatMap((uses) => Object.entries(uses))
+    .filter(([, use]) => !use._to && use._tender !== 'false')
+    .map(([code]) => code);
+
 const usersOf = (code: CurrencyCode) =>
-  Object.keys(tenders).filter((territory) =>
-    tenders[territory]?.some(({ [code]: use }) => use && !use._to && use._tender !== 'false')
-  );
+  Object.keys(tenders).filter((territory) => currenciesOf(territory).includes(code));
 
 /** A label with its short, narrow, plural and other forms, whose keys extend its own. */
 const formsOf = (table: Record<string, string> = {}, key: string) =>
@@ -99,14 +95,37 @@ function groupSignOf(code: CurrencyCode) {
   return symbols.currencyGroup ?? symbols.group;
 }
 
-function write(name: string, valueOf: (code: CurrencyCode) => unknown) {
-  const lines = CURRENCY_CODES.map((code) => `  "${code}": ${JSON.stringify(valueOf(code))}`);
+const otherCountries = Object.keys(tenders).filter((territory) => {
+  const codes = currenciesOf(territory);
+  return codes.length > 0 && !codes.some(isCurrencyCode);
+});
+
+function describeOther(country: string) {
+  const [en, ar] = tables.map(
+    ({ territories }) => territories[`${country}-alt-short`] ?? territories[country]
+  );
+  const codes = currenciesOf(country);
+  const terms = tables
+    .flatMap(({ currencies, territories }) => [
+      ...formsOf(territories, country),
+      ...codes.flatMap((code) => currencies[code]?.displayName ?? []),
+    ])
+    .filter((term) => term !== en && term !== ar);
+  return { name: { en, ar }, terms, codes, cities: citiesOf(country) };
+}
+
+function write<Key>(name: string, keys: readonly Key[], valueOf: (key: Key) => unknown) {
+  const lines = keys.map((key) => `  "${key}": ${JSON.stringify(valueOf(key))}`);
   writeFileSync(`${TARGET}/${name}`, `{\n${lines.join(',\n')}\n}\n`);
   console.log(`Wrote ${name} from CLDR ${VERSION}`);
 }
 
 const arabic = currenciesIn('ar');
 
-write('cldrTerms.json', termsOf);
-write('cldrArabicNames.json', (code) => z.string().parse(arabic[code]?.displayName));
-write('cldrGroupSigns.json', groupSignOf);
+write('cldrTerms.json', CURRENCY_CODES, termsOf);
+write('cldrCities.json', CURRENCY_CODES, (code) => usersOf(code).flatMap(citiesOf));
+write('cldrArabicNames.json', CURRENCY_CODES, (code) =>
+  z.string().parse(arabic[code]?.displayName)
+);
+write('cldrGroupSigns.json', CURRENCY_CODES, groupSignOf);
+write('cldrOtherCountries.json', otherCountries, describeOther);

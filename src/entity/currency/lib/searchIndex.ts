@@ -1,37 +1,42 @@
 import { ARABIC_NAMES } from '../model/arabicNames';
 import { CURRENCIES, CURRENCY_CODES } from '../model/catalogue';
+import cldrCities from '../model/cldrCities.json';
+import cldrOtherCountries from '../model/cldrOtherCountries.json';
 import cldrTerms from '../model/cldrTerms.json';
-import { EVERYDAY_TERMS, PLACES } from '../model/everydayTerms';
-import { stemOf, withoutArticle, wordsOf } from './searchWords';
+import { DESTINATIONS } from '../model/destinations';
+import { EVERYDAY_TERMS, OTHER_COUNTRY_NAMES } from '../model/everydayTerms';
+import { linesOf } from './searchLines';
 
-/** An Arabic term goes in unstemmed too, for a query that is half typed or has no spaces. */
-function spellingsOf(text: string) {
-  const words = wordsOf(text);
-  return /[ء-ي]/.test(text) ? [words.map(stemOf), words.map(withoutArticle), words] : [words];
+// All of this is built as the module is first used, which is by the first search.
+
+export interface Entry {
+  /** Those of `names` that are its very own. */
+  ownNames: string;
+  names: string;
+  cities: string;
 }
 
-function indexOf(terms: string[][]) {
-  return {
-    wholeTerms: terms.map((words) => words.join('')),
-    words: terms.flat(),
-    // Each term from each of its words on, run together, so that "hongkong" is a beginning too.
-    beginnings: [
-      ...new Set(terms.flatMap((words) => words.map((_, from) => words.slice(from).join('')))),
-    ],
-  };
-}
-
-export type Index = ReturnType<typeof indexOf>;
-
-// Built as this module is first used, which is by the first search.
-export const ENTRIES = CURRENCY_CODES.map((code) => {
+export const CARRIED = CURRENCY_CODES.map((code) => {
   const { name, plural } = CURRENCIES[code];
-  const names = [code, name, `${name} ${plural}`, ARABIC_NAMES[code]];
-  const places = Object.entries(PLACES[code] ?? {}).flat();
-  const own = [...names, ...(EVERYDAY_TERMS[code] ?? []), ...places].flatMap(spellingsOf);
+  const everyday = EVERYDAY_TERMS[code] ?? [];
+  const ownNames = linesOf([code, name, `${name} ${plural}`, ARABIC_NAMES[code], ...everyday]);
+  const destinations = DESTINATIONS[code].join(', ').split(', ');
   return {
     code,
-    own: indexOf(own),
-    all: indexOf([...own, ...cldrTerms[code].flatMap(spellingsOf)]),
+    ownNames,
+    names: ownNames + linesOf(cldrTerms[code]),
+    cities: linesOf([...cldrCities[code], ...destinations]),
   };
 });
+
+/** The countries that use none of the 60. */
+export const OTHER_COUNTRIES = Object.entries(cldrOtherCountries).map(([region, country]) => {
+  const { name, terms, codes, cities } = country;
+  const ownNames = linesOf([name.en, name.ar, ...terms, ...(OTHER_COUNTRY_NAMES[region] ?? [])]);
+  return { name, ownNames, names: ownNames + linesOf(codes), cities: linesOf(cities) };
+});
+
+/** All that they are called, so that most searches rule them out in one step. */
+export const OTHER_COUNTRIES_LINES = OTHER_COUNTRIES.map(
+  ({ ownNames, cities }) => ownNames + cities
+).join('');

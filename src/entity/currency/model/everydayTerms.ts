@@ -1,17 +1,21 @@
 import type { CurrencyCode } from './catalogue';
 
-/** What people say and CLDR lacks: short forms on price tags, and other names. */
+/** What people say and CLDR lacks: short forms and new signs on price tags, and other names. */
 // prettier-ignore
 export const EVERYDAY_TERMS: Partial<Record<CurrencyCode, string[]>> = {
   QAR: ['QR', 'Qatari rials'],
-  AED: ['Dh', 'Dhs', 'UAE', 'Emirati dirhams'],
+  AED: ['Dh', 'Dhs', '\u20c3', 'UAE', 'Emirati dirhams', 'Emirates', 'الإمارات'],
   SAR: ['SR', 'KSA', 'Saudi rials', 'Saudi Arabian riyals', 'السعودية'],
   KWD: ['KD'],
   BHD: ['BD'],
-  OMR: ['RO', 'OR', 'Omani riyals'],
-  USD: ['USA', 'American dollars', 'United States of America', 'أميركا'],
-  EUR: ['EU'],
-  GBP: ['Pound sterling', 'English pounds', 'إنكلترا', 'جنيه بريطاني', 'باوند'],
+  OMR: ['RO', 'OR', '\u20c4', 'Omani riyals'],
+  USD: ['USA', 'American dollars', 'United States of America', 'America', 'أمريكا', 'أميركا'],
+  EUR: ['EU', 'Europe', 'أوروبا', 'Holland', 'هولندا'],
+  GBP: [
+    'Pound sterling', 'English pounds', 'جنيه بريطاني', 'باوند', 'Great Britain', 'بريطانيا',
+    'England', 'إنجلترا', 'إنكلترا', 'Scotland', 'اسكتلندا', 'Wales', 'ويلز',
+    'Northern Ireland', 'أيرلندا الشمالية',
+  ],
   CHF: ['Fr', 'SFr'],
   CNY: ['RMB', 'Renminbi'],
   CAD: ['C$', 'Can$'],
@@ -36,6 +40,7 @@ export const EVERYDAY_TERMS: Partial<Record<CurrencyCode, string[]>> = {
   THB: ['تايلند'],
   MYR: ['رينجت'],
   SGD: ['S$'],
+  KRW: ['Korea', 'كوريا'],
   VND: ['Viet Nam'],
   MVR: ['Rf'],
   AZN: ['Azeri manats'],
@@ -45,23 +50,15 @@ export const EVERYDAY_TERMS: Partial<Record<CurrencyCode, string[]>> = {
   CZK: ['Czech crowns'],
 };
 
-/** Well-known places, each in English and in Arabic. */
-// prettier-ignore
-export const PLACES: Partial<Record<CurrencyCode, Record<string, string>>> = {
-  QAR: { Doha: 'الدوحة' },
-  AED: { Emirates: 'الإمارات', Dubai: 'دبي', 'Abu Dhabi': 'أبوظبي', Sharjah: 'الشارقة' },
-  SAR: { Riyadh: 'الرياض', Jeddah: 'جدة', Makkah: 'مكة', Mecca: 'مكة المكرمة' },
-  BHD: { Manama: 'المنامة' },
-  OMR: { Muscat: 'مسقط' },
-  USD: { America: 'أمريكا' },
-  EUR: { Europe: 'أوروبا', Holland: 'هولندا' },
-  GBP: { 'Great Britain': 'بريطانيا', England: 'إنجلترا', Scotland: 'اسكتلندا', Wales: 'ويلز', London: 'لندن' },
-  PHP: { Manila: 'مانيلا' },
-  IDR: { Bali: 'بالي' },
-  EGP: { Cairo: 'القاهرة' },
-  TZS: { Zanzibar: 'زنجبار' },
-  TRY: { Istanbul: 'إسطنبول' },
-  THB: { Bangkok: 'بانكوك' },
-  KRW: { Korea: 'كوريا' },
-  AZN: { Baku: 'باكو' },
+/** The same for countries that use none of the 60, by their ISO 3166 codes. */
+export const OTHER_COUNTRY_NAMES: Partial<Record<string, string[]>> = {
+  BS: ['البهاما'],
+  CD: ['Democratic Republic of the Congo'],
+  CG: ['Congo', 'الكونغو'],
+  KG: ['قرغيزستان'],
+  MK: ['Macedonia', 'مقدونيا'],
+  MM: ['Myanmar', 'Burma', 'ميانمار', 'بورما'],
+  MO: ['Macau', 'ماكاو'],
+  SC: ['سيشيل'],
+  SY: ['سورية'],
 };

@@ -36,24 +36,33 @@ test('it opens on currencies that can be added, under a heading and by name', as
 });
 
 test('all 60 are there to browse, with those already listed last', () => {
-  const items = browseItems({ own: [], taken: ['QAR', 'INR', 'AED'] }, 'en');
+  const items = browseItems({ own: [], taken: ['QAR', 'INR', 'AED'] }, 'taken', 'en');
   expect(items.filter(isCurrencyCode)).toHaveLength(60);
   expect(items.slice(0, 5)).toEqual(['gulf', 'BHD', 'KWD', 'OMR', 'SAR']);
   expect(items.slice(-4)).toEqual(['taken', 'INR', 'QAR', 'AED']);
 });
 
-test('a search with no result says that the app carries 60, and suggests no other country', async () => {
+test.each([
+  ['Syria', 'Syria: its currency is not among the 60 that the app carries'],
+  ['النيجر', 'Niger: its currency is not among the 60 that the app carries'],
+  ['xyzzy', "Try the country's name"],
+])('for "%s" it shows and speaks only what it knows, once', async (query, advice) => {
   await launch({}, '/add');
-  await search('Syria');
-  expect(byId('options')).toHaveTextContent(
-    'No currency matchesThe app carries 60 currencies, and this may not be one of them.'
-  );
+  await search(query);
+  await search(`${query} `);
+  expect(byId('options')).toHaveTextContent(`No currency matches${advice}`);
+  expect(spoken()).toEqual([`No currency matches. ${advice}`]);
+});
+
+test('the keyboard stays down until the field is tapped', async () => {
+  await launch({}, '/add');
+  expect(byId('search').props.autoFocus).toBe(false);
 });
 
 test('a near spelling is offered and spoken, and can be added', async () => {
   await launch({}, '/add');
   await search('Phillippines');
-  expect(byId('options')).toHaveTextContent(/^No currency matches.*Did you mean.*Philippine peso/);
+  expect(byId('options')).toHaveTextContent(/^No currency matchesDid you mean.*Philippine peso/);
   expect(spoken()).toEqual(['No currency matches. Did you mean Philippine peso']);
   await press('option-PHP');
   expect(rows()).toBe(`${STARTER_ROWS} PHP`);

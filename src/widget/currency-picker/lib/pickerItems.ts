@@ -1,4 +1,5 @@
 import {
+  CURRENCY_CODES,
   currencyName,
   nearSpellings,
   REGIONS,
@@ -6,7 +7,7 @@ import {
   type CurrencyCode,
   type Region,
 } from '~/entity/currency';
-import type { Language } from '~/shared/i18n';
+import { getWords, type Language } from '~/shared/i18n';
 
 /** Why a currency cannot be picked: it is on the list, or is the other side of a quote. */
 export type TakenAs = 'taken' | 'otherSide';
@@ -18,9 +19,23 @@ export type Item = Heading | CurrencyCode | 'noMatch';
 const section = (heading: Heading, codes: readonly CurrencyCode[]): Item[] =>
   codes.length > 0 ? [heading, ...codes] : [];
 
-export function searchItems(query: string): Item[] {
-  const found = searchCurrencies(query);
-  return found.length > 0 ? found : ['noMatch', ...section('near', nearSpellings(query))];
+export interface SearchResult {
+  items: Item[];
+  /** With no match and nothing to offer, what there is to say. */
+  advice?: string;
+}
+
+export function searchItems(query: string): SearchResult {
+  const { t, language } = getWords();
+  const { codes, otherCountry } = searchCurrencies(query);
+  if (codes.length > 0) return { items: codes };
+  if (otherCountry) {
+    const facts = { country: otherCountry[language], total: CURRENCY_CODES.length };
+    return { items: ['noMatch'], advice: t('picker.notCarried', facts) };
+  }
+  const near = nearSpellings(query);
+  if (near.length > 0) return { items: ['noMatch', 'near', ...near] };
+  return { items: ['noMatch'], advice: t('picker.tryCountry') };
 }
 
 /** All 60: the user's own in their order, the rest by region and name, and the taken last. */

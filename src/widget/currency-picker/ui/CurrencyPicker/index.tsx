@@ -1,11 +1,18 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { currencyName, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
+import { isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
 import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
-import { browseItems, searchItems, type Item, type TakenAs } from '../../lib/pickerItems';
+import {
+  browseItems,
+  searchItems,
+  type Item,
+  type SearchResult,
+  type TakenAs,
+} from '../../lib/pickerItems';
+import { spokenMiss } from '../../lib/spokenMiss';
 import { CurrencyOption } from '../CurrencyOption';
 import { NoMatch } from '../NoMatch';
 import { SearchField } from '../SearchField';
@@ -30,24 +37,22 @@ export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: Cur
   // As they were on opening, so that the pick does not jump while the screen closes.
   const [{ own = [], taken = [], takenAs = 'taken', current }] = useState(codes);
   const { t, language } = useWords();
-  const [matches, setMatches] = useState<Item[] | null>(null);
+  const [result, setResult] = useState<SearchResult | null>(null);
   const [everyItem] = useState(() => browseItems({ own, taken }, takenAs, language));
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
 
   function search(query: string) {
     const found = query.trim() === '' ? null : searchItems(query);
-    if (found?.[0] === 'noMatch' && String(found) !== String(matches)) {
-      const near = found.filter(isCurrencyCode).map((code) => currencyName(code, language));
-      const offer = near.length > 0 ? `. ${t('heading.near')} ${near.join(t('app.comma'))}` : '';
-      announce(t('picker.noMatch') + offer);
-    }
-    setMatches(found);
+    const news = found && spokenMiss(found);
+    // Not again for each further letter that changes nothing.
+    if (news && news !== (result && spokenMiss(result))) announce(news);
+    setResult(found);
     listRef.current?.scrollToTop();
   }
 
   function renderItem({ item }: { item: Item }) {
-    if (item === 'noMatch') return <NoMatch />;
+    if (item === 'noMatch') return <NoMatch advice={result?.advice} />;
     if (isCurrencyCode(item)) {
       const takenNote = taken.includes(item) ? t(`heading.${takenAs}`) : null;
       const marks = { takenNote, isCurrent: item === current };
@@ -74,7 +79,7 @@ export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: Cur
         <List
           ref={listRef}
           testID="options"
-          data={matches ?? everyItem}
+          data={result?.items ?? everyItem}
           renderItem={renderItem}
           getItemType={(item) => (isCurrencyCode(item) ? 'option' : 'heading')}
           contentContainerStyle={{ paddingBottom: bottom }}

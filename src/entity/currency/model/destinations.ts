@@ -1,0 +1,166 @@
+import type { CurrencyCode } from './catalogue';
+
+/**
+ * The capitals and main destinations that CLDR lacks, or spells as few people do. Each is a list of its
+ * names in English and in Arabic. The list is model-written.
+ */
+// prettier-ignore
+export const DESTINATIONS: Record<CurrencyCode, string[]> = {
+  QAR: ['Doha, الدوحة', 'Lusail, لوسيل', 'Al Wakrah, الوكرة', 'Al Khor, الخور'],
+  AED: [
+    'Abu Dhabi, أبو ظبي', 'Sharjah, الشارقة', 'Ajman, عجمان', 'Al Ain, العين',
+    'Ras Al Khaimah, رأس الخيمة', 'Fujairah, الفجيرة', 'Umm Al Quwain, أم القيوين',
+  ],
+  SAR: [
+    'Jeddah, جدة', 'Makkah, Mecca, مكة, مكة المكرمة', 'Madinah, Medina, المدينة, المدينة المنورة',
+    'Dammam, الدمام', 'Al Khobar, الخبر', 'Dhahran, الظهران', 'Taif, الطائف', 'Abha, أبها',
+    'Al Ula, العلا', 'Al Ahsa, الأحساء', 'Tabuk, تبوك', 'Yanbu, ينبع', 'Qassim, القصيم',
+    'Jazan, جازان',
+  ],
+  KWD: ['Kuwait City, مدينة الكويت', 'Salmiya, السالمية'],
+  BHD: ['Manama, المنامة', 'Muharraq, المحرق'],
+  OMR: ['Salalah, صلالة', 'Sohar, صحار', 'Nizwa, نزوى', 'Khasab, خصب', 'Duqm, الدقم'],
+  USD: [
+    'Washington DC, واشنطن', 'New York City, NYC, مدينة نيويورك', 'San Francisco, سان فرانسيسكو',
+    'Miami, ميامي', 'Orlando, أورلاندو', 'Las Vegas, لاس فيغاس', 'Boston, بوسطن', 'Houston, هيوستن',
+    'Dallas, دالاس', 'Seattle, سياتل', 'Atlanta, أتلانتا', 'Philadelphia, فيلادلفيا',
+    'San Diego, سان دييغو', 'California, كاليفورنيا', 'Florida, فلوريدا', 'Texas, تكساس',
+    'Hawaii, هاواي', 'Quito, كيتو', 'San Salvador, سان سلفادور', 'Panama City, مدينة بنما',
+    'San Juan, سان خوان', 'Palikir, باليكير', 'Ngerulmud, نغيرولمود',
+    'New Jersey, نيوجيرسي',
+  ],
+  EUR: [
+    'Munich, München, ميونخ, ميونيخ', 'Frankfurt, فرانكفورت', 'Hamburg, هامبورغ',
+    'Düsseldorf, دوسلدورف', 'Cologne, كولونيا', 'Stuttgart, شتوتغارت', 'Baden-Baden, بادن بادن',
+    'Milan, Milano, ميلانو, ميلان', 'Rome, Roma, روما', 'Venice, البندقية, فينيسيا',
+    'Florence, فلورنسا', 'Naples, نابولي', 'Turin, تورينو', 'Bologna, بولونيا', 'Pisa, بيزا',
+    'Como, كومو', 'Sicily, صقلية', 'Sardinia, سردينيا', 'Barcelona, برشلونة', 'Málaga, مالقة, ملقا',
+    'Marbella, ماربيا', 'Seville, إشبيلية', 'Granada, غرناطة', 'Córdoba, قرطبة',
+    'Valencia, فالنسيا', 'Mallorca, Majorca, مايوركا', 'Ibiza, إيبيزا', 'Tenerife, تينيريفي',
+    'Nice, نيس', 'Cannes, كان', 'Lyon, ليون', 'Marseille, مرسيليا, مارسيليا', 'Toulouse, تولوز',
+    'Bordeaux, بوردو', 'Monte Carlo, مونت كارلو', 'Salzburg, سالزبورغ', 'Innsbruck, إنسبروك',
+    'Zell am See, زيلامسي', 'Kaprun, كابرون', 'Porto, بورتو', 'Rotterdam, روتردام',
+    'The Hague, لاهاي', 'Antwerp, أنتويرب', 'Bruges, بروج', 'Santorini, سانتوريني',
+    'Mykonos, ميكونوس', 'Thessaloniki, سالونيك', 'Crete, كريت', 'Rhodes, رودس', 'Larnaca, لارنكا',
+    'Limassol, ليماسول', 'Paphos, بافوس', 'Valletta, فاليتا', 'Dubrovnik, دوبروفنيك',
+    'Split, سبليت', 'Tivat, تيفات', 'Budva, بودفا', 'Pristina, بريشتينا', 'Varna, فارنا',
+    'Rovaniemi, روفانييمي', 'Andorra la Vella, أندورا لا فيلا',
+  ],
+  GBP: [
+    'Manchester, مانشستر', 'Birmingham, برمنغهام', 'Edinburgh, إدنبرة', 'Glasgow, غلاسكو',
+    'Liverpool, ليفربول', 'Newcastle, نيوكاسل', 'Cardiff, كارديف', 'Belfast, بلفاست',
+    'Oxford, أكسفورد', 'Cambridge, كامبريدج',
+  ],
+  CHF: [
+    'Bern, Berne, برن, بيرن', 'Geneva, Genève, جنيف', 'Basel, بازل', 'Interlaken, إنترلاكن',
+    'Lucerne, لوسيرن', 'Lausanne, لوزان', 'Lugano, لوغانو', 'Montreux, مونترو', 'Zermatt, زيرمات',
+    'Zurich, زيوريخ',
+  ],
+  JPY: [
+    'Osaka, أوساكا', 'Kyoto, كيوتو', 'Nagoya, ناغويا', 'Sapporo, سابورو', 'Hiroshima, هيروشيما',
+  ],
+  CNY: [
+    'Beijing, Peking, بكين, بيجين', 'Guangzhou, قوانغتشو, غوانزو, كوانزو', 'Shenzhen, شنتشن, شنزن',
+    'Chengdu, تشنغدو', 'Hangzhou, هانغتشو', 'Chongqing, تشونغتشينغ', 'Yiwu, إيوو',
+  ],
+  CAD: ['Ottawa, أوتاوا', 'Montreal, مونتريال', 'Calgary, كالغاري', 'Quebec City, كيبك'],
+  AUD: [
+    'Canberra, كانبرا', 'Melbourne, ملبورن', 'Brisbane, بريزبن', 'Perth, بيرث',
+    'Gold Coast, غولد كوست',
+  ],
+  NZD: ['Wellington, ويلينغتون', 'Christchurch, كرايستشيرش', 'Queenstown, كوينزتاون'],
+  INR: [
+    'New Delhi, نيو دلهي', 'Mumbai, Bombay, مومباي, بومباي', 'Bengaluru, Bangalore, بنغالور',
+    'Chennai, Madras, تشيناي', 'Hyderabad, حيدر آباد', 'Calcutta, كلكتا, كولكاتا',
+    'Kochi, Cochin, كوتشي, كوتشين', 'Kozhikode, Calicut, كاليكوت',
+    'Thiruvananthapuram, Trivandrum, تريفاندروم', 'Kannur, كانور', 'Kerala, كيرلا, كيرالا',
+    'Mangaluru, Mangalore, مانغالور', 'Goa, غوا', 'Ahmedabad, أحمد آباد', 'Jaipur, جايبور',
+    'Lucknow, لكناو', 'Amritsar, أمريتسار', 'Pune, بونه', 'Agra, أغرا',
+  ],
+  PKR: [
+    'Islamabad, إسلام آباد', 'Lahore, لاهور', 'Peshawar, بيشاور', 'Rawalpindi, روالبندي',
+    'Multan, ملتان', 'Sialkot, سيالكوت', 'Faisalabad, فيصل آباد', 'Quetta, كويتا',
+  ],
+  BDT: ['Chattogram, Chittagong, شيتاغونغ', 'Sylhet, سيلهيت'],
+  NPR: ['Pokhara, بوخارا'],
+  LKR: [
+    'Kandy, كاندي', 'Galle, غالي', 'Negombo, نيغومبو', 'Nuwara Eliya, نوارا إليا', 'Jaffna, جافنا',
+    'Sri Jayawardenepura Kotte, سري جاياواردنابورا كوتي',
+  ],
+  PHP: [
+    'Cebu, سيبو', 'Davao, دافاو', 'Clark, كلارك', 'Boracay, بوراكاي', 'Palawan, بالاوان',
+    'Quezon City, كيزون',
+  ],
+  IDR: [
+    'Bali, بالي', 'Denpasar, دينباسار', 'Surabaya, سورابايا', 'Bandung, باندونغ',
+    'Yogyakarta, يوجياكارتا', 'Medan, ميدان', 'Lombok, لومبوك', 'Puncak, بونشاك',
+  ],
+  EGP: [
+    'Alexandria, الإسكندرية', 'Giza, الجيزة', 'Sharm El Sheikh, شرم الشيخ', 'Hurghada, الغردقة',
+    'Luxor, الأقصر', 'Aswan, أسوان', 'Assiut, أسيوط', 'Sohag, سوهاج', 'El Alamein, العلمين',
+  ],
+  JOD: [
+    'Aqaba, العقبة', 'Petra, البتراء, البترا', 'Irbid, إربد', 'Zarqa, الزرقاء',
+    'Ramallah, رام الله',
+  ],
+  LBP: ['Sidon, Saida, صيدا', 'Byblos, جبيل', 'Jounieh, جونية', 'Baalbek, بعلبك'],
+  IQD: [
+    'Erbil, أربيل', 'Basra, البصرة', 'Najaf, النجف', 'Karbala, كربلاء', 'Mosul, الموصل',
+    'Sulaymaniyah, السليمانية',
+  ],
+  YER: ['Sanaa, صنعاء', 'Taiz, تعز', 'Mukalla, المكلا', 'Seiyun, سيئون', 'Socotra, سقطرى'],
+  SDG: ['Port Sudan, بورتسودان', 'Omdurman, أم درمان'],
+  MAD: [
+    'Rabat, الرباط', 'Casablanca, كازابلانكا', 'Marrakesh, Marrakech, مراكش',
+    'Tangier, Tanger, طنجة', 'Fez, Fes, فاس', 'Agadir, أكادير, أغادير',
+  ],
+  TND: ['Sousse, سوسة', 'Djerba, جربة', 'Hammamet, الحمامات', 'Sfax, صفاقس', 'Monastir, المنستير'],
+  DZD: ['Oran, وهران', 'Constantine, قسنطينة', 'Annaba, عنابة'],
+  KES: ['Mombasa, مومباسا', 'Maasai Mara, Masai Mara, ماساي مارا'],
+  ETB: ['Dire Dawa, دير داوا'],
+  UGX: ['Kampala, كمبالا', 'Entebbe, عنتيبي'],
+  NGN: ['Abuja, أبوجا', 'Kano, كانو', 'Port Harcourt, بورت هاركورت'],
+  ZAR: ['Pretoria, بريتوريا', 'Cape Town, كيب تاون', 'Durban, ديربان', 'Bloemfontein, بلومفونتين'],
+  TZS: ['Dodoma, دودوما', 'Zanzibar, زنجبار', 'Arusha, أروشا', 'Kilimanjaro, كليمنجارو'],
+  TRY: [
+    'Ankara, أنقرة', 'Istanbul, إستانبول', 'Antalya, أنطاليا', 'Izmir, إزمير', 'Trabzon, طرابزون',
+    'Bursa, بورصة', 'Bodrum, بودروم', 'Cappadocia, كابادوكيا', 'Fethiye, فتحية', 'Marmaris, مرمريس',
+    'Dalaman, دالامان', 'Sapanca, سبانجا', 'Yalova, يلوا', 'Rize, ريزا', 'Adana, أضنة',
+    'Alanya, ألانيا', 'Konya, قونية', 'Gaziantep, غازي عنتاب',
+  ],
+  THB: [
+    'Phuket, بوكيت, فوكيت', 'Pattaya, باتايا, بتايا', 'Chiang Mai, شيانغ ماي', 'Krabi, كرابي',
+    'Koh Samui, كوه ساموي',
+  ],
+  MYR: [
+    'Kuala Lumpur, كوالالمبور', 'Genting Highlands, مرتفعات جنتنج',
+    'Penang, بينانغ', 'Langkawi, لنكاوي', 'Putrajaya, بوتراجايا', 'Malacca, Melaka, ملاكا',
+    'Johor Bahru, جوهور باهرو', 'Kota Kinabalu, كوتا كينابالو',
+  ],
+  SGD: ['Sentosa, سنتوسا'],
+  HKD: ['Kowloon, كولون'],
+  KRW: ['Seoul, سيول', 'Busan, بوسان', 'Incheon, إنتشون', 'Jeju, جيجو'],
+  VND: [
+    'Hanoi, هانوي', 'Saigon, سايغون', 'Da Nang, دا نانغ', 'Nha Trang, نها ترانغ',
+    'Phu Quoc, فو كوك',
+  ],
+  MVR: ['Malé, ماليه'],
+  GEL: ['Batumi, باتومي', 'Kutaisi, كوتايسي', 'Borjomi, بورجومي', 'Gudauri, غودوري'],
+  AZN: ['Gabala, Qabala, قابالا, غابالا', 'Ganja, غنجة'],
+  AMD: ['Gyumri, غيومري', 'Dilijan, ديليجان'],
+  KZT: ['Astana, أستانا', 'Shymkent, شيمكنت'],
+  UZS: ['Bukhara, بخارى', 'Khiva, خيوة'],
+  SEK: ['Gothenburg, غوتنبرغ', 'Malmö, مالمو'],
+  NOK: ['Bergen, بيرغن', 'Tromsø, Tromso, ترومسو'],
+  DKK: ['Aarhus, آرهوس', 'Billund, بيلوند'],
+  PLN: ['Kraków, كراكوف', 'Zakopane, زاكوباني', 'Gdańsk, غدانسك'],
+  CZK: ['Karlovy Vary, كارلوفي فاري', 'Brno, برنو', 'Teplice, تبليتسه'],
+  HUF: ['Debrecen, دبرتسن'],
+  BAM: ['Mostar, موستار', 'Banja Luka, بانيا لوكا', 'Bihać, بيهاتش', 'Tuzla, توزلا'],
+  RUB: [
+    'Saint Petersburg, St Petersburg, سانت بطرسبرغ', 'Sochi, سوتشي', 'Kazan, قازان',
+    'Grozny, غروزني',
+  ],
+  BRL: ['Brasília, برازيليا', 'Rio de Janeiro, ريو دي جانيرو'],
+  MXN: ['Guadalajara, غوادالاخارا', 'Tulum, تولوم'],
+};
