@@ -147,20 +147,24 @@ test('Enter after an amount presses nothing that the mouse clicked before', asyn
   await expect(app.id('base')).toHaveAccessibleName(/^From US dollar, 5 dollars/);
 });
 
-test('physical keys type on the converter, and nowhere else', async ({ app, page }) => {
-  await app.launch();
-  await page.keyboard.type('1,250.75');
-  await page.keyboard.press('Backspace');
-  await expect(app.id('base-amount')).toHaveText('1,250.7');
+test.describe('on a computer', () => {
+  test.use({ hasTouch: false, isMobile: false });
 
-  await app.id('open-add').tap();
-  await expect(app.id('search')).toBeFocused();
-  await page.keyboard.type('99');
-  await page.keyboard.press('Escape');
-  await expect(app.id('keypad')).toBeVisible();
-  await expect(app.id('base-amount')).toHaveText('1,250.7');
-  await page.keyboard.press('Escape');
-  await expect(app.id('base-amount')).toHaveText('0');
+  test('physical keys type on the converter, and nowhere else', async ({ app, page }) => {
+    await app.launch();
+    await page.keyboard.type('1,250.75');
+    await page.keyboard.press('Backspace');
+    await expect(app.id('base-amount')).toHaveText('1,250.7');
+
+    await app.id('open-add').click();
+    await expect(app.id('search')).toBeFocused();
+    await page.keyboard.type('99');
+    await page.keyboard.press('Escape');
+    await expect(app.id('keypad')).toBeVisible();
+    await expect(app.id('base-amount')).toHaveText('1,250.7');
+    await page.keyboard.press('Escape');
+    await expect(app.id('base-amount')).toHaveText('0');
+  });
 });
 
 for (const [locale, expected] of [

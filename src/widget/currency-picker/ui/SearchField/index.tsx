@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { TextInput, View } from 'react-native';
 import { useScheme } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
+import { isTouchScreen } from '~/shared/lib/page/isTouchScreen';
 import { Icon, usePalette } from '~/shared/ui';
 
 /** Well past the longest name. */
@@ -36,8 +37,8 @@ export function SearchField({ onSearch, onEscape }: SearchFieldProps) {
         clearButtonMode="while-editing"
         enterKeyHint="search"
         keyboardAppearance={scheme}
-        // A phone's keyboard would cover the list before it was asked for.
-        autoFocus={process.env.EXPO_OS === 'web'}
+        // A touch screen's keyboard would cover the list before it was asked for.
+        autoFocus={!isTouchScreen()}
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onEscape()}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={onSearch}
