@@ -1,48 +1,36 @@
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { listen, webBuild } from '../scripts/serve';
 import { writeWorker } from '../scripts/writeWorker';
 import { noAnswer } from '../src/mocks/answers';
 import { HOUR } from '../src/shared/consts/time';
-import { App } from './support/App';
+import { openWindow, startHost } from './support/host';
 import { expect, test } from './support/test';
-
-const SCRIPTS = '_expo/static/js/web';
-
-/** A host whose files can be replaced, and which can be stopped. */
-async function startHost(folder) {
-  let serve = webBuild(folder);
-  const host = await listen((request, response) => serve(request, response));
-  return { ...host, publish: (next) => (serve = webBuild(next)) };
-}
 
 /** The build as a later release, whose script has another name and says so. */
 async function writeNextRelease(folder) {
   cpSync('dist', folder, { recursive: true, filter: (file) => !file.endsWith('sw.js') });
-  const [script] = readdirSync(`${folder}/${SCRIPTS}`);
-  const code = readFileSync(`${folder}/${SCRIPTS}/${script}`, 'utf8');
-  rmSync(`${folder}/${SCRIPTS}/${script}`);
-  writeFileSync(`${folder}/${SCRIPTS}/next.js`, `window.release = 'next';${code}`);
+  const script = readdirSync(`${folder}/static`).find((file) => file.endsWith('.js'));
+  const code = readFileSync(`${folder}/static/${script}`, 'utf8');
+  rmSync(`${folder}/static/${script}`);
+  writeFileSync(`${folder}/static/next.js`, `window.release = 'next';${code}`);
   const page = readFileSync(`${folder}/index.html`, 'utf8');
   writeFileSync(`${folder}/index.html`, page.replace(script, 'next.js'));
   await writeWorker(folder);
   return folder;
 }
 
-async function openWindow(context, host, path = '/') {
-  const app = await App.attach(await context.newPage(), host.url);
-  await app.open(path);
-  return app;
-}
-
 /** Looks for a new release, and resolves to the state in which its worker comes to rest. */
 const update = ({ page }) =>
   page.evaluate(async () => {
     const registration = await navigator.serviceWorker.ready;
+    const found = new Promise((resolve) => {
+      registration.onupdatefound = () => resolve(registration.installing);
+    });
     await registration.update();
-    const worker = registration.installing ?? registration.waiting;
-    while (worker?.state === 'installing')
+    // The browser may have found it already, by itself.
+    const worker = registration.installing ?? registration.waiting ?? (await found);
+    while (worker.state === 'installing')
       await new Promise((resolve) => (worker.onstatechange = resolve));
-    return worker?.state ?? 'redundant';
+    return worker.state;
   });
 
 const releaseOf = ({ page }) => page.evaluate(() => window.release ?? 'first');
@@ -114,11 +102,15 @@ test('a release whose script cannot be downloaded leaves the old one working', a
 }) => {
   const host = await startHost('dist');
   const app = await openWindow(context, host);
-  const next = await writeNextRelease(`${outputDir}/next`);
-  // The host then answers for it with index.html.
-  rmSync(`${next}/${SCRIPTS}/next.js`);
-  host.publish(next);
+  host.publish(await writeNextRelease(`${outputDir}/next`));
+  let pagesSent = 0;
+  host.behave(({ url }, response) => {
+    if (url !== '/static/next.js') return;
+    response.writeHead(200, { 'Content-Type': 'text/html' }).end(readFileSync('dist/index.html'));
+    pagesSent += 1;
+  });
   expect(await update(app)).toBe('redundant');
+  expect(pagesSent).toBeGreaterThan(0);
   await app.page.close();
   host.close();
   const later = await openWindow(context, host);
@@ -133,7 +125,7 @@ test('it can be installed, and each icon has the size that it claims', async ({ 
   expect([errors, manifest.display]).toEqual([[], 'standalone']);
   const apple = await page.locator('link[rel=apple-touch-icon]').getAttribute('href');
   for (const { src, sizes } of [...manifest.icons, { src: apple, sizes: '180x180' }]) {
-    const png = readFileSync(`dist${src}`);
+    const png = readFileSync(`dist/${src}`);
     expect(`${png.readUInt32BE(16)}x${png.readUInt32BE(20)}`).toBe(sizes);
   }
 });

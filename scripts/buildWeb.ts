@@ -1,5 +1,6 @@
 // Writes the web app and its service worker to dist/, or to the folder that is named.
 import { execFileSync } from 'node:child_process';
+import { arrangeForHosts } from './arrangeForHosts';
 import { writeWorker } from './writeWorker';
 
 const folder = process.argv[2] ?? 'dist';
@@ -12,4 +13,4 @@ execFileSync(
   }
 );
 
-void writeWorker(folder);
+void arrangeForHosts(folder).then(() => writeWorker(folder));

@@ -13,12 +13,9 @@ const digestOf = (file: string) =>
 export async function writeWorker(folder: string) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*'],
-    // Workbox would skip node_modules, which is where Expo puts the fonts.
-    globIgnores: ['metadata.json'],
+    // Workbox asks the host for each of these, past any wrong answer in the browser's own cache.
+    globPatterns: ['index.html', 'manifest.webmanifest', 'static/*'],
     maximumFileSizeToCacheInBytes: 10_000_000,
-    // Their names hold their hashes, so the browser's own cache can supply them.
-    dontCacheBustURLsMatching: /^(_expo|assets)\//,
     // A host answers for a file that it lacks with index.html, which must fail the installation.
     manifestTransforms: [
       (entries) => ({
@@ -28,8 +25,9 @@ export async function writeWorker(folder: string) {
         })),
       }),
     ],
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^[^?]*\./],
+    navigateFallback: 'index.html',
+    // A dot in a path's last part means a file, and not a screen.
+    navigateFallbackDenylist: [/^[^?]*\.[^/?]*(\?|$)/],
     // The first visit can then go offline before it has drawn its Arabic font.
     clientsClaim: true,
     inlineWorkboxRuntime: true,

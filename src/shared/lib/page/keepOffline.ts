@@ -1,2 +1,4 @@
 /** A phone has the whole app installed. The browser's twin has a service worker keep it. */
-export const keepOffline = () => undefined;
+export function keepOffline() {
+  return function stop() {};
+}

@@ -86,3 +86,10 @@ test("it explains the gestures, and credits the rates in a user's words", async 
   expect(screen.getAllByText(/^(Tap|Hold|Swipe) a row/)).toHaveLength(3);
   expect(screen.getByText(/Fawaz Ahmed/)).not.toHaveTextContent(/@|api\b/);
 });
+
+test('About says nothing of an offline copy, which a phone does not need', async () => {
+  await launch({}, '/settings');
+  await wait(1000);
+  expect(screen.getByText(/No data is collected/)).toBeOnTheScreen();
+  expect(screen.queryByText(/browser|offline/)).toBeNull();
+});

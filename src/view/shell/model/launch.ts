@@ -41,8 +41,8 @@ export function beginLaunch() {
 /** Step 3. No service depends on a screen or on another. Each returns the function that stops it. */
 function startServices() {
   scheduleBackgroundRefresh();
-  keepOffline();
   return [
+    keepOffline(),
     followReduceMotion(),
     followNumberStyle(),
     onAbsence(selectAfterAbsence),

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GCC_CODES } from '~/entity/currency';
 import { LANGUAGE_CHOICES, THEMES } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
+import { useOfflineCopy } from '~/shared/lib/page/useOfflineCopy';
 import { AppText, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import { RatesCredit } from '~/widget/refresh';
 import { AccentPicker } from '../AccentPicker';
@@ -33,6 +34,7 @@ const Note = ({ children }: { children: string }) => (
 export function SettingsPage() {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  const offlineCopy = useOfflineCopy((state) => state.status);
   return (
     <Screen>
       <TitleBar title={t('settings.title')} />
@@ -74,6 +76,7 @@ export function SettingsPage() {
             ))}
           </Section>
           <Section title={t('about.title')}>
+            {offlineCopy && <Note>{t(`about.offline.${offlineCopy}`)}</Note>}
             <Note>{t('about.privacy')}</Note>
             <Note>{t('about.rates')}</Note>
             <RatesCredit />
