@@ -7,10 +7,11 @@ const MISLEADING_ZONES = [
   'Asia/Famagusta',
   'Asia/Jerusalem',
   'Europe/Simferopol',
-  // Their names are better known elsewhere: Spain's Córdoba, the Turks, Jounieh and China's Canton.
+  // In one language they read as Spain's Córdoba, Turkey, Jounieh, Australia and China's Canton do.
   'America/Cordoba',
   'America/Grand_Turk',
   'America/Juneau',
+  'Pacific/Easter',
   'Pacific/Enderbury',
   'Pacific/Truk',
 ];

@@ -2,6 +2,7 @@ import { runInNewContext } from 'node:vm';
 import { CURRENCY_CODES } from '../../model/catalogue';
 import cldrCities from '../../model/cldrCities.json';
 import otherCountries from '../../model/cldrOtherCountries.json';
+import cldrTerms from '../../model/cldrTerms.json';
 import { DESTINATIONS } from '../../model/destinations';
 import { searchCurrencies } from '../search';
 
@@ -95,4 +96,12 @@ test.each(
   }).flatMap(([country, queries]) => queries.map((query) => [query, country]))
 )('"%s" is %s, and matches no currency', (query, en) => {
   expect(searchCurrencies(query)).toMatchObject({ codes: [], otherCountry: { en } });
+});
+
+test("a half-typed name is taken for another country only where it spells that country's own", () => {
+  const steps = Object.values(cldrTerms)
+    .flat()
+    .flatMap((term) => [...term].map((_, length) => term.slice(0, length + 1).trim()));
+  const taken = [...new Set(steps)].filter((step) => searchCurrencies(step).otherCountry);
+  expect(taken).toEqual(['ساموا', 'Niger', 'مالي']);
 });
