@@ -46,7 +46,15 @@ test('after one visit, every route opens with the server stopped, in both langua
 
   for (const language of ['en', 'ar']) {
     await first.storeElsewhere({ preferences: { language } });
-    for (const path of ['/add', '/base', '/settings', '/quote', '/quote/currency?side=pay', '/']) {
+    for (const path of [
+      '/add',
+      '/base',
+      '/settings',
+      '/quote',
+      '/quote/currency?purpose=send',
+      '/quote/offers',
+      '/',
+    ]) {
       const app = await openWindow(context, host, path);
       await expect(app.page.locator('html')).toHaveAttribute('lang', language);
       const statuses = await app.page.evaluate(() =>

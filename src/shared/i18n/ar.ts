@@ -135,7 +135,6 @@ export const ar: Record<ArabicKey, string> = {
   'picker.search': 'ابحث بالبلد أو الاسم أو الرمز',
   'picker.placeholder': 'البلد أو العملة',
   'picker.noMatch': 'لا توجد عملة مطابقة',
-  'picker.noMatchDetail': 'يضم التطبيق {{total}} عملة، وقد لا تكون هذه منها.',
   'picker.notCarried': 'عملة {{country}} ليست من العملات الـ{{total}} المتوفرة في التطبيق',
   'picker.tryCountry': 'جرّب البحث باسم الدولة',
   'picker.current': 'العملة المختارة',
@@ -278,7 +277,8 @@ export const ar: Record<ArabicKey, string> = {
   'about.title': 'حول التطبيق',
   'about.privacy': 'لا نجمع أي بيانات. تبقى قائمتك وإعداداتك على هذا الجهاز.',
   'about.offline.ready': 'التطبيق محفوظ في هذا المتصفح، ويُفتح دون اتصال.',
-  'about.offline.pending': 'لم يُحفظ التطبيق بعد للعمل دون اتصال. أبقِه مفتوحًا وأنت متصل.',
+  'about.offline.pending':
+    'لم يُحفظ التطبيق بعد للعمل دون اتصال. إن استمر ذلك، فافتحه مجددًا وأنت متصل.',
   'about.offline.unavailable': 'لا يستطيع هذا المتصفح حفظ التطبيق هنا، لذا يحتاج فتحه إلى اتصال.',
   'about.rates':
     'الأسعار هي المتوسط اليومي لأسعار السوق من ExchangeRate-API، وتختلف عن أسعار محلات الصرافة. قبل أول تحديث يستخدم التطبيق أسعارًا محفوظة مسبقًا من بيانات Fawaz Ahmed المتاحة للجميع بترخيص CC0.',

@@ -105,7 +105,6 @@ export const en = {
   'picker.search': 'Search by country, name or code',
   'picker.placeholder': 'Country or code',
   'picker.noMatch': 'No currency matches',
-  'picker.noMatchDetail': 'The app carries {{total}} currencies, and this may not be one of them.',
   'picker.notCarried': '{{country}}: its currency is not among the {{total}} that the app carries',
   'picker.tryCountry': "Try the country's name",
   'picker.current': 'Chosen',
@@ -244,7 +243,8 @@ export const en = {
   'about.title': 'About',
   'about.privacy': 'No data is collected. Your list and settings stay on this device.',
   'about.offline.ready': 'Saved in this browser. It opens with no connection.',
-  'about.offline.pending': 'Not saved for offline use yet. Keep it open while online.',
+  'about.offline.pending':
+    'Not saved for offline use yet. If this stays, open it again while online.',
   'about.offline.unavailable':
     'This browser cannot save the app here, so it needs a connection to open.',
   'about.rates':
