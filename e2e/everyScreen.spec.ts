@@ -39,6 +39,7 @@ for (const viewport of WINDOWS) {
         await expect(app.id('keypad')).toBeInViewport({ ratio: 1 });
         expect((await app.id('list').boundingBox()).height).toBeGreaterThan(viewport.height / 4);
 
+        await app.tapAndPause('toast');
         await app.id('row-LBP').tap();
         await expect(app.id('base-amount')).toHaveText(/^[\d,]{26}\.\d\d$/);
         await expectSoundLayout();
