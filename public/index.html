@@ -51,12 +51,13 @@
       // During an upload a host may send this page in place of the script or the styles, and the
       // browser may keep that answer. The app cannot start then, so it falls to the page to ask again.
       addEventListener('load', async () => {
-        if (navigator.serviceWorker?.controller) return;
         const isPage = async (url, cache) =>
           /html/.test((await fetch(url, { cache })).headers.get('Content-Type'));
         const mend = async (url) =>
           (await isPage(url, 'force-cache')) && !(await isPage(url, 'reload'));
-        const files = [...document.querySelectorAll('script[src], link[rel=stylesheet]')];
+        // A script that ran has set `expo`. Fetching it again would cost its compiled code in the cache.
+        const suspects = window.expo ? 'link[rel=stylesheet]' : 'link[rel=stylesheet], script[src]';
+        const files = [...document.querySelectorAll(suspects)];
         const mended = await Promise.allSettled(files.map((file) => mend(file.src ?? file.href)));
         if (mended.some(({ value }) => value)) location.reload();
       });
