@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { FontSize } from '../../consts/typography';
 import { useWords } from '../../i18n';
@@ -43,7 +44,7 @@ export interface AppTextProps extends TextProps {
   isStrong?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   size = 'body',
   tone = 'ink',
   align = 'start',
@@ -59,4 +60,4 @@ export function AppText({
       {...props}
     />
   );
-}
+});

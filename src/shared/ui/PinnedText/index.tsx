@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FONT_SIZES, LINE_HEIGHTS } from '../../consts/typography';
 import { useWords } from '../../i18n';
 import { useWindowLayout } from '../../lib/layout/windowLayout';
@@ -9,9 +10,13 @@ interface PinnedTextProps extends AppTextProps {
 }
 
 /** Text in a part that cannot scroll. It follows the system's text size as far as there is room. */
-export function PinnedText({ size = 'body', scale, ...props }: PinnedTextProps) {
+export const PinnedText = memo(function PinnedText({
+  size = 'body',
+  scale,
+  ...props
+}: PinnedTextProps) {
   const { pinnedScale } = useWindowLayout();
   const fontSize = FONT_SIZES[size] * (scale ?? pinnedScale);
   const lineHeight = Math.ceil(fontSize * useWords(({ language }) => LINE_HEIGHTS[language]));
   return <AppText allowFontScaling={false} style={{ fontSize, lineHeight }} {...props} />;
-}
+});

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE } from '~/shared/consts/time';
 import { byId, press, relaunch, returnAfter, toast, wait } from '~/test-utils/app';
 import { NOW, shiftClock } from '~/test-utils/clock';
 import { store, stored } from '~/test-utils/disk';
-import { tapAt, type } from '~/test-utils/fingers';
+import { landOnKey, tapAt, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, spoken } from '~/test-utils/phone';
 import { expectShown, fill, openChoices, startQuote } from '~/test-utils/quotes';
@@ -39,6 +39,15 @@ describe('comparing', () => {
     expect(spoken().at(-1)).toMatch(/^Offer 2, Fee, 5 QAR. Offer 2: .*Offer 1, Cheapest$/);
     await fill('get', '1Z');
     expect(cheapest()).toEqual([2]);
+  });
+
+  test('the answer follows a key at once, and the lines a frame later', async () => {
+    await twoHouses();
+    await landOnKey('key-0');
+    expectShown({ paid: '3,008.58' });
+    expect(byId('offer-2')).toHaveTextContent(/pay 2,963.58/);
+    await wait();
+    expect(byId('offer-2')).toHaveTextContent(/pay 3,008.58/);
   });
 
   test('a new offer waits for its fee, and Done on an empty one means none', async () => {

@@ -20,8 +20,6 @@ const LOOKS = {
 
 const PADDING = 11;
 
-const Words = memo(PinnedText);
-
 interface SumProps extends Omit<ComponentProps<typeof QuoteNumber>, 'children'> {
   label?: string;
   digits: string;
@@ -37,9 +35,9 @@ const Sum = memo(function Sum({ label, digits, code, ...props }: SumProps) {
       {(isHeld) => (
         <>
           {label && (
-            <Words size="caption" tone={props.tone}>
+            <PinnedText size="caption" tone={props.tone}>
               {label}
-            </Words>
+            </PinnedText>
           )}
           <QuoteNumber suffix={` ${code}`} isHeld={isHeld} {...props}>
             {show(digits)}
@@ -87,15 +85,15 @@ export function AnswerCard({ answer, quote, width }: AnswerCardProps) {
       className={clsx('rounded py-1.5', fill)}
       style={{ paddingHorizontal: PADDING }}>
       {lead && (
-        <Words {...words} isStrong>
+        <PinnedText {...words} isStrong>
           {lead}
-        </Words>
+        </PinnedText>
       )}
-      {note && <Words {...words}>{note}</Words>}
+      {note && <PinnedText {...words}>{note}</PinnedText>}
       {headline && (
-        <Words {...words} isStrong={!loss}>
+        <PinnedText {...words} isStrong={!loss}>
           {headline}
-        </Words>
+        </PinnedText>
       )}
       {loss && (
         <View className="flex-row flex-wrap items-center gap-x-3">

@@ -17,8 +17,7 @@ interface OfferLineProps extends ReturnType<typeof offerWords> {
 const ROW = 'flex-row flex-wrap items-center gap-x-1.5';
 const AT_END = { align: 'end', className: 'max-w-full grow' } as const;
 
-export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
-  const { number, terms, outcome, totals, isDoubtful, isCurrent, isCheapest } = props;
+const RemoveOffer = memo(function RemoveOffer({ number }: { number: number }) {
   const { t } = useWords();
 
   function remove() {
@@ -26,6 +25,20 @@ export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
     announce(t('offer.removed'));
   }
 
+  return (
+    <IconButton
+      testID={`remove-offer-${number}`}
+      icon="close"
+      tone="muted"
+      label={t('offer.remove', { number })}
+      onPress={remove}
+    />
+  );
+});
+
+export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
+  const { number, terms, outcome, totals, isDoubtful, isCurrent, isCheapest } = props;
+  const { t } = useWords();
   return (
     <View className={clsx('flex-row items-center rounded', isCurrent ? 'bg-surface' : 'bg-ground')}>
       <OfferButton
@@ -59,13 +72,7 @@ export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
           </AppText>
         </View>
       </OfferButton>
-      <IconButton
-        testID={`remove-offer-${number}`}
-        icon="close"
-        tone="muted"
-        label={t('offer.remove', { number })}
-        onPress={remove}
-      />
+      <RemoveOffer number={number} />
     </View>
   );
 });

@@ -1,27 +1,25 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useNumberStyle, usePreferences } from '~/entity/preferences';
 import {
-  canAddOffer,
-  cheapestOf,
   currentOffer,
   marketRate,
   priceOffer,
   useQuoteForm,
+  type Offer,
   type QuoteForm,
 } from '~/entity/quote';
 import { useRates } from '~/entity/rates';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
+import { afterPaint } from '~/shared/lib/lifecycle/afterPaint';
 import { useRatesDate } from '~/widget/refresh';
 import { measureQuote } from '../../lib/measureQuote';
-import { answerTo, speakAnswer } from '../../model/answer';
+import { answerTo } from '../../model/answer';
 import { rateLine } from '../../model/fieldWords';
-import { offerWords } from '../../model/offerWords';
 import { useSettledPrice } from '../../model/useSettledPrice';
-import { useSpokenChange } from '../../model/useSpokenChange';
-import { AnotherOffer } from '../AnotherOffer';
 import { AnswerCard } from '../AnswerCard';
+import { Comparison } from '../Comparison';
 import { MarketLine } from '../MarketLine';
-import { OfferLine } from '../OfferLine';
 import { QuoteFields } from '../QuoteFields';
 import { ReadingChoice } from '../ReadingChoice';
 
@@ -29,7 +27,13 @@ interface QuoteBodyProps {
   onAnswerLayout: ViewProps['onLayout'];
 }
 
-/** Prices each offer once, and hands the results to the parts of the screen. */
+/** Its children change a frame after the rest, so that a key's digits do not wait for them. */
+function FrameLater({ children }: PropsWithChildren) {
+  const [shown, setShown] = useState(children);
+  useEffect(() => afterPaint(() => setShown(children)), [children]);
+  return shown;
+}
+
 function Priced({ form, onAnswerLayout }: QuoteBodyProps & { form: QuoteForm }) {
   const { quote } = form;
   const rates = useRates(({ snapshot }) => snapshot.rates);
@@ -38,20 +42,10 @@ function Priced({ form, onAnswerLayout }: QuoteBodyProps & { form: QuoteForm }) 
   useNumberStyle();
   const { width, gap } = measureQuote(useWindowLayout());
 
-  const price = useSettledPrice(priceOffer(currentOffer(quote), quote, rates, home), form);
-  const offers = [...quote.offers].sort((one, other) => one.number - other.number);
-  const lines = offers.map((offer) => ({
-    number: offer.number,
-    price: offer.number === quote.current ? price : priceOffer(offer, quote, rates, home),
-  }));
-  const prices = lines.map((line) => line.price);
-  const best = cheapestOf(prices);
-  const cheapest = lines.filter((line) => best.includes(line.price)).map(({ number }) => number);
-
+  const priceOf = (offer: Offer) => priceOffer(offer, quote, rates, home);
+  const price = useSettledPrice(priceOf(currentOffer(quote)), form);
   const answer = answerTo(form, price, date);
   const market = marketRate(quote, price.reading, rates);
-  // The next key has to be able to cut it short, but not the change of focus that Done brings.
-  useSpokenChange(speakAnswer(form, price, answer, cheapest), form.active ? 'default' : 'high');
 
   return (
     <View>
@@ -60,17 +54,9 @@ function Priced({ form, onAnswerLayout }: QuoteBodyProps & { form: QuoteForm }) 
         <AnswerCard answer={answer} quote={quote} width={width} />
         {price.choices.length > 0 && <ReadingChoice price={price} quote={quote} width={width} />}
       </View>
-      {lines.length > 1 &&
-        lines.map((line) => (
-          <OfferLine
-            key={line.number}
-            number={line.number}
-            isCurrent={line.number === quote.current}
-            isCheapest={cheapest.includes(line.number)}
-            {...offerWords(line.price, prices, quote)}
-          />
-        ))}
-      {canAddOffer(quote) && <AnotherOffer />}
+      <FrameLater>
+        <Comparison form={form} price={price} answer={answer} priceOf={priceOf} />
+      </FrameLater>
       <MarketLine rate={market && rateLine(market, quote)} date={date} room={width} />
     </View>
   );

@@ -6,7 +6,6 @@ import { NumberText, type Tone } from '~/shared/ui';
 
 interface QuoteNumberProps {
   children: string;
-  prefix?: string;
   suffix?: string;
   /** The width that it may take. */
   room: number;
@@ -20,7 +19,7 @@ interface QuoteNumberProps {
 /** A number and the words on its line, shrunk until every digit shows. */
 export const QuoteNumber = memo(function QuoteNumber({ room, size, ...props }: QuoteNumberProps) {
   const scale = useWindowLayout().pinnedScale;
-  const line = [props.prefix, props.children, props.suffix].join('');
+  const line = props.children + (props.suffix ?? '');
   return (
     <NumberText
       fontSize={fitNumber(line, room, FONT_SIZES[size], scale) * scale}
