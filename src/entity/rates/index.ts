@@ -1,7 +1,7 @@
 export { onNewConnection } from './api/connection';
 export { ATTRIBUTION } from './api/provider';
 export { failureKind, type RefreshFailure } from './lib/failure';
-export { freshnessOf, publishedAt, untilFreshnessChanges, type Freshness } from './lib/freshness';
+export { freshnessOf, publishedAt, untilFreshnessChanges } from './lib/freshness';
 export { loadLastReturn, useLastReturn } from './model/lastReturn';
 export { loadSnapshot } from './model/refresh';
 export { refreshEvents } from './model/refreshEvents';

@@ -8,6 +8,7 @@ export { HoldArea, type HoldAreaProps } from './HoldArea';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { List, type CellProps } from './List';
+export { ListHeading } from './ListHeading';
 export { NumberText } from './NumberText';
 export { PinnedText } from './PinnedText';
 export { Screen } from './Screen';

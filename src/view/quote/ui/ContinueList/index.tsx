@@ -4,7 +4,7 @@ import { continueQuote, recentQuotes, useQuotes, type Quote } from '~/entity/quo
 import { HOUR, MINUTE } from '~/shared/consts/time';
 import { useWords, type Translate } from '~/shared/i18n';
 import { onReturn } from '~/shared/lib/lifecycle/appState';
-import { AppText, Touchable } from '~/shared/ui';
+import { AppText, ListHeading, Touchable } from '~/shared/ui';
 import { show } from '../../model/fieldWords';
 
 function ageWords(age: number, t: Translate) {
@@ -26,15 +26,7 @@ export function ContinueList() {
   if (quotes.length === 0) return null;
   return (
     <>
-      <AppText
-        role="heading"
-        aria-level={2}
-        size="note"
-        tone="accent-ink"
-        isStrong
-        className="mx-4 mt-4">
-        {t('continue.title')}
-      </AppText>
+      <ListHeading>{t('continue.title')}</ListHeading>
       {quotes.map((quote, index) => {
         const { id, purpose, amount, payCode, getCode, offers, changedAt } = quote;
         return (

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
-import { AboveKeyboard, AppText, List, Screen, TitleBar, ToastHost } from '~/shared/ui';
+import { AboveKeyboard, List, ListHeading, Screen, TitleBar, ToastHost } from '~/shared/ui';
 import {
   browseItems,
   searchItems,
@@ -58,17 +58,7 @@ export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: Cur
       const marks = { takenNote, isCurrent: item === current };
       return <CurrencyOption code={item} onPick={onPick} {...marks} />;
     }
-    return (
-      <AppText
-        role="heading"
-        aria-level={2}
-        size="note"
-        tone="accent-ink"
-        isStrong
-        className="px-4 pb-1 pt-4">
-        {t(`heading.${item}`)}
-      </AppText>
-    );
+    return <ListHeading>{t(`heading.${item}`)}</ListHeading>;
   }
 
   return (
