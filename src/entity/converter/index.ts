@@ -7,7 +7,7 @@ export {
   type SumKey,
   type SumRefusal,
 } from './lib/entry';
-export type { Sign, Step, Sum } from './lib/sum';
+export type { Step, Sum } from './lib/sum';
 export { selectAfterAbsence, selectAmount, swapBase, typeKey } from './model/amountActions';
 export {
   addCurrency,
