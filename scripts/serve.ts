@@ -12,5 +12,5 @@ export async function listen(listener: RequestListener, port = 0) {
 }
 
 /** A web build, with every route falling back to its one page. */
-export const webBuild = (folder: string): RequestListener =>
-  sirv(folder, { single: true, etag: true });
+export const webBuild = (folder: string, cacheSeconds?: number): RequestListener =>
+  sirv(folder, { single: true, etag: true, maxAge: cacheSeconds });
