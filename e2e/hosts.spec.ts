@@ -142,11 +142,11 @@ for (const [name, file] of Object.entries({
   });
 }
 
-test('a page whose script has run does not fetch it again', async ({ app, page }) => {
+test('a page that works fetches its script and its styles only once', async ({ app, page }) => {
   const asked = [];
   page.on('request', (request) => asked.push(request.url()));
   await app.launch();
-  expect(asked.filter((url) => /static.*\.js$/.test(url))).toHaveLength(1);
+  expect(asked.filter((url) => /static.*\.(js|css)$/.test(url))).toHaveLength(2);
 });
 
 test('where a browser allows no worker, About says that it needs a connection', async ({

@@ -51,13 +51,13 @@
       // During an upload a host may send this page in place of the script or the styles, and the
       // browser may keep that answer. The app cannot start then, so it falls to the page to ask again.
       addEventListener('load', async () => {
+        // These show that both came. Fetching sound files would slow the next launch by half.
+        if (window.expo && getComputedStyle(document.body).boxSizing === 'border-box') return;
         const isPage = async (url, cache) =>
           /html/.test((await fetch(url, { cache })).headers.get('Content-Type'));
         const mend = async (url) =>
           (await isPage(url, 'force-cache')) && !(await isPage(url, 'reload'));
-        // A script that ran has set `expo`. Fetching it again would cost its compiled code in the cache.
-        const suspects = window.expo ? 'link[rel=stylesheet]' : 'link[rel=stylesheet], script[src]';
-        const files = [...document.querySelectorAll(suspects)];
+        const files = [...document.querySelectorAll('script[src], link[rel=stylesheet]')];
         const mended = await Promise.allSettled(files.map((file) => mend(file.src ?? file.href)));
         if (mended.some(({ value }) => value)) location.reload();
       });
