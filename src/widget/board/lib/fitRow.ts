@@ -73,24 +73,14 @@ export function fitLeadingName(name: string, layout: WindowLayout) {
 
 export const codeWidth = ({ textScale }: WindowLayout) => CODE_WIDTH * textScale;
 
-/** The size below which a number is too small: it takes its own line rather than shrink further. */
-export const leastAmountSize = ({ pinnedScale }: WindowLayout) => FONT_SIZES.caption * pinnedScale;
-
-/** A row's amount shrinks to stay beside what leads its line, and is never larger than it is told. */
-export function fitRowAmount(
-  text: string,
-  largest: number,
-  leadWidth: number,
-  layout: WindowLayout
-) {
+/** A row's amount takes a line of its own before it shrinks. */
+export function fitRowAmount(text: string, leadWidth: number, layout: WindowLayout) {
   const { pinnedScale } = layout;
   const line = lineWidth(layout);
   const beside = Math.floor(line - leadWidth);
   const lineSize = amountLineSize(layout);
   const sizeIn = (width: number) =>
     fitNumber(text, width, lineSize / pinnedScale, pinnedScale) * pinnedScale;
-  const size = sizeIn(beside);
-  const isBeside = size >= leastAmountSize(layout);
-  const fontSize = Math.min(isBeside ? size : sizeIn(line), largest);
-  return { width: isBeside ? beside : line, fontSize, lineSize };
+  const fontSize = sizeIn(line);
+  return { width: sizeIn(beside) === fontSize ? beside : line, fontSize, lineSize };
 }

@@ -3,11 +3,10 @@ import { currencyName, wholeDigitsOf } from '~/entity/currency';
 import type { Language } from '~/shared/i18n';
 import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 import { fitCard } from '../lib/fitCard';
-import { leastAmountSize } from '../lib/fitRow';
 import { showAmount } from './shownNumbers';
 import type { Conversion } from './useConversion';
 
-/** Up to this many whole digits the card keeps its flag and name, and no row outgrows its lines. */
+/** Up to this many whole digits the card keeps its flag and name. */
 const EVERYDAY_DIGITS = 7;
 
 /** What the card shows and how large, worked out once for all who ask. */
@@ -21,7 +20,6 @@ export const cardFaceOf = memoizeOne(
     const name = currencyName(baseCode, language);
     const isEverydayAmount = wholeDigitsOf(conversion.amountText) <= EVERYDAY_DIGITS;
     const fit = fitCard({ name, amount, homeLine, homeName, isEverydayAmount }, layout);
-    const largestRowSize = Math.max(fit.homeSize, isEverydayAmount ? 0 : leastAmountSize(layout));
-    return { amount, homeAmount, homeName, name, largestRowSize, ...fit };
+    return { amount, homeAmount, homeName, name, ...fit };
   }
 );

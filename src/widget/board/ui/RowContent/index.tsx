@@ -60,9 +60,7 @@ export const RowContent = memo(function RowContent({ code, position, fade }: Row
   const leadingName = !isStacked && language === 'ar' && fitLeadingName(name, layout);
   const caption = leadingName ? code : name;
   const leadWidth = leadingName ? leadingName.width : codeWidth(layout);
-  const amount = (
-    <RowAmount testID={idOf('amount')} {...{ language, leadWidth, isHeld }} {...number} />
-  );
+  const amount = <RowAmount testID={idOf('amount')} {...{ leadWidth, isHeld }} {...number} />;
   return (
     <>
       {isStacked && (

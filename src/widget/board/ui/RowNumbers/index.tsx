@@ -1,9 +1,8 @@
 import type { CurrencyCode } from '~/entity/currency';
-import { useWords, type Language } from '~/shared/i18n';
+import { useWords } from '~/shared/i18n';
 import type { WindowLayout } from '~/shared/lib/layout/windowLayout';
 import { AppText, NumberText } from '~/shared/ui';
 import { fitRowAmount, fitUnitLine } from '../../lib/fitRow';
-import { cardFaceOf } from '../../model/cardFace';
 import { showAmount, showUnitRate } from '../../model/shownNumbers';
 import { useConversion, useFromConversion } from '../../model/useConversion';
 
@@ -16,19 +15,16 @@ interface NumberProps {
 }
 
 interface AmountProps extends NumberProps {
-  language: Language;
   /** What the code or the name takes of its line. */
   leadWidth: number;
   isHeld: boolean;
 }
 
 /** The one part of a row that a key redraws. */
-export function RowAmount({ code, position, layout, language, leadWidth, ...props }: AmountProps) {
-  const conversion = useConversion(position);
-  const text = showAmount(code, conversion) ?? '—';
-  const { largestRowSize } = cardFaceOf(conversion, layout, language);
+export function RowAmount({ code, position, layout, leadWidth, ...props }: AmountProps) {
+  const text = showAmount(code, useConversion(position)) ?? '—';
   return (
-    <NumberText {...fitRowAmount(text, largestRowSize, leadWidth, layout)} {...props}>
+    <NumberText {...fitRowAmount(text, leadWidth, layout)} {...props}>
       {text}
     </NumberText>
   );
