@@ -30,16 +30,18 @@ const SIDES = { left: 'text-left', right: 'text-right' };
 // Android takes a text's order from the first of these, and iOS and the browser from the second.
 const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
 
-/** Android and browsers centre text in a line lower than the font's own. iOS cuts it all from the top. */
+/**
+ * Android and browsers centre text in a line lower than the font's own, and iOS cuts it all from the
+ * top. A transform puts that right, since Yoga ignores margins and offsets in a row that wraps.
+ */
 function lineOf(height: number, fontSize: number) {
   const cut = Platform.OS === 'ios' ? (fontSize * FONT_LINE_HEIGHT - height) / 2 : 0;
-  if (cut <= 0) return { lineHeight: height, height };
-  return { lineHeight: height, height: height + cut, paddingTop: cut, marginBottom: -cut };
+  return { lineHeight: height, height, ...(cut > 0 && { transform: [{ translateY: cut }] }) };
 }
 
 /**
  * A number at the size that fitNumber found for it, left to right in either language, so it takes
- * no start or end margin. On iOS its box hangs below its line, so it takes no background either.
+ * no start or end margin. On iOS its box is drawn below its line, so it takes no background either.
  */
 export function NumberText({
   children,

@@ -148,15 +148,13 @@ test.each([
   });
 });
 
-test('iOS, which does not centre text in a low line, is given the missing space above a number', async () => {
+test('iOS, which does not centre text in a low line, draws a number lower and lays it out the same', async () => {
   await launch();
-  const {
-    paddingTop = 0,
-    marginBottom = 0,
-    backgroundColor,
-    height,
-  } = StyleSheet.flatten(byId('base-amount').props.style);
-  expect([paddingTop, height + marginBottom]).toEqual([Platform.OS === 'ios' ? 5.5 : 0, 43]);
-  // Its box hangs below its line, where a selection would cover the home line.
-  expect(backgroundColor).toBeUndefined();
+  const { transform, height, ...rest } = StyleSheet.flatten(byId('base-amount').props.style);
+  expect([transform, height]).toEqual([
+    Platform.OS === 'ios' ? [{ translateY: 5.5 }] : undefined,
+    43,
+  ]);
+  // Yoga ignores a margin in a row that wraps, and a background would cover the home line.
+  expect(Object.keys(rest).filter((name) => /^(margin|padding|background)/.test(name))).toEqual([]);
 });
