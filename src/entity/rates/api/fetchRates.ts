@@ -1,6 +1,5 @@
 import axios, { AxiosError, HttpStatusCode, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod/v3';
-import { clamp } from '~/shared/lib/numbers/clamp';
 import { RatesError, type RequestFailure } from '../lib/failure';
 import { validRates } from '../lib/judge';
 import { epochSecondsSchema, type RateSnapshot } from '../model/snapshot';
@@ -20,17 +19,6 @@ const answerSchema = z.object({
 const REVALIDATION: AxiosRequestConfig =
   process.env.EXPO_OS === 'web' ? { adapter: 'fetch', fetchOptions: { cache: 'no-cache' } } : {};
 
-/** Offline, the system's cache could answer and pass old rates off as new. */
-async function requireConnection() {
-  let timer: ReturnType<typeof setTimeout>;
-  const deadline = new Promise<never>((_, reject) => {
-    const giveUp = () => reject(new RatesError({ cause: 'timeout' }, 'NetInfo gave no answer'));
-    timer = setTimeout(giveUp, REQUEST_TIMEOUT);
-  });
-  if (await Promise.race([isOffline(), deadline]).finally(() => clearTimeout(timer)))
-    throw new RatesError({ cause: 'noConnection' }, 'no request was made');
-}
-
 function causeOf({ code, response }: AxiosError, isInTime: boolean): RequestFailure {
   if (response)
     return response.status === HttpStatusCode.TooManyRequests ? 'rateLimited' : 'server';
@@ -38,18 +26,16 @@ function causeOf({ code, response }: AxiosError, isInTime: boolean): RequestFail
   return isInTime && code !== AxiosError.ETIMEDOUT ? 'noAnswer' : 'timeout';
 }
 
-/** The app's only request. Whatever it rejects with but a RatesError is a bug. */
-export async function fetchRates(signal?: AbortSignal): Promise<RateSnapshot> {
+async function download(signal?: AbortSignal): Promise<RateSnapshot> {
   const startedAt = Date.now();
-  await requireConnection();
-  // The check and the request share one timeout. To axios, 0 would mean none.
-  const timeLeft = clamp(startedAt + REQUEST_TIMEOUT - Date.now(), 1, REQUEST_TIMEOUT);
+  // Offline, the system's cache could answer and pass old rates off as new.
+  if (await isOffline()) throw new RatesError({ cause: 'noConnection' }, 'no request was made');
 
   const { data, headers } = await axios
     .get(RATES_URL, {
       ...REVALIDATION,
       signal,
-      timeout: timeLeft,
+      timeout: REQUEST_TIMEOUT,
       transitional: { clarifyTimeoutError: true },
       // React Native sends cookies, and axios its own Accept header, unless told not to.
       withCredentials: false,
@@ -76,4 +62,17 @@ export async function fetchRates(signal?: AbortSignal): Promise<RateSnapshot> {
     fetchedAt,
     source: 'network',
   };
+}
+
+/**
+ * The app's only request. Whatever it rejects with but a RatesError is a bug. It has a deadline of
+ * its own, since iOS times only the silence between packets, and nothing times the connection check.
+ */
+export function fetchRates(signal?: AbortSignal) {
+  let timer: ReturnType<typeof setTimeout>;
+  const deadline = new Promise<never>((_, reject) => {
+    const giveUp = () => reject(new RatesError({ cause: 'timeout' }, 'no answer in time'));
+    timer = setTimeout(giveUp, REQUEST_TIMEOUT);
+  });
+  return Promise.race([download(signal), deadline]).finally(() => clearTimeout(timer));
 }
