@@ -25,8 +25,7 @@ const project = (platform) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/src/test-utils/styles.ts',
     '^~/(.*)$': '<rootDir>/src/$1',
-    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+    '^axios$': '<rootDir>/node_modules/axios/dist/browser/axios.cjs',
   },
 });
 

@@ -104,7 +104,7 @@ test("the system's back swipe from a digit leaves the amount and its selection",
   await app.finger.down(app.id('key-4'));
   await app.finger.move(80, 0);
   await expect(app.id('base-amount')).toHaveText('4');
-  await app.finger.send('touchCancel', []);
+  await app.finger.cancel();
   await expect(app.id('base-amount')).toHaveText('2,450.75');
   await app.type('9');
   await expect(app.id('base-amount')).toHaveText('9');
@@ -166,6 +166,25 @@ test.describe('on a computer', () => {
     await expect(app.id('base-amount')).toHaveText('0');
   });
 });
+
+for (const [locale, keys, amount, sign] of [
+  ['de-DE', '15.79\n', '1.579', 'comma'],
+  ['en-QA', '12,5', '125', 'point'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test(`a keyboard's grouping sign is skipped, and the decimal ${sign} is named`, async ({
+      app,
+      page,
+    }) => {
+      await app.launch();
+      await page.keyboard.type(keys);
+      await expect(app.id('base-amount')).toHaveText(amount);
+      await expect(app.id('toast')).toContainText(`The decimal sign is the ${sign}`);
+    });
+  });
+}
 
 for (const [locale, expected] of [
   ['ja-JP', '1,234,567.5'],

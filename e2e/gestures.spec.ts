@@ -215,7 +215,7 @@ const IDLE_TOUCHES = {
   'a drag that the system cancels': async (app) => {
     await app.finger.down(app.id('handle-AED'));
     await app.finger.move(0, 150);
-    await app.finger.send('touchCancel', []);
+    await app.finger.cancel();
     await expect(app.id('lifted-row')).toHaveCount(0);
   },
 };

@@ -137,3 +137,38 @@ test('a tap that stops a coasting list swaps nothing', async ({ app, page }) => 
   await app.pause();
   await expect(app.id('base-code')).toHaveText('QAR');
 });
+
+test('a touch on the card that the system takes is no tap, and a tap leaves a sum waiting @both', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.type('450+32');
+  await app.finger.down(app.id('base-amount'));
+  await app.finger.cancel();
+  await app.type('0+');
+  await app.id('base-line').tap();
+  await app.type('85');
+  await expect(app.id('base-amount')).toHaveText('855');
+  await app.id('base-line').tap();
+  await expect(app.id('sum')).toHaveCount(0);
+});
+
+test("a touch on Compare another offer that the system takes adds none, and a screen reader's click does", async ({
+  app,
+}) => {
+  await app.launch({}, '/quote');
+  await app.startQuote('send', 'INR');
+  await app.type('1Z>26>5');
+  await app.finger.down(app.id('quote-another'));
+  await app.finger.cancel();
+  await app.pause();
+  await expect(app.id('offer-1')).toHaveCount(0);
+  await app.id('quote-another').evaluate((button) => button.click());
+  await expect(app.id('offer-2')).toBeVisible();
+});
+
+test('a double tap on العربية chooses Arabic', async ({ app }) => {
+  await app.launch({}, '/settings');
+  await app.doubleTap('language-ar');
+  expect((await app.stored('preferences')).language).toBe('ar');
+});

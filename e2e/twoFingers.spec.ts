@@ -77,7 +77,7 @@ test('a held digit that is cancelled after a swap takes nothing back', async ({ 
     await other.down(app.id(id));
     await other.up();
   }
-  await app.finger.send('touchCancel', []);
+  await app.finger.cancel();
   await app.pause();
   expect(await app.stored('converter')).toEqual({ baseCode: 'JPY', amountText: '5' });
 });

@@ -47,6 +47,11 @@ export class Finger {
     return this.send('touchEnd', this.id === 0 ? [] : [this.at]);
   }
 
+  /** The system takes every finger, as for a call. */
+  cancel() {
+    return this.send('touchCancel', []);
+  }
+
   /** Rests before lifting, so nothing is flung. */
   async slide(target: Locator | Point, dx: number, dy: number) {
     await this.down(target);

@@ -1,11 +1,13 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 import { snapshotAt } from '~/mocks/records';
 import { beginLaunch } from '~/view/shell';
 import { drain, shiftClock } from './clock';
 import { store } from './disk';
 import { wipeMemory } from './memory';
+import { restartNetInfo } from './netInfo';
 import { setAppState } from './phone';
+import { viewsHolding } from './tree';
 
 const TWO_FRAMES = 34;
 
@@ -38,6 +40,7 @@ export function launch(records = {}, initialUrl) {
 export function relaunch() {
   screen.unmount();
   wipeMemory();
+  restartNetInfo();
   return start();
 }
 
@@ -50,8 +53,15 @@ export async function returnAfter(span) {
 
 export const byId = (testId) => screen.getByTestId(testId);
 
+/** A screen reader's press, which has no place on the screen. */
 export async function press(testId) {
-  fireEvent.press(byId(testId), { nativeEvent: {} });
+  const button = viewsHolding(byId(testId)).find(({ props }) => props.role);
+  const { onAccessibilityTap, onAccessibilityAction, onClick } = button.props;
+  act(() => {
+    if (onClick) onClick({ nativeEvent: {} });
+    else if (Platform.OS === 'ios') onAccessibilityTap();
+    else onAccessibilityAction({ nativeEvent: { actionName: 'activate' } });
+  });
   await wait();
 }
 
@@ -71,7 +81,7 @@ const pullControl = () => screen.UNSAFE_getByType(RefreshControl);
 export const isSpinning = () => pullControl().props.refreshing;
 
 export async function pull() {
-  act(() => void pullControl().props.onRefresh());
+  act(() => pullControl().children[0].props.onRefresh());
   await wait();
 }
 

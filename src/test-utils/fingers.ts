@@ -1,38 +1,42 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { keyIds } from '~/mocks/keyIds';
-import { byId, cellOf, wait } from './app';
+import { cellOf, wait } from './app';
 import { phone, ROW_HEIGHT, WINDOW } from './phone';
-import { recognise } from './recognisers';
-
-/** Where the views with gestures start in the window. */
-export const TOPS = { rows: 150, keys: 600, grabber: 600 };
+import { TOPS } from './places';
+import { touch } from './touchScreen';
 
 /** Long enough that a tap in the same spot is not half of a double tap. */
 export const PAUSE = 400;
 
 const isMirrored = () => phone.languageTag.startsWith('ar');
 
-let fingers = 0;
+/** A finger also finds what is hidden from screen readers, such as a toast. */
+const byId = (testId) => screen.getByTestId(testId, { includeHiddenElements: testId === 'toast' });
 
-const run = (step) => act(async () => void step());
+async function run(step) {
+  await act(async () => void step());
+}
 
-export async function land(areaId, x, y) {
-  let touch;
-  const place = { id: fingers++, x, y, top: TOPS[areaId], scrollsList: areaId === 'rows' };
-  await run(() => (touch = recognise(byId(areaId), place)));
+/** A finger on any view, at a spot in the window. */
+export async function landOn(testId, spot = { x: 200, y: 100 }) {
+  let finger;
+  await run(() => (finger = touch(byId(testId), spot, TOPS[testId])));
   return {
     /** In small steps, as gestures are told apart by how they start. */
     async moveBy(across, down, steps = 50) {
       for (let step = 0; step < steps; step++)
-        act(() => touch.moveBy(across / steps, down / steps));
+        act(() => finger.moveBy(across / steps, down / steps));
       await run(() => {});
     },
-    release: () => run(touch.release),
-    cancel: () => run(touch.cancel),
-    vanish: touch.vanish,
+    release: () => run(finger.release),
+    cancel: () => run(finger.cancel),
+    vanish: () => run(finger.vanish),
   };
 }
+
+/** The same, at a place that counts from the corner of a view with a gesture. */
+export const land = (areaId, x, y) => landOn(areaId, { x, y: TOPS[areaId] + y });
 
 export function landOnKey(testId, share = 0.5) {
   const { left, top, width, height } = StyleSheet.flatten(byId(testId).props.style);
@@ -72,33 +76,13 @@ export const swipe = (code, across = isMirrored() ? 200 : -200) =>
 
 export const drag = (code, down) => slide(landOnHandle(code), 0, down);
 
-/** A finger's press of a Touchable, which unlike a screen reader's has a place. */
-export async function tapAt(testId, from, to = from) {
-  fireEvent(byId(testId), 'pressIn', { nativeEvent: { pageX: from.x, pageY: from.y } });
-  fireEvent.press(byId(testId), { nativeEvent: { pageX: to.x, pageY: to.y }, preventDefault() {} });
+export async function tapAt(testId, spot) {
+  await (await landOn(testId, spot)).release();
   await wait();
 }
 
-/** A finger on a HoldArea, which takes its touches as the responder. */
-export async function landOnArea(testId, spot = { x: 200, y: 100 }) {
-  const send = (name, { x = 0, y = 0, identifier = 0 } = {}) =>
-    run(() =>
-      fireEvent(byId(testId), name, {
-        nativeEvent: { identifier, pageX: spot.x + x, pageY: spot.y + y },
-      })
-    );
-  await send('responderGrant');
-  return {
-    moveBy: (x, y, identifier) => send('responderMove', { x, y, identifier }),
-    release: () => send('responderRelease'),
-    /** One of several fingers lifts. */
-    end: (identifier) => send('responderEnd', { identifier }),
-    cancel: () => send('responderTerminate'),
-  };
-}
-
-export async function holdArea(testId) {
-  const finger = await landOnArea(testId);
+export async function hold(testId) {
+  const finger = await landOn(testId);
   await wait(600);
   await finger.release();
   await wait();

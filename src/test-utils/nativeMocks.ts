@@ -1,4 +1,5 @@
-import { connectionState, listenTo, phone, ROW_HEIGHT, setConnected } from './phone';
+import { fullIntl } from './hermes';
+import { phone, ROW_HEIGHT } from './phone';
 
 export const asyncStorage = {
   getItem: jest.fn(async (key) => {
@@ -11,25 +12,15 @@ export const asyncStorage = {
   }),
 };
 
-export const netInfo = {
-  settings: null,
-  configure: (settings) => (netInfo.settings = settings),
-  // Like the real one, it tells a new listener how things stand.
-  addEventListener(listener) {
-    listener(connectionState());
-    return listenTo(phone.listeners.connection, listener).remove;
-  },
-  // Like the real one, a check is echoed to every listener.
-  async refresh() {
-    await Promise.resolve();
-    setConnected(phone.isConnected);
-    return connectionState();
-  },
-};
+/** Both platforms name a locale's signs along with its tag. */
+function localeOf(languageTag) {
+  const isWellFormed = /^[a-z][a-z\d-]+$/i.test(languageTag);
+  const parts = new fullIntl.NumberFormat(isWellFormed ? languageTag : 'en').formatToParts(12345.5);
+  const sign = (wanted) => parts.find(({ type }) => type === wanted).value;
+  return { languageTag, decimalSeparator: sign('decimal'), digitGroupingSeparator: sign('group') };
+}
 
-export const localization = {
-  getLocales: () => phone.languageTag.split(',').map((languageTag) => ({ languageTag })),
-};
+export const localization = { getLocales: () => phone.languageTag.split(',').map(localeOf) };
 
 export const haptics = {
   AndroidHaptics: { Keyboard_Tap: 'keyboard-tap' },
@@ -44,6 +35,10 @@ export const definedTasks = new Map();
 
 export const taskManager = { defineTask: (name, task) => definedTasks.set(name, task) };
 
+export const registerTaskAsync = jest.fn(async (name) => {
+  if (!definedTasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
+});
+
 const box = (width, height) => () => ({ x: 0, y: 0, width, height });
 
 export const listLayout = {
@@ -52,4 +47,8 @@ export const listLayout = {
   measureItemLayout: box(390, ROW_HEIGHT),
 };
 
-export const runBackgroundTask = () => definedTasks.get('refresh-rates')({});
+export function runBackgroundTask() {
+  const taskName = 'refresh-rates';
+  const executionInfo = { eventId: '1', taskName };
+  return definedTasks.get(taskName)({ data: null, error: null, executionInfo });
+}

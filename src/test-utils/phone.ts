@@ -1,4 +1,10 @@
-import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  DeviceEventEmitter,
+  Dimensions,
+  Platform,
+} from 'react-native';
 
 export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const ROW_HEIGHT = 60;
@@ -10,21 +16,27 @@ export const phone = {
   isDiskFull: false,
   isConnected: true,
   connectionType: 'wifi',
+  /** An answer comes so slowly that it never ends, though the line is never silent for long. */
+  isTrickling: false,
   languageTag: 'en-QA',
   listHeight: 0,
-  listeners: { appState: new Set(), connection: new Set(), reduceMotion: new Set() },
 };
 
-export function listenTo(listeners, listener) {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
-}
+const emitter = (source) => ({
+  listen: (name, listener) => DeviceEventEmitter.addListener(`${source} ${name}`, listener),
+  tell: (name, event) => DeviceEventEmitter.emit(`${source} ${name}`, event),
+});
 
-const tell = (listeners, event) => [...listeners].forEach((listener) => listener(event));
+const [appState, accessibility] = [emitter('AppState'), emitter('AccessibilityInfo')];
 
+/** iOS tells of changes alone, and an app that leaves is first inactive. */
 export function setAppState(state) {
+  if (Platform.OS === 'ios') {
+    if (state === AppState.currentState) return;
+    if (state === 'background') setAppState('inactive');
+  }
   AppState.currentState = state;
-  tell(phone.listeners.appState, state);
+  appState.tell('change', state);
 }
 
 /** Android calls a connection that it cannot name "unknown", and not connected. */
@@ -38,10 +50,10 @@ export function connectionState() {
 
 export function setConnected(isConnected, connectionType = phone.connectionType) {
   Object.assign(phone, { isConnected, connectionType });
-  tell(phone.listeners.connection, connectionState());
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connectionState());
 }
 
-export const setReduceMotion = (isReduced) => tell(phone.listeners.reduceMotion, isReduced);
+export const setReduceMotion = (isReduced) => accessibility.tell('reduceMotionChanged', isReduced);
 
 export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
@@ -51,6 +63,7 @@ export function resetPhone() {
     isDiskFull: false,
     isConnected: true,
     connectionType: 'wifi',
+    isTrickling: false,
     languageTag: 'en-QA',
   });
   // Tall enough to show the whole starter list.
@@ -59,7 +72,6 @@ export function resetPhone() {
   phone.unreadableKeys.clear();
   Dimensions.set({ window: WINDOW, screen: WINDOW });
   AppState.currentState = 'active';
-  AppState.addEventListener = (_, listener) => listenTo(phone.listeners.appState, listener);
-  AccessibilityInfo.addEventListener = (_, listener) =>
-    listenTo(phone.listeners.reduceMotion, listener);
+  AppState.addEventListener = appState.listen;
+  AccessibilityInfo.addEventListener = accessibility.listen;
 }

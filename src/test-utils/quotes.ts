@@ -1,8 +1,8 @@
 import { QUOTE_RATES } from '~/mocks/quoteRates';
 import { snapshotAt } from '~/mocks/records';
-import { byId, launch, press, search, wait } from './app';
+import { byId, launch, press, search } from './app';
 import { NOW } from './clock';
-import { landOnArea, type } from './fingers';
+import { tapAt, type } from './fingers';
 import { phone } from './phone';
 
 /** Opens the quote's choices offline, from a converter that shows a price such as "200 GBP". */
@@ -29,8 +29,7 @@ export async function startQuote(words, keys = '') {
 }
 
 export async function fill(field, keys) {
-  await (await landOnArea(`quote-${field}`)).release();
-  await wait();
+  await tapAt(`quote-${field}`);
   await type(keys);
 }
 

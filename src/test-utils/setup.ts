@@ -1,26 +1,25 @@
 import * as fc from 'fast-check';
-import { View } from 'react-native';
-import { server } from '~/mocks/server';
 import { admitTouch } from '~/shared/lib/touch/strayTouch';
 import { NOW } from './clock';
-import { hermesIntl } from './hermes';
+import { becomeHermes } from './hermes';
 import { captureLog } from './log';
 import { wipeMemory } from './memory';
+import { restartNetInfo } from './netInfo';
+import './networking';
 import { resetPhone } from './phone';
 import { resetProvider } from './provider';
-import { resetRecognisers } from './recognisers';
+import { resetTouchScreen } from './touchScreen';
 
 jest.mock('zustand', () => jest.requireActual('./memory').trackedZustand());
 jest.mock(
   '@react-native-async-storage/async-storage',
   () => jest.requireActual('./nativeMocks').asyncStorage
 );
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('./nativeMocks').netInfo);
 jest.mock('expo-localization', () => jest.requireActual('./nativeMocks').localization);
 jest.mock('expo-task-manager', () => jest.requireActual('./nativeMocks').taskManager);
 jest.mock('expo-background-fetch', () => ({
   ...jest.requireActual('expo-background-fetch'),
-  registerTaskAsync: jest.fn(async () => {}),
+  registerTaskAsync: jest.requireActual('./nativeMocks').registerTaskAsync,
 }));
 jest.mock('expo-haptics', () => jest.requireActual('./nativeMocks').haptics);
 jest.mock('expo-splash-screen', () => ({
@@ -32,10 +31,7 @@ jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => ({
   __esModule: true,
   default: jest.requireActual('./scrollView').ScrollView,
 }));
-jest.mock('react-native/Libraries/Components/RefreshControl/RefreshControl', () => ({
-  __esModule: true,
-  default: ({ children }) => children,
-}));
+jest.unmock('react-native/Libraries/Components/RefreshControl/RefreshControl');
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
 );
@@ -56,23 +52,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('./nativeMocks').listLayout,
 }));
 
-globalThis.Intl = hermesIntl;
-
-// Only the Undo bar and a toast ask where they are: over the fourth row.
-View.prototype.getBoundingClientRect = () => ({ x: 16, y: 338, width: 358, height: 44 });
-
+becomeHermes();
 fc.configureGlobal({ seed: 974 });
 captureLog();
-
-beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
-afterAll(() => server.close());
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   jest.clearAllMocks();
   resetPhone();
   resetProvider();
-  resetRecognisers();
+  resetTouchScreen();
+  restartNetInfo();
   wipeMemory();
   // A touch off the screen ends any guard that the last test left.
   admitTouch({ x: -999, y: -999 });

@@ -2,5 +2,8 @@
 import 'react-native-css-interop/dist/runtime/components';
 import { readFileSync } from 'node:fs';
 import { StyleSheet } from 'nativewind';
+import { Platform } from 'react-native';
 
-StyleSheet.registerCompiled(JSON.parse(readFileSync('.build/phoneStyles.json', 'utf8')));
+export const phoneStyles = JSON.parse(readFileSync(`.build/styles.${Platform.OS}.json`, 'utf8'));
+
+StyleSheet.registerCompiled(phoneStyles);

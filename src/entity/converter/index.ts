@@ -8,7 +8,7 @@ export {
   type SumRefusal,
 } from './lib/entry';
 export type { Step, Sum } from './lib/sum';
-export { selectAfterAbsence, selectAmount, swapBase, typeKey } from './model/amountActions';
+export { nameBase, pause, swapBase, typeKey } from './model/amountActions';
 export {
   addCurrency,
   forgetRemoval,

@@ -60,7 +60,7 @@ export const en = {
   'row.moveUp': 'Move up',
   'row.moveDown': 'Move down',
   'row.moved': '{{name}} is {{position}} of {{total}}',
-  'row.removed': '{{code}} removed',
+  'row.removed': '{{currency}} removed',
   'row.removedSpoken': '{{name}} removed. Undo is available',
   'row.undo': 'Undo',
   'row.restored': '{{name}} restored',
@@ -98,6 +98,9 @@ export const en = {
   'sum.belowZero': 'Below zero',
   'key.newAmount': 'Tap C for a new amount',
   'key.countedAsDecimals': 'The last three digits count as decimals',
+  'key.decimalIs.point': 'The decimal sign is the point',
+  'key.decimalIs.comma': 'The decimal sign is the comma',
+  'key.groupingSkipped': 'The sign that you typed groups thousands, and was skipped',
   'key.leaveOutPoint': 'If the point groups thousands, leave it out',
   'key.leaveOutComma': 'If the comma groups thousands, leave it out',
 
@@ -233,7 +236,7 @@ export const en = {
   'reset.done': 'List restored to defaults',
   'help.title': 'How to use it',
   'help.tap': 'Tap a row to convert from that currency.',
-  'help.base': 'Tap the flag on the card to convert from any other.',
+  'help.base': 'Tap the flag on the card to say which currency your number is in.',
   'help.sums':
     'Use + − × ÷ to add up or split a bill. The rows follow the result, and = ends the sum.',
   'help.hold': 'Hold a row to copy its amount.',

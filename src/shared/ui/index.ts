@@ -5,6 +5,7 @@ export { Choice } from './Choice';
 export { ErrorScreen } from './ErrorScreen';
 export { Flag } from './Flag';
 export { HoldArea, type HoldAreaProps } from './HoldArea';
+export { HoldSurface } from './HoldSurface';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { List, type CellProps } from './List';

@@ -1,3 +1,3 @@
 export { showListAt } from './model/pendingScroll';
-export { swapRow } from './model/rowActions';
+export { chooseBase } from './model/rowActions';
 export { Board } from './ui/Board';

@@ -35,10 +35,10 @@ const endsInFactor = (sum: Sum | null) =>
   sum !== null && ['times', 'divide'].includes(lastSign(sum));
 
 /** The number that the next digit goes into. */
-export function numberTyped(sum: Sum | null, code: CurrencyCode) {
+export function numberTyped(sum: Sum | null, code: CurrencyCode): Omit<Refusal, 'limit'> {
   return endsInFactor(sum)
-    ? { subject: 'factor' as const, code, decimals: FACTOR_DECIMALS }
-    : { subject: 'amount' as const, code, decimals: CURRENCIES[code].decimals };
+    ? { subject: 'factor', code, decimals: FACTOR_DECIMALS }
+    : { subject: sum ? 'term' : 'amount', code, decimals: CURRENCIES[code].decimals };
 }
 
 /** As in 2 × 1.250, which some price tags would mean as 2 × 1250. */
@@ -50,6 +50,13 @@ export const isBelowZero = (sum: Sum, baseCode: CurrencyCode) =>
 
 const plain = (amountText: string): Entry => ({ amountText, isSelected: false, sum: null });
 
+/** It ends any sum, whose result is the amount already. */
+export const selected = (amountText: string): Entry => ({
+  amountText,
+  isSelected: true,
+  sum: null,
+});
+
 export function running(sum: Sum, baseCode: CurrencyCode): Entry {
   const { decimals } = CURRENCIES[baseCode];
   const result = resultOf(sum, decimals);
@@ -59,7 +66,7 @@ export function running(sum: Sum, baseCode: CurrencyCode): Entry {
 
 function withSumKey({ amountText, sum }: Entry, key: SumKey, baseCode: CurrencyCode): Change {
   if (sum && dividesByZero(sum)) return { refusal: { limit: 'zeroDivisor' } };
-  if (key === 'equals') return { amountText, isSelected: true, sum: null };
+  if (key === 'equals') return selected(amountText);
 
   const steps = [...(sum?.steps ?? [])];
   // A second sign in a row replaces the first.

@@ -51,6 +51,8 @@ const tallyOf = memoizeOne((steps: Sum['steps']) =>
 
 export const lastSign = ({ steps }: Sum) => steps.at(-1)?.sign ?? 'plus';
 
+export const endsInSign = (sum: Sum | null): sum is Sum & { last: '' } => sum?.last === '';
+
 export const dividesByZero = (sum: Sum) =>
   lastSign(sum) === 'divide' && sum.last !== '' && !isAboveZero(sum.last);
 

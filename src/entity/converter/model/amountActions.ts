@@ -1,9 +1,16 @@
-import type { AmountKey, CurrencyCode, KeyResult, Rates, Refusal } from '~/entity/currency';
-import { DEFAULT_AMOUNT } from '../lib/amount';
+import {
+  CURRENCIES,
+  type AmountKey,
+  type CurrencyCode,
+  type KeyResult,
+  type Rates,
+  type Refusal,
+} from '~/entity/currency';
+import { DEFAULT_AMOUNT, withinDecimals } from '../lib/amount';
 import { amountIn } from '../lib/amountIn';
-import { endsInThreeDecimals, withKey, type SumKey, type SumRefusal } from '../lib/entry';
+import { endsInThreeDecimals, selected, withKey, type SumKey, type SumRefusal } from '../lib/entry';
 import { promote } from '../lib/list';
-import { isWaiting } from '../lib/waitingSum';
+import { afterPause } from '../lib/pause';
 import { commit } from './persistence';
 import { useConverter } from './useConverter';
 
@@ -14,7 +21,9 @@ export function typeKey(key: AmountKey | SumKey): KeyResult<Refusal | SumRefusal
 
   void commit({ ...change, typedAt: Date.now() });
   const typed = useConverter.getState();
-  const mayBeGrouped = key !== 'backspace' && endsInThreeDecimals(typed.sum);
+  // The doubt about a sum's last number outlasts the = that follows it.
+  const { sum } = key === 'equals' ? before : typed;
+  const mayBeGrouped = key !== 'backspace' && endsInThreeDecimals(sum);
   return {
     mayBeGroupedIn: mayBeGrouped ? typed.baseCode : undefined,
     takeBack() {
@@ -23,27 +32,31 @@ export function typeKey(key: AmountKey | SumKey): KeyResult<Refusal | SumRefusal
   };
 }
 
-/** It ends a sum too, whose result is the amount already. */
-const SELECTED = { isSelected: true, sum: null };
+/**
+ * For a tap on the amount, a copy, or a minute away. It stores nothing: the next launch is a pause
+ * too, and another tab may have stored a newer amount in the meantime.
+ */
+export const pause = () =>
+  useConverter.setState((state) => afterPause(state, state.typedAt, Date.now()));
 
-export const selectAmount = () => void commit(SELECTED);
-
-/** It stores nothing, since another tab may have stored a newer amount in the meantime. */
-export function selectAfterAbsence() {
-  const { sum, typedAt } = useConverter.getState();
-  if (!isWaiting(sum, typedAt, Date.now())) useConverter.setState(SELECTED);
-}
-
-/** Makes another currency the base, with the value that it shows. Returns whether it did. */
-export function swapBase(code: CurrencyCode, rates: Rates) {
+/** Returns whether the currency has become the base. */
+function changeBase(code: CurrencyCode, amountText: string, rates: Rates) {
   const state = useConverter.getState();
   if (code === state.baseCode || !rates[code]) return false;
   void commit({
     ...promote(state, code),
-    amountText: amountIn(code, state, rates) ?? DEFAULT_AMOUNT,
-    isSelected: true,
-    sum: null,
+    ...selected(amountText),
     removal: state.removal?.code === code ? null : state.removal,
   });
   return true;
+}
+
+/** Makes a currency the base, with the value that its row shows. */
+export const swapBase = (code: CurrencyCode, rates: Rates) =>
+  changeBase(code, amountIn(code, useConverter.getState(), rates) ?? DEFAULT_AMOUNT, rates);
+
+/** Makes a currency the base of the same number: people type a price, and then say what it is in. */
+export function nameBase(code: CurrencyCode, rates: Rates) {
+  const { amountText } = useConverter.getState();
+  return changeBase(code, withinDecimals(amountText, CURRENCIES[code].decimals), rates);
 }

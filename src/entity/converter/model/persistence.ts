@@ -4,10 +4,11 @@ import { CURRENCIES, isCurrencyCode, type CurrencyCode } from '~/entity/currency
 import { defineRecord } from '~/shared/lib/storage/records';
 import { noteTrouble, saveChange } from '~/shared/lib/storage/storageTrouble';
 import { DEFAULT_AMOUNT, isValidAmount } from '../lib/amount';
-import { running } from '../lib/entry';
+import { running, selected } from '../lib/entry';
 import { promote } from '../lib/list';
-import { SIGN_NAMES } from '../lib/sum';
-import { endsInSign, isWaiting, sumOf } from '../lib/waitingSum';
+import { afterPause } from '../lib/pause';
+import { sumOf } from '../lib/storedSum';
+import { endsInSign, SIGN_NAMES } from '../lib/sum';
 import { STARTER_STATE, useConverter, type ConverterState } from './useConverter';
 
 const stepSchema = z.object({ text: z.string(), sign: z.enum(SIGN_NAMES) });
@@ -32,11 +33,12 @@ const listRecord = defineRecord('list', {
 /** The two records make one lineup, so neither is written while the other cannot be. */
 export const getLineupLock = () => converterRecord.lock() ?? listRecord.lock();
 
+/** A launch is a pause like any other. */
 function entryOf({ baseCode, amountText, steps = [], typedAt = 0 }: StoredConverter) {
   const sum = sumOf(steps, baseCode);
-  if (sum && isWaiting(sum, typedAt, Date.now())) return { ...running(sum, baseCode), typedAt };
   const isValid = isValidAmount(amountText, CURRENCIES[baseCode].decimals);
-  return { amountText: isValid ? amountText : DEFAULT_AMOUNT, isSelected: true, sum: null };
+  const entry = sum ? running(sum, baseCode) : selected(isValid ? amountText : DEFAULT_AMOUNT);
+  return { ...afterPause(entry, typedAt, Date.now()), typedAt };
 }
 
 /** Adopts the stored lineup at launch, and later whatever another copy of the app has stored. */

@@ -16,7 +16,8 @@ export interface Amount {
 /** The limit that a key met, and the number that it was typed into. */
 export interface Refusal {
   limit: Limit;
-  subject: 'amount' | 'factor' | 'rate';
+  /** Within a sum, a number after + or − is a term, and one after × or ÷ a factor. */
+  subject: 'amount' | 'term' | 'factor' | 'rate';
   code: CurrencyCode;
   decimals: number;
 }

@@ -25,6 +25,6 @@ export const fingertipAt = ({ x, y }: Spot): Area => ({
 });
 
 export const isInside = ({ x, y }: Spot, area: Area) =>
-  x >= area.x && x <= area.x + area.width && y >= area.y && y <= area.y + area.height;
+  x >= area.x && x < area.x + area.width && y >= area.y && y < area.y + area.height;
 
 export const distanceBetween = (from: Spot, to: Spot) => Math.hypot(to.x - from.x, to.y - from.y);

@@ -15,12 +15,5 @@ export function Choice({ isChosen, ...props }: ChoiceProps) {
       props.onPress();
     },
   };
-  return (
-    <Touchable
-      aria-checked={isChosen}
-      isRepeatable={props.role === 'radio'}
-      {...spaceBar}
-      {...props}
-    />
-  );
+  return <Touchable aria-checked={isChosen} {...spaceBar} {...props} />;
 }

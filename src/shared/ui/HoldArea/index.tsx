@@ -1,9 +1,17 @@
 import { clsx } from 'clsx';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { distanceBetween, HOLD_TO_COPY, TAP_SLOP, type Spot } from '../../lib/touch/finger';
+import { View, type ViewProps } from 'react-native';
+import { spotOf } from '../../lib/touch/everyFinger';
+import {
+  distanceBetween,
+  HOLD_TO_COPY,
+  isInside,
+  TAP_SLOP,
+  type Spot,
+} from '../../lib/touch/finger';
 import { makeKeysWait } from '../../lib/touch/keyTurns';
 import { admitTouch } from '../../lib/touch/strayTouch';
+import { useSurfaceFingers } from '../HoldSurface';
 
 export interface HoldAreaProps extends Omit<ViewProps, 'children'> {
   children: (isHeld: boolean) => ReactNode;
@@ -14,73 +22,64 @@ export interface HoldAreaProps extends Omit<ViewProps, 'children'> {
   onHoldRelease?: () => void;
 }
 
-type Phase = 'idle' | 'pressed' | 'held';
-
-const fingerOf = ({ nativeEvent: { identifier, pageX, pageY } }: GestureResponderEvent) => ({
-  identifier,
-  x: pageX,
-  y: pageY,
-});
+interface Finger {
+  id: number;
+  landedAt: Spot;
+  isHeld: boolean;
+  stopWaiting: () => void;
+}
 
 /**
- * Content that takes a tap or a hold, and that keys wait for. A Pressable cannot tell a hold's
- * release from its cancelling, and in a browser it loses a tap that another finger overlaps.
+ * Content within a HoldSurface that takes a tap or a hold, and that keys wait for. It follows the
+ * finger that landed on it, and no other.
  */
 export function HoldArea(props: HoldAreaProps) {
   const { children, onPress, onHold, onHoldRelease = onPress, className, ...viewProps } = props;
-  const [phase, setPhase] = useState<Phase>('idle');
-  const landing = useRef<ReturnType<typeof fingerOf>>(null);
-  const stopWaiting = useRef<() => void>(undefined);
-  useEffect(() => () => stopWaiting.current?.(), []);
+  const [phase, setPhase] = useState<'idle' | 'pressed' | 'held'>('idle');
+  const viewRef = useRef<View>(null);
+  const finger = useRef<Finger>(null);
+  useEffect(() => () => finger.current?.stopWaiting(), []);
 
-  function hold() {
-    stopWaiting.current?.();
+  function hold(own: Finger) {
+    own.isHeld = true;
+    own.stopWaiting();
     setPhase('held');
     onHold?.();
   }
 
-  function land(event: GestureResponderEvent) {
-    if (!admitTouch(fingerOf(event))) return;
-    landing.current = fingerOf(event);
+  function follow(id: number, landedAt: Spot) {
+    const [timer, letKeysThrough] = [setTimeout(() => hold(own), HOLD_TO_COPY), makeKeysWait()];
+    const stopWaiting = () => [clearTimeout(timer), letKeysThrough()];
+    const own = { id, landedAt, isHeld: false, stopWaiting };
+    finger.current = own;
     setPhase('pressed');
-    const [timer, letKeysThrough] = [setTimeout(hold, HOLD_TO_COPY), makeKeysWait()];
-    stopWaiting.current = () => {
-      clearTimeout(timer);
-      letKeysThrough();
-    };
   }
 
-  function cancel() {
-    landing.current = null;
-    stopWaiting.current?.();
+  function letGo(own: Finger) {
+    finger.current = null;
+    own.stopWaiting();
     setPhase('idle');
   }
 
-  function move(event: GestureResponderEvent) {
-    const [start, now] = [landing.current, fingerOf(event)];
-    if (start && start.identifier === now.identifier && distanceBetween(start, now) > TAP_SLOP)
-      cancel();
-  }
+  const isOnIt = (spot: Spot) =>
+    viewRef.current !== null && isInside(spot, viewRef.current.getBoundingClientRect());
 
-  function release() {
-    if (landing.current) (phase === 'held' ? onHoldRelease : onPress)?.(landing.current);
-    cancel();
-  }
+  useSurfaceFingers((event, touch) => {
+    const [own, spot] = [finger.current, spotOf(touch)];
+    if (own?.id === touch.id) {
+      const isResting = distanceBetween(own.landedAt, spot) <= TAP_SLOP;
+      if (event === 'release' && isResting) (own.isHeld ? onHoldRelease : onPress)?.(own.landedAt);
+      // If its id lands again, the system has lost the finger without a word.
+      if (event !== 'move' || !isResting) letGo(own);
+    }
+    if (event === 'land' && !finger.current && isOnIt(spot) && admitTouch(spot))
+      follow(touch.id, spot);
+  });
 
   return (
     <View
-      className={clsx('select-none', phase === 'pressed' && 'opacity-70', className)}
-      onStartShouldSetResponder={() => true}
-      // A browser's own long press would take the touch away. A scroll ends it by its travel.
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={land}
-      onResponderMove={move}
-      // Android counts another finger as ours too, and would hold the release back for it.
-      onResponderEnd={(event) =>
-        fingerOf(event).identifier === landing.current?.identifier && release()
-      }
-      onResponderRelease={release}
-      onResponderTerminate={cancel}
+      ref={viewRef}
+      className={clsx(phase === 'pressed' && 'opacity-70', className)}
       {...viewProps}>
       {children(phase === 'held')}
     </View>

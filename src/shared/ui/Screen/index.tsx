@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '../../consts/layout';
+import { PageKind } from '../../lib/touch/windowPlaces';
 
 interface ScreenProps extends PropsWithChildren {
   /** A sheet that the system presents already sits below the status bar. */
@@ -21,7 +22,7 @@ export function Screen({ isSystemSheet, maxWidth = COLUMN_WIDTH, children }: Scr
       className={clsx('flex-1 items-center bg-ground', isCovered && 'web:invisible')}
       style={{ paddingTop: isSystemSheet ? 0 : top, paddingLeft: left, paddingRight: right }}>
       <View className="w-full flex-1" style={{ maxWidth }}>
-        {children}
+        <PageKind value={isSystemSheet ? 'sheet' : 'window'}>{children}</PageKind>
       </View>
     </View>
   );

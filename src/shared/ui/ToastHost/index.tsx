@@ -1,19 +1,17 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SECOND } from '../../consts/time';
 import { easeOut } from '../../lib/access/motion';
 import { admitTouch, guardArea } from '../../lib/touch/strayTouch';
+import { useWindowPlaces } from '../../lib/touch/windowPlaces';
 import { endToast, useToast, type ToastMessage } from '../../lib/feedback/toasts';
 import { useWindowLayout } from '../../lib/layout/windowLayout';
 import { Icon } from '../Icon';
 import { PinnedText } from '../PinnedText';
 
 const FADE_DURATION = 150;
-
-const isMeant = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
-  admitTouch({ x: pageX, y: pageY });
 
 /** A tap or a swipe dismisses it, and reaches nothing beneath. */
 function Toast({ message }: { message: ToastMessage }) {
@@ -25,16 +23,24 @@ function Toast({ message }: { message: ToastMessage }) {
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withTiming(1, easeOut(FADE_DURATION))), [opacity]);
 
-  const dismiss = useCallback(() => {
-    // A finger may already be on its way to it.
-    if (ref.current) guardArea(ref.current.getBoundingClientRect());
-    endToast();
-  }, []);
+  const { spotOf, areaOf } = useWindowPlaces();
 
+  function isMeant(event: GestureResponderEvent) {
+    const spot = spotOf(event);
+    return !spot || admitTouch(spot);
+  }
+
+  function dismiss() {
+    // A finger may already be on its way to it.
+    if (ref.current) guardArea(areaOf(ref.current));
+    endToast();
+  }
+
+  const expire = useEffectEvent(dismiss);
   useEffect(() => {
-    const timer = setTimeout(dismiss, (message.detail ? 5 : 3) * SECOND);
+    const timer = setTimeout(() => expire(), (message.detail ? 5 : 3) * SECOND);
     return () => clearTimeout(timer);
-  }, [message, dismiss]);
+  }, [message]);
 
   return (
     <Animated.View style={useAnimatedStyle(() => ({ opacity: opacity.get() }))}>

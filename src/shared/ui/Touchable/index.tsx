@@ -3,10 +3,7 @@ import { useRef } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { distanceBetween, fingertipAt, TAP_SLOP, type Spot } from '../../lib/touch/finger';
 import { admitTouch, guardArea } from '../../lib/touch/strayTouch';
-
-/** A screen reader's or a keyboard's press has no place on the screen. */
-const spotOf = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
-  pageX || pageY ? { x: pageX, y: pageY } : null;
+import { useWindowPlaces } from '../../lib/touch/windowPlaces';
 
 export interface TouchableProps extends PressableProps {
   /** Its press moves nothing and a second would do no harm, so its neighbours count at once. */
@@ -16,6 +13,7 @@ export interface TouchableProps extends PressableProps {
 /** A Pressable that takes neither a double tap's second half nor a touch that travelled. */
 export function Touchable({ onPress, onPressIn, isRepeatable, ...props }: TouchableProps) {
   const landing = useRef<{ spot: Spot; isStray: boolean }>(null);
+  const { spotOf } = useWindowPlaces();
 
   function land(event: GestureResponderEvent) {
     const spot = spotOf(event);

@@ -4,7 +4,8 @@ import { STAND_IN_RATES } from '~/mocks/standInRates';
 import { byId, launch, press, rows, search, STARTER_ROWS, toast } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { stored } from '~/test-utils/disk';
-import { swipe } from '~/test-utils/fingers';
+import { swipe, tapRow, type } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
 
 async function convertFrom(code) {
   await press('open-base');
@@ -22,17 +23,36 @@ test("it is a button of its own, and opens on the home currency and the user's l
   expect(byId('option-TRY')).toHaveAccessibleName('Turkish lira, TRY, Chosen');
 });
 
-test('a listed choice acts as a tap on its row', async () => {
+testInBothLanguages('it keeps the number, selected, and only a tap on a row converts', async () => {
   await launch();
-  await convertFrom('JPY');
-  expect(byId('base')).toHaveAccessibleName(/^From Japanese yen, 4,326 yen/);
-  expect(rows()).toBe(STARTER_ROWS.replace('JPY', 'QAR'));
+  await type('1250');
+  await convertFrom('TRY');
+  expect(stored('converter')).toEqual({ baseCode: 'TRY', amountText: '1250' });
+  expect(rows()).toBe(STARTER_ROWS.replace('TRY', 'QAR'));
+  await type('4850');
+  await tapRow('QAR');
+  expect(byId('base-amount')).toHaveTextContent('360.32');
 });
 
-test('any other becomes the base with its converted value, and the old base goes on top', async () => {
+test.each([
+  ['12.505', 'USD', '12.51'],
+  ['9.995', 'USD', '10.00'],
+  ['12.5', 'USD', '12.5'],
+  ['100.5', 'JPY', '101'],
+  ['0.499', 'JPY', '0'],
+  ['12.', 'JPY', '12'],
+  ['C', 'JPY', ''],
+  ['450+320+', 'TRY', '770'],
+])('%s dinars become so many %s: "%s"', async (keys, baseCode, amountText) => {
+  await launch({ converter: { baseCode: 'KWD', amountText: '1' }, list: ['KWD'] });
+  await type(keys);
+  await convertFrom(baseCode);
+  expect(stored('converter')).toEqual({ baseCode, amountText });
+});
+
+test('the old base goes on top when the choice had no row', async () => {
   await launch();
   await convertFrom('LBP');
-  expect(stored('converter')).toEqual({ baseCode: 'LBP', amountText: '2458791.21' });
   expect(rows()).toBe(`QAR ${STARTER_ROWS}`);
 });
 

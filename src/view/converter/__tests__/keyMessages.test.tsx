@@ -1,6 +1,6 @@
 import { SECOND } from '~/shared/consts/time';
 import { byId, launch, toast, wait } from '~/test-utils/app';
-import { type } from '~/test-utils/fingers';
+import { tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone } from '~/test-utils/phone';
 
@@ -9,7 +9,7 @@ const COMMA = 'If the comma groups thousands, leave it out';
 const NEW_AMOUNT = 'Tap C for a new amount';
 
 async function typeIn(baseCode, keys) {
-  await launch({ converter: { baseCode, amountText: '1' }, list: [baseCode] });
+  await launch({ converter: { baseCode, amountText: '1' }, list: [baseCode, 'JOD'] });
   await type(keys);
 }
 
@@ -24,10 +24,14 @@ test.each([
   ['en-QA', 'KWD', '1.250.', `has a decimal sign${NEW_AMOUNT}`],
   ['en-QA', 'TND', '1.2500', `TND has 3 decimals${NEW_AMOUNT}`],
   ['ar-QA', 'GBP', '12.508', 'اضغط C لكتابة مبلغ جديد'],
+  ['en-QA', 'QAR', '450+320+85.505', 'QAR has 2 decimals'],
+  ['ar-QA', 'QAR', '450+320+85.505', 'الحد الأقصى خانتان عشريتان في QAR'],
+  ['en-QA', 'TRY', '450+1.250', `TRY has 2 decimals${POINT}`],
   ['en-QA', 'JPY', '1500.00', 'JPY has no decimals'],
   ['ar-QA', 'JPY', '1500.00', 'لا كسور عشرية في JPY'],
   ['en-QA', 'TRY', '1ZZZZ', 'An amount takes up to 12 digits'],
   ['en-QA', 'TRY', '2*1.250', `count as decimals${POINT}`],
+  ['en-QA', 'TRY', '2*1.250=', `count as decimals${POINT}`],
   ['en-QA', 'VND', '2*25.Z', `count as decimals${POINT}`],
   ['en-QA', 'TRY', '9/1.250', `count as decimals${POINT}`],
   ['ar-QA', 'TRY', '2*1.250', 'إذا كانت النقطة تفصل الآلاف فلا تكتبها'],
@@ -45,6 +49,7 @@ test.each([
   ['TND', '2+1.250', '3.250'],
   ['TRY', '1.250<', '1.2'],
   ['TRY', '1.250C', '0'],
+  ['QAR', '10/0=.5=', '20'],
 ])('%s typed as %s is %s, and leaves no message', async (baseCode, keys, amount) => {
   await typeIn(baseCode, keys);
   expect(byId('base-amount')).toHaveTextContent(amount);
@@ -56,5 +61,12 @@ testInBothLanguages('a message stays its full time while the typing goes on', as
   await wait(4.8 * SECOND);
   expect(toast()).toHaveTextContent(say(/groups thousands/, /تفصل الآلاف/));
   await wait(0.3 * SECOND);
+  expect(toast()).toBeNull();
+});
+
+testInBothLanguages('a new base ends a message about the old one', async () => {
+  await typeIn('USD', '12.505');
+  expect(toast()).toHaveTextContent(/USD/);
+  await tapRow('JOD');
   expect(toast()).toBeNull();
 });

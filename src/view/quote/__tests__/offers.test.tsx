@@ -7,6 +7,7 @@ import { store, stored } from '~/test-utils/disk';
 import { landOnKey, tapAt, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, spoken } from '~/test-utils/phone';
+import { TOPS } from '~/test-utils/places';
 import { expectShown, fill, openChoices, startQuote } from '~/test-utils/quotes';
 
 const lines = () => screen.queryAllByTestId(/^offer-\d/);
@@ -99,7 +100,7 @@ describe('comparing', () => {
   test('a double tap on Done removes no offer that it uncovers', async () => {
     await twoHouses();
     await type('>');
-    await tapAt('remove-offer-2', { x: 350, y: 360 });
+    await tapAt('remove-offer-2', { x: 350, y: TOPS.keys + 150 });
     expect(numbers()).toEqual([1, 2]);
   });
 

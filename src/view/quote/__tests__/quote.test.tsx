@@ -4,10 +4,11 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 import { DAY, MINUTE, SECOND } from '~/shared/consts/time';
 import { byId, cellOf, launch, press, returnAfter, search, toast, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
-import { holdArea, landOnArea, landOnKey, type } from '~/test-utils/fingers';
+import { hold, landOn, landOnKey, tapAt, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken } from '~/test-utils/phone';
 import { expectShown, fill, openChoices, pick, startQuote } from '~/test-utils/quotes';
+import { viewsHolding } from '~/test-utils/tree';
 
 const activeField = () => screen.queryByLabelText(/being typed$/)?.props.testID.slice(6) ?? 'none';
 
@@ -280,18 +281,57 @@ describe('typing', () => {
   ])('a key that lands during the tap on %s follows it', async (target, shown) => {
     await openChoices();
     await startQuote('send PHP', '1Z>17.1');
-    const thumb = await landOnArea(target);
+    const thumb = await landOn(target);
     await type('1');
-    await thumb.end(1);
-    await thumb.end(0);
+    await thumb.release();
     await type('7');
     expectShown(shown);
+  });
+
+  test("a tap on a field counts while the rate's last key is still down", async () => {
+    await openChoices();
+    await startQuote('send PHP', '1Z>17.');
+    const thumb = await landOnKey('key-1');
+    await tapAt('quote-fee');
+    await thumb.release();
+    await type('15');
+    expectShown({ 'rate-number': '1 QAR = 17.1 PHP', 'fee-number': '15 QAR' });
+  });
+
+  test.each([
+    ['the system takes', (finger) => finger.cancel()],
+    ['scrolls, though by less than a tap may slide', (finger) => finger.moveBy(0, 11)],
+  ])('a touch that %s selects no field, adds no offer and copies nothing', async (_, take) => {
+    await openChoices();
+    await startQuote('send PHP', '1Z>17>5');
+    for (const [target, rest] of [
+      ['quote-rate', 0],
+      ['quote-another', 0],
+      ['quote-cost', 600],
+    ]) {
+      const finger = await landOn(target);
+      await wait(rest);
+      await take(finger);
+      await finger.release();
+      await wait();
+    }
+    expect([activeField(), stored('offers')[0].offers.length]).toEqual(['fee', 1]);
+    expect(setStringAsync).not.toHaveBeenCalled();
+  });
+
+  test('a touch that stops the form coasting selects no field', async () => {
+    await openChoices();
+    await startQuote('send PHP', '1Z');
+    const form = viewsHolding(byId('quote-rate')).find(({ type }) => type === 'RCTScrollView');
+    for (const y of [10, 20]) fireEvent.scroll(form, { nativeEvent: { contentOffset: { y } } });
+    await tapAt('quote-rate');
+    expect(activeField()).toBe('pay');
   });
 
   test('keys stop waiting once the touch on a field is a hold', async () => {
     await openChoices();
     await startQuote('send PHP', '1');
-    await landOnArea('quote-rate');
+    await landOn('quote-rate');
     await type('2');
     await wait(SECOND);
     expectShown({ 'pay-number': '12' });
@@ -330,7 +370,7 @@ describe('typing', () => {
   test('holding an amount copies it, and leaves the typing where it was', async () => {
     await openChoices();
     await startQuote('exact PHP', '50Z>17.05>15');
-    for (const id of ['quote-pay', 'quote-paid', 'quote-cost', 'quote-got']) await holdArea(id);
+    for (const id of ['quote-pay', 'quote-paid', 'quote-cost', 'quote-got']) await hold(id);
     expect(setStringAsync.mock.calls.flat()).toEqual(['2932.56', '2947.56', '35.56', '50000.00']);
     expect(toast()).toHaveTextContent(/Copied 50000.00 PHP$/);
     expect(activeField()).toBe('fee');
@@ -343,7 +383,7 @@ describe('typing', () => {
   test('a finger left on Clear as the quote closes clears nothing in the converter', async () => {
     await openChoices('200 GBP');
     await startQuote('send PHP');
-    (await landOnKey('key-clear')).vanish();
+    await (await landOnKey('key-clear')).vanish();
     await press('back');
     await press('back');
     await type('+');

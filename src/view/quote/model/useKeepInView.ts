@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 import { ownSide, useQuoteForm, type QuoteForm } from '~/entity/quote';
 import { clamp } from '~/shared/lib/numbers/clamp';
+import { noteScroll } from '~/shared/lib/touch/coasting';
 
 function rowOf({ quote, active }: QuoteForm) {
   if (active === ownSide(quote.purpose)) return 0;
@@ -31,7 +32,10 @@ export function useKeepInView(rowPitch: number) {
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 16,
-    onScroll: ({ nativeEvent }) => (place.current.offset = nativeEvent.contentOffset.y),
+    onScroll({ nativeEvent: { contentOffset } }) {
+      place.current.offset = contentOffset.y;
+      noteScroll(contentOffset.y);
+    },
     onLayout: (event) => measure('windowHeight', event),
   };
   return {

@@ -2,7 +2,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { screen, within } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
 import { byId, launch, press, pull, wait, relaunch, rows, STARTER_ROWS } from '~/test-utils/app';
-import { land, swipe, tapRow, type } from '~/test-utils/fingers';
+import { land, swipe, tapAt, tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { stored } from '~/test-utils/disk';
 import { ticks } from '~/test-utils/nativeMocks';
@@ -26,6 +26,13 @@ testInBothLanguages(
     expect(byId('accent-maroon')).not.toBeChecked();
   }
 );
+
+test("a colour's or a theme's neighbour counts at once, since nothing has moved", async () => {
+  await launch({}, '/settings');
+  for (const choice of ['accent-red', 'accent-orange', 'theme-light', 'theme-dark'])
+    await tapAt(choice);
+  expect(stored('preferences')).toMatchObject({ accent: 'orange', theme: 'dark' });
+});
 
 test('with haptics off, nothing makes a haptic call', async () => {
   await launch({}, '/settings');

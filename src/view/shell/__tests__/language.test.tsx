@@ -13,7 +13,8 @@ import {
   search,
   STARTER_ROWS,
 } from '~/test-utils/app';
-import { holdRow, swipe, tapRow, type } from '~/test-utils/fingers';
+import { stored } from '~/test-utils/disk';
+import { holdRow, swipe, tapAt, tapRow, type } from '~/test-utils/fingers';
 import { phone } from '~/test-utils/phone';
 
 /** The direction that Yoga gives a view: its own, or its nearest ancestor's. */
@@ -106,4 +107,21 @@ describe('in Arabic', () => {
     await search('Philippines');
     expect(byId('option-PHP')).toHaveAccessibleName('بيزو فلبيني، PHP');
   });
+});
+
+test('a double tap on العربية is one tap, though the mirrored screen puts System under it', async () => {
+  await launch({}, '/settings');
+  const spot = { x: 320, y: 150 };
+  await tapAt('language-ar', spot);
+  await tapAt('language-system', spot);
+  expect(stored('preferences').language).toBe('ar');
+});
+
+test('in Arabic, Undo and the home currencies go by name', async () => {
+  phone.languageTag = 'ar-QA';
+  await launch();
+  await swipe('AED');
+  expect(byId('undo-bar')).toHaveTextContent(/^تمت إزالة درهم إماراتي/);
+  await press('open-settings');
+  expect(byId('home-KWD')).toHaveTextContent('دينار كويتي');
 });

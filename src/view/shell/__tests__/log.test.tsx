@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios, { AxiosError } from 'axios';
+import axios from 'axios';
 import { registerTaskAsync } from 'expo-background-fetch';
-import { BAD_ANSWERS } from '~/mocks/answers';
+import { BAD_ANSWERS, noAnswer } from '~/mocks/answers';
 import { snapshotAt, storageKey } from '~/mocks/records';
 import { HOUR, SECOND } from '~/shared/consts/time';
 import * as fonts from '~/shared/lib/fonts/loadFonts';
@@ -9,6 +9,7 @@ import { byId, launch, pull, returnAfter, wait } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { type } from '~/test-utils/fingers';
 import { logged } from '~/test-utils/log';
+import { NO_HOST } from '~/test-utils/networking';
 import { phone, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 
@@ -38,12 +39,10 @@ test.each([
 });
 
 test("a request with no answer is logged in the system's own words", async () => {
-  const request = { responseText: 'Unable to resolve host' };
-  const error = new AxiosError('Network Error', AxiosError.ERR_NETWORK, undefined, request);
-  jest.spyOn(axios, 'get').mockRejectedValueOnce(error);
+  standIn.answerWith(noAnswer);
   await launch();
   await pull();
-  expect(logged()).toEqual(['A refresh (pull) failed: noAnswer (Unable to resolve host)']);
+  expect(logged()).toEqual([`A refresh (pull) failed: noAnswer (${NO_HOST})`]);
 });
 
 test('a programming error is called one, and the refresh is still owed', async () => {

@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { selectAfterAbsence } from '~/entity/converter';
+import { pause } from '~/entity/converter';
 import { followNumberStyle } from '~/entity/preferences';
 import { loadLastReturn, loadSnapshot } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
@@ -45,7 +45,7 @@ function startServices() {
     keepOffline(),
     followReduceMotion(),
     followNumberStyle(),
-    onAbsence(selectAfterAbsence),
+    onAbsence(pause),
     followStorage(),
     reportStorageTrouble(),
     startAutoRefresh(),

@@ -6,7 +6,7 @@ import { HOUR } from '~/shared/consts/time';
 import { NOW } from '~/test-utils/clock';
 import { store, stored } from '~/test-utils/disk';
 import { runBackgroundTask } from '~/test-utils/nativeMocks';
-import { phone, spoken } from '~/test-utils/phone';
+import { phone, setAppState, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 import '../../../../index';
 
@@ -22,7 +22,10 @@ jest.mock('~/shared/ui', () => {
 
 const OLD = snapshotAt(NOW - 6 * HOUR);
 
-beforeEach(() => store({ snapshot: OLD, list: ['QAR', 'MXN'], preferences: { theme: 'dark' } }));
+beforeEach(() => {
+  setAppState('background');
+  store({ snapshot: OLD, list: ['QAR', 'MXN'], preferences: { theme: 'dark' } });
+});
 
 test('with no screen it stores new rates, writes nothing else and says nothing', async () => {
   expect(await runBackgroundTask()).toBe(BackgroundFetchResult.NewData);

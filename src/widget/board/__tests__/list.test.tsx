@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { SECOND } from '~/shared/consts/time';
 import {
   add,
@@ -14,7 +14,7 @@ import {
   toast,
   wait,
 } from '~/test-utils/app';
-import { drag, holdArea, holdRow, swipe } from '~/test-utils/fingers';
+import { drag, hold, holdRow, swipe } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { spoken } from '~/test-utils/phone';
 
@@ -49,7 +49,7 @@ testInBothLanguages(
     expect(setStringAsync).toHaveBeenCalledWith('2639.71');
     expect(toast()).toHaveTextContent(say(/Copied 2639.71 INR$/, /تم نسخ 2639.71 روبية هندية$/));
     expect(byId('base-code')).toHaveTextContent('QAR');
-    await holdArea('base-line');
+    await hold('base-line');
     expect(setStringAsync).toHaveBeenLastCalledWith('100');
   }
 );
@@ -116,8 +116,7 @@ test('a screen reader can move, copy and remove a row', async () => {
 
 test("a screen reader's activation swaps a row", async () => {
   await launch();
-  if (Platform.OS === 'ios') fireEvent(byId('row-KWD'), 'accessibilityTap');
-  else await runAction('row-KWD', 'activate');
+  await press('row-KWD');
   expect(byId('base-code')).toHaveTextContent('KWD');
 });
 

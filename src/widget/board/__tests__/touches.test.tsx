@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { CURRENCY_CODES } from '~/entity/currency';
@@ -18,6 +18,7 @@ import {
 import { stored } from '~/test-utils/disk';
 import {
   land,
+  landOn,
   landOnHandle,
   landOnKey,
   landOnRow,
@@ -26,12 +27,13 @@ import {
   swipe,
   tapAt,
   tapRow,
-  TOPS,
   type,
 } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, WINDOW } from '~/test-utils/phone';
-import { scrolls, stuckGestures } from '~/test-utils/recognisers';
+import { TOPS } from '~/test-utils/places';
+import { stuckGestures } from '~/test-utils/recognisers';
+import { scrolls } from '~/test-utils/touchScreen';
 
 const base = () => byId('base').props['aria-label'];
 
@@ -59,7 +61,15 @@ describe('a touch that does nothing', () => {
 
   test('a press that travels inside a button', async () => {
     await launch();
-    await tapAt('open-add', { x: 290, y: 20 }, { x: 320, y: 20 });
+    const finger = await landOn('open-add');
+    await finger.moveBy(30, 0);
+    await finger.release();
+    expect(screen).toHavePathname('/');
+  });
+
+  test('a press that the system takes', async () => {
+    await launch();
+    await (await landOn('open-add')).cancel();
     expect(screen).toHavePathname('/');
   });
 });
@@ -169,7 +179,10 @@ describe('a drag', () => {
 
   test.each([
     ['the system cancels it', (finger) => finger.cancel()],
-    ['it never ends, and a new touch begins', (finger) => finger.vanish() && landOnRow('USD')],
+    [
+      'it never ends, and a new touch begins',
+      (finger) => finger.vanish().then(() => landOnRow('USD')),
+    ],
     ['it never ends, and the user leaves', () => returnAfter(SECOND)],
   ])('puts its row back when %s', async (_, interrupt) => {
     await launch();
@@ -216,9 +229,9 @@ describe('a double tap is one tap', () => {
     expect(stored('list')).toEqual(['QAR']);
   });
 
-  test('on a search result, which uncovers a key', async () => {
+  test('on a search result, which uncovers a key, though an iOS sheet counts from its own corner', async () => {
     await launch({ list: ['QAR'] });
-    await press('open-add');
+    await tapAt('open-add', { x: 320, y: 20 });
     await tapAt('option-SAR', { x: 46, y: TOPS.keys + 29 });
     await type('12');
     expect(base()).toBe('From Qatari riyal, 2 riyals');
@@ -248,19 +261,17 @@ test('Undo stays while a finger is on it', async () => {
   await launch();
   await swipe('AED');
   await wait(3.8 * SECOND);
-  fireEvent(byId('undo'), 'touchStart');
+  const finger = await landOn('undo');
   await wait(10 * SECOND);
-  fireEvent(byId('undo'), 'touchEnd');
-  await press('undo');
+  await finger.release();
+  await wait();
   expect(rows()).toBe(STARTER_ROWS);
 });
 
 test('a touch dismisses a toast, and its second half misses the row beneath', async () => {
   await launch();
   await pull();
-  const { onStartShouldSetResponder, onResponderRelease } = toast().props;
-  expect(onStartShouldSetResponder({ nativeEvent: { pageX: 195, pageY: 360 } })).toBe(true);
-  act(() => onResponderRelease());
+  await tapAt('toast', { x: 195, y: 360 });
   await tapRow('BHD');
   expect([toast(), stored('converter')]).toEqual([null, undefined]);
 });

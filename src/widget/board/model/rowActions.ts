@@ -1,6 +1,8 @@
 import {
   amountIn,
   moveCurrency,
+  nameBase,
+  pause,
   removeCurrency,
   swapBase,
   undoRemoval,
@@ -27,19 +29,24 @@ const reportFailure = (title: string, detail?: string) =>
 const nameOf = (code: CurrencyCode) => currencyName(code, getWords().language);
 
 /** Returns whether the currency has become the base. */
-export function swapRow(code: CurrencyCode) {
+function changeAndTell(code: CurrencyCode, change: typeof swapBase) {
   const { t } = getWords();
   if (!getRates()[code]) reportFailure(t('row.noRate', { code }));
-  if (!swapBase(code, getRates())) return false;
+  if (!change(code, getRates())) return false;
   hapticTick();
   announce(t('row.swapped', { name: nameOf(code) }));
   return true;
 }
 
+export const swapRow = (code: CurrencyCode) => changeAndTell(code, swapBase);
+
+export const chooseBase = (code: CurrencyCode) => changeAndTell(code, nameBase);
+
 export async function copyAmount(code: CurrencyCode) {
   const { t, language } = getWords();
   const digits = amountIn(code, useConverter.getState(), getRates());
   if (digits === null) return reportFailure(t('row.copyFailed'), t('row.noRate', { code }));
+  pause();
   const text = formatForClipboard(digits, useNumberStyle.getState());
   await copyAndTell(text, currencyLabel(code, language));
 }

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { byId, launch, wait } from '~/test-utils/app';
+import { byId, launch, press, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
 import {
   holdRow,
@@ -167,7 +167,7 @@ describe('a key that comes while the other thumb is still on a row', () => {
   test.each([
     ['turns into a hold', () => wait(500)],
     ['is cancelled', (thumb) => thumb.cancel()],
-    ['is never heard of again', (thumb) => thumb.vanish() && wait(500)],
+    ['is never heard of again', (thumb) => thumb.vanish().then(() => wait(500))],
   ])('goes to the same base as soon as that touch %s', async (_, end) => {
     await launch();
     const thumb = await landOnRow('TRY');
@@ -205,9 +205,7 @@ describe('a key that comes while the other thumb is still on a row', () => {
 
 test("a screen reader's activation types one digit, and the next can cut its speech short", async () => {
   await launch();
-  if (Platform.OS === 'ios') fireEvent(byId('key-4'), 'accessibilityTap');
-  else fireEvent(byId('key-4'), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
-  await wait();
+  await press('key-4');
   expectAmount('4');
   expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
     ['4 riyals', { priority: 'default' }],

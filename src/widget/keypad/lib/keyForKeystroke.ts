@@ -19,14 +19,16 @@ const NAMED_KEYS = new Map<string, KeyName>([
   ['Enter', 'equals'],
 ]);
 
+export type Keystroke = KeyName | 'groupingSign';
+
 /** The keypad key that a physical key stands for. */
 export function keyForKeystroke(
   { key, code }: { key: string; code: string },
   { groupSeparator }: NumberStyle
-): KeyName | null {
-  // "1,000" is a thousand in Doha and one in Berlin, so the locale's grouping sign is skipped.
+): Keystroke | null {
+  // "1,000" is a thousand in Doha and one in Berlin, so the locale's grouping sign is no key.
   if (DECIMAL_SIGNS.includes(key)) {
-    return key !== groupSeparator || code === 'NumpadDecimal' ? 'decimal' : null;
+    return key !== groupSeparator || code === 'NumpadDecimal' ? 'decimal' : 'groupingSign';
   }
   const digit = Math.max(...DIGIT_SETS.map((digits) => [...digits].indexOf(key)));
   return digit < 0 ? (NAMED_KEYS.get(key) ?? null) : (String(digit) as Digit);

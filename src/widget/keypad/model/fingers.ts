@@ -1,6 +1,7 @@
 import { Dimensions } from 'react-native';
 import type { TouchData } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
+import { spotOf, type FingerListener } from '~/shared/lib/touch/everyFinger';
 import { distanceBetween, type Spot } from '~/shared/lib/touch/finger';
 import { takeTurn, type Turn } from '~/shared/lib/touch/keyTurns';
 import { admitTouch } from '~/shared/lib/touch/strayTouch';
@@ -26,8 +27,6 @@ export const createFingers = () => createStore<Finger[]>(() => []);
 
 export type Fingers = ReturnType<typeof createFingers>;
 
-const spotOf = ({ absoluteX, absoluteY }: TouchData) => ({ x: absoluteX, y: absoluteY });
-
 /** A touch is also cancelled when another finger scrolls, or a call comes in. */
 function isSwipeFromEdge({ landedAt, turn }: Finger, lastSpot: Spot) {
   const { width, height } = Dimensions.get('window');
@@ -45,7 +44,7 @@ interface Keys {
 }
 
 /** What the keypad does as each finger lands, moves, is released or is taken by the system. */
-export function followFingers(fingers: Fingers, { grid, press }: Keys) {
+export function followFingers(fingers: Fingers, { grid, press }: Keys): FingerListener {
   function remove(isRemoved: (finger: Finger) => boolean) {
     const removed = fingers.getState().filter(isRemoved);
     if (removed.length > 0)
@@ -89,5 +88,6 @@ export function followFingers(fingers: Fingers, { grid, press }: Keys) {
     if (finger && isSwipeFromEdge(finger, spotOf(touch))) finger.takeBack?.();
   }
 
-  return { land, move, release, cancel };
+  const responses = { land, move, release, cancel };
+  return (event, touch) => responses[event](touch);
 }

@@ -30,11 +30,15 @@ export function groupingHint(code: CurrencyCode) {
   return getWords().t(style.decimalSeparator === ',' ? 'key.leaveOutComma' : 'key.leaveOutPoint');
 }
 
-/** A key past the decimals may start a new price, or go on with one that groups its thousands. */
+/**
+ * A key past the decimals may start a new price, or go on with one that groups its thousands. Within
+ * a sum, C would erase the basket.
+ */
 export function adviceOn(refusal: Refusal | SumRefusal) {
   if (!('subject' in refusal)) return null;
   const { limit, subject, code, decimals } = refusal;
   if (subject === 'rate' || limit === 'wholeDigits' || decimals === 0) return null;
   const mayBeGrouped = limit === 'secondDecimalSign' || decimals === 2;
-  return (mayBeGrouped && groupingHint(code)) || getWords().t('key.newAmount');
+  const hint = mayBeGrouped ? groupingHint(code) : null;
+  return hint ?? (subject === 'amount' ? getWords().t('key.newAmount') : null);
 }

@@ -1,4 +1,4 @@
-import type { KeyName } from '../lib/keyGrid';
+import type { Keystroke } from '../lib/keyForKeystroke';
 
 /** React Native gives no key events outside a text field; the browser's twin has them. */
-export const usePhysicalKeys = (_press: (key: KeyName) => void, _isInFront: boolean) => undefined;
+export const usePhysicalKeys = (_press: (key: Keystroke) => void, _isInFront: boolean) => undefined;

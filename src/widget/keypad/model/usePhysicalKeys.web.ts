@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { useNumberStyle } from '~/entity/preferences';
 import { takeTurn } from '~/shared/lib/touch/keyTurns';
-import { keyForKeystroke } from '../lib/keyForKeystroke';
-import type { KeyName } from '../lib/keyGrid';
+import { keyForKeystroke, type Keystroke } from '../lib/keyForKeystroke';
 
-export function usePhysicalKeys(press: (key: KeyName) => void, isInFront: boolean) {
+export function usePhysicalKeys(press: (key: Keystroke) => void, isInFront: boolean) {
   useEffect(() => {
     if (!isInFront) return;
     function onKeyDown(event: KeyboardEvent) {

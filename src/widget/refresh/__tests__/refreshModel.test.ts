@@ -10,6 +10,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '~/shared/consts/time';
 import { drain, NOW, shiftClock } from '~/test-utils/clock';
 import { store, stored } from '~/test-utils/disk';
 import { wipeMemory } from '~/test-utils/memory';
+import { restartNetInfo } from '~/test-utils/netInfo';
 import { phone, resetPhone, setAppState, setConnected, spoken } from '~/test-utils/phone';
 import { resetProvider, standIn } from '~/test-utils/provider';
 import { pull, startAutoRefresh } from '../model/autoRefresh';
@@ -203,6 +204,7 @@ test('days of random returns, pulls, stays, networks and answers make the reques
       jest.setSystemTime(NOW);
       resetPhone();
       resetProvider();
+      restartNetInfo();
       wipeMemory();
       const model = createModel();
       store({ snapshot: model.snapshot });
@@ -236,7 +238,7 @@ test('days of random returns, pulls, stays, networks and answers make the reques
         return: ({ span }) =>
           check(() => {
             setAppState('background');
-            // A request has a timer for its timeout, in Node alone.
+            // A request has timers for its timeout.
             if (!model.live) expect(jest.getTimerCount()).toBe(0);
             shiftClock(span);
             setAppState('active');

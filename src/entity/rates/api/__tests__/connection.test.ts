@@ -1,3 +1,4 @@
+import { drain } from '~/test-utils/clock';
 import { setConnected } from '~/test-utils/phone';
 import { isOffline, onNewConnection } from '../connection';
 
@@ -11,6 +12,7 @@ test.each([
 ])('%s counts as %d new connections', async (_, count, happen) => {
   const listener = jest.fn();
   const stop = onNewConnection(listener);
+  await drain();
   await happen();
   stop();
   expect(listener).toHaveBeenCalledTimes(count);

@@ -2,13 +2,13 @@ import { useConverter } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { backToConverter } from '~/shared/lib/navigation/backToConverter';
-import { showListAt, swapRow } from '~/widget/board';
+import { chooseBase, showListAt } from '~/widget/board';
 import { CurrencyPicker, ownCurrencies } from '~/widget/currency-picker';
 
 function convertFrom(code: CurrencyCode) {
   const isListed = useConverter.getState().list.includes(code);
   // The old base goes on top when the new one had no row to give it.
-  if (swapRow(code) && !isListed) showListAt('top');
+  if (chooseBase(code) && !isListed) showListAt('top');
   backToConverter();
 }
 

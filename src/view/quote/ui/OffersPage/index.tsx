@@ -7,7 +7,7 @@ import { useWords } from '~/shared/i18n';
 import { withdrawToast } from '~/shared/lib/feedback/toasts';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { onAbsence } from '~/shared/lib/lifecycle/onAbsence';
-import { TitleBar, ToastHost } from '~/shared/ui';
+import { HoldSurface, TitleBar, ToastHost } from '~/shared/ui';
 import { KeypadScreen } from '~/widget/keypad';
 import { StaleWarning } from '~/widget/refresh';
 import { measureQuote } from '../../lib/measureQuote';
@@ -36,11 +36,13 @@ export function OffersPage() {
         note={<StaleWarning />}
         onBack={() => router.dismissTo('/quote')}
       />
-      <ScrollView
-        {...scrollProps}
-        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: bottom }}>
-        <QuoteBody onAnswerLayout={onAnswerLayout} />
-      </ScrollView>
+      <HoldSurface hasScroll>
+        <ScrollView
+          {...scrollProps}
+          contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: bottom }}>
+          <QuoteBody onAnswerLayout={onAnswerLayout} />
+        </ScrollView>
+      </HoldSurface>
       <ToastHost bottomInset={bottom} />
     </KeypadScreen>
   );

@@ -35,8 +35,6 @@ export function ReadingChoice({ price, quote, width }: ReadingChoiceProps) {
               'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded border-2 bg-accent-soft px-2.5 py-0.5 active:opacity-70',
               isChosen ? 'border-accent-ink' : 'border-accent-soft'
             )}
-            // The answer that appears above moves the other choice under the finger.
-            isRepeatable={false}
             onPress={() => chooseReading(reading)}>
             <QuoteNumber room={width - EDGES} size="body" tone="accent-ink">
               {rate}

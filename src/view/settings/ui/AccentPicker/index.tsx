@@ -22,6 +22,7 @@ export function AccentPicker() {
           role="radio"
           aria-label={t(`accent.${accent}`)}
           isChosen={accent === chosen}
+          isRepeatable
           className={clsx(
             'items-center gap-1 rounded active:opacity-70',
             isCrowded ? 'w-[33%]' : 'w-1/5'

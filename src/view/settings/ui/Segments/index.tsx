@@ -31,6 +31,8 @@ export function Segments<Name extends keyof Preferences>({
           testID={`${preference}-${value}`}
           role="radio"
           isChosen={value === chosen}
+          // A language can mirror the screen, which puts another choice under the finger.
+          isRepeatable={preference !== 'language'}
           className={clsx(
             'min-h-11 grow items-center justify-center rounded-sm px-3 active:opacity-70',
             isCrowded ? 'min-w-[45%]' : 'min-w-[30%]',

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GCC_CODES } from '~/entity/currency';
+import { currencyLabel, GCC_CODES } from '~/entity/currency';
 import { LANGUAGE_CHOICES, THEMES } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
 import { useOfflineCopy } from '~/shared/lib/page/useOfflineCopy';
@@ -32,7 +32,7 @@ const Note = ({ children }: { children: string }) => (
 );
 
 export function SettingsPage() {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const { bottom } = useSafeAreaInsets();
   const offlineCopy = useOfflineCopy((state) => state.status);
   return (
@@ -53,7 +53,7 @@ export function SettingsPage() {
               preference="home"
               title={t('settings.home')}
               values={GCC_CODES}
-              labelOf={String}
+              labelOf={(code) => currencyLabel(code, language)}
             />
             <Note>{t('settings.homeDetail')}</Note>
           </Section>

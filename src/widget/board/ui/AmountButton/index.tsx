@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { selectAmount } from '~/entity/converter';
+import { pause } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
 import { buttonProps } from '~/shared/lib/access/screenReader';
@@ -22,7 +22,7 @@ export function AmountButton({ baseCode, homeCode, style, children }: AmountButt
       <View
         testID="base"
         aria-label={painted ? cardLabel(painted) : undefined}
-        {...buttonProps(selectAmount, actions)}
+        {...buttonProps(pause, actions)}
         className="absolute inset-0 rounded web:cursor-pointer"
         style={style}>
         {children}

@@ -37,6 +37,7 @@ export function BaseCard({ fade, rise }: Record<'fade' | 'rise', AnimatedViewSty
       <Animated.View pointerEvents="none" style={[FILL, rise]}>
         <View testID="card-face" className="flex-1 bg-accent" style={{ borderRadius: radius }} />
       </Animated.View>
+      {/* Its corners give it a background, without which Android's gestures would see through it. */}
       <Touchable
         testID="open-base"
         aria-label={[t('base.title'), currencyName(code, language), code].join(t('app.comma'))}

@@ -1,9 +1,9 @@
 import type { ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { selectAmount } from '~/entity/converter';
+import { pause } from '~/entity/converter';
 import type { CurrencyCode } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
-import { HoldArea } from '~/shared/ui';
+import { HoldArea, HoldSurface } from '~/shared/ui';
 import type { AnimatedViewStyle } from '../../model/boardMotion';
 import { copyAmount } from '../../model/rowActions';
 import { CardAmount } from '../CardAmount';
@@ -18,9 +18,9 @@ interface CardAmountsProps {
 
 /** Each line takes the touches from where the two meet to its own edge of the card. */
 export function CardAmounts({ baseCode, homeCode, upperBox, motion }: CardAmountsProps) {
-  const touches = { onPress: selectAmount, onHold: hapticTick };
+  const touches = { onPress: pause, onHold: hapticTick };
   return (
-    <>
+    <HoldSurface>
       <HoldArea
         testID="base-line"
         className="justify-center"
@@ -45,6 +45,6 @@ export function CardAmounts({ baseCode, homeCode, upperBox, motion }: CardAmount
           </Animated.View>
         )}
       </HoldArea>
-    </>
+    </HoldSurface>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { forgetRemoval, useConverter } from '~/entity/converter';
-import type { CurrencyCode } from '~/entity/currency';
+import { currencyLabel, type CurrencyCode } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
 import { useWords } from '~/shared/i18n';
 import { guardArea } from '~/shared/lib/touch/strayTouch';
@@ -12,7 +12,7 @@ import { restoreRow } from '../../model/rowActions';
 const UNDO_TIME = 4 * SECOND;
 
 function Bar({ code }: { code: CurrencyCode }) {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const barRef = useRef<View>(null);
   const [isHeld, setIsHeld] = useState(false);
   const navigation = useNavigation();
@@ -40,12 +40,13 @@ function Bar({ code }: { code: CurrencyCode }) {
   return (
     <View
       ref={barRef}
+      testID="undo-bar"
       className="mx-4 mb-2 flex-row items-center rounded bg-inverse ps-4"
       onTouchStart={() => setIsHeld(true)}
       onTouchEnd={() => setIsHeld(false)}
       onTouchCancel={() => setIsHeld(false)}>
       <PinnedText size="note" tone="on-inverse" className="flex-1">
-        {t('row.removed', { code })}
+        {t('row.removed', { currency: currencyLabel(code, language) })}
       </PinnedText>
       <Touchable
         testID="undo"

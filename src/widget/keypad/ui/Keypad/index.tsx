@@ -8,10 +8,11 @@ import type { AmountKey } from '~/entity/currency';
 import { useNumberStyle } from '~/entity/preferences';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
-import { measureGrid, type KeyName } from '../../lib/keyGrid';
+import { everyFinger } from '~/shared/lib/touch/everyFinger';
+import type { Keystroke } from '../../lib/keyForKeystroke';
+import { measureGrid } from '../../lib/keyGrid';
 import { createFingers, followFingers } from '../../model/fingers';
-import { keyGesture } from '../../model/keyGesture';
-import { pressKey, type OnKey } from '../../model/pressKey';
+import { pressKey, tellOfSkippedSign, type OnKey } from '../../model/pressKey';
 import { usePhysicalKeys } from '../../model/usePhysicalKeys';
 import { Key } from '../Key';
 import { PressedKeys } from '../PressedKeys';
@@ -39,7 +40,8 @@ export function Keypad(props: KeypadProps) {
   const grid = useMemo(() => measureGrid(layout, Boolean(onSumKey)), [layout, onSumKey]);
   const [fingers] = useState(createFingers);
   const press = useCallback(
-    (key: KeyName) => {
+    (key: Keystroke) => {
+      if (key === 'groupingSign') return void tellOfSkippedSign();
       // A keyboard's Enter comes as =.
       if (key === 'next' || (key === 'equals' && onNext)) return void onNext?.();
       return isSumKey(key) ? onSumKey && pressKey(key, onSumKey) : pressKey(key, onKey);
@@ -47,7 +49,7 @@ export function Keypad(props: KeypadProps) {
     [onKey, onSumKey, onNext]
   );
   const gesture = useMemo(
-    () => keyGesture(followFingers(fingers, { grid, press })),
+    () => everyFinger(followFingers(fingers, { grid, press })),
     [fingers, grid, press]
   );
   usePhysicalKeys(press, isInFront);

@@ -1,15 +1,7 @@
 import type { CurrencyCode } from '~/entity/currency';
-import { HOUR } from '~/shared/consts/time';
-import { isWithin } from '~/shared/lib/numbers/isWithin';
 import { isValidAmount } from './amount';
 import { MAX_NUMBERS, numberTyped } from './entry';
 import { dividesByZero, type Step, type Sum } from './sum';
-
-export const endsInSign = (sum: Sum | null): sum is Sum & { last: '' } => sum?.last === '';
-
-/** A sum that ends in a sign waits an hour for its shopper to walk to the next shelf. */
-export const isWaiting = (sum: Sum | null, typedAt: number, now: number) =>
-  endsInSign(sum) && isWithin(HOUR, typedAt, now);
 
 /** The sum that stored steps make, or null if no keys could have made them. */
 export function sumOf(steps: readonly Step[], baseCode: CurrencyCode): Sum | null {

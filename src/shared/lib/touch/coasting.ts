@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { isWithin } from '~/shared/lib/numbers/isWithin';
+import { isWithin } from '../numbers/isWithin';
 
 const FEW_FRAMES = 100;
 
