@@ -118,7 +118,7 @@ for (const theme of ['light', 'dark']) {
     await app.tapAndPause('quote-rate');
     await app.type('9>');
     await expectAccessible();
-    await app.id('back').tap();
+    await app.tapAndPause('back', 'back');
     await expectAccessible();
     await app.id('back').tap();
     await app.id('open-settings').tap();

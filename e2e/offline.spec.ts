@@ -52,6 +52,7 @@ test('after one visit, every route opens with the server stopped, in both langua
       '/settings',
       '/quote',
       '/quote/currency?purpose=send',
+      '/quote/sale?sold=GBP',
       '/quote/offers',
       '/',
     ]) {

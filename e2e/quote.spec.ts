@@ -49,7 +49,8 @@ for (const [width, height, scale] of [
       }
       await expect(app.id('quote-cost')).toHaveText(cost);
       await expect(app.id('keypad')).toHaveCount(0);
-      await app.tapAndPause('back');
+      await page.evaluate((steps) => history.go(-steps), start.length);
+      await app.pause();
     }
     await app.id('back').tap();
     await expect(app.id('base-amount')).toHaveText('100');
@@ -100,7 +101,7 @@ test('a keyboard works the quote, with Enter for Next, and leaves the converter 
   await app.id('key-next').waitFor();
   await page.keyboard.type('10+0\n3.65');
   await expect(page.getByRole('status')).toHaveText(
-    'Their rate, 1 USD = 3.65 QAR. Against the market rate you lose 0.26 QAR, 0.26%. In all you pay 100.00 QAR and get 27.40 USD'
+    'Their rate, 1 USD = 3.65 QAR. Against the market rate you lose 0.26 QAR, 0.26%. That is before any fee. In all you pay 100.00 QAR and get 27.40 USD'
   );
   await page.keyboard.type('\n\n');
   await app.id('quote-get').press('Enter');
@@ -116,8 +117,46 @@ test('holding what is to be paid copies it, and a scroll from a field selects no
   await app.tapAndPause('open-quote');
   await app.startQuote('exact', 'GBP');
   await app.type('>5.1>>');
+  await app.pause();
   await app.finger.longPress(app.id('quote-pay-number'));
   expect(await app.clipboard()).toBe('1020.00');
   await app.finger.slide(app.id('quote-rate'), 0, -60);
   await expect(app.id('keypad')).toHaveCount(0);
+});
+
+test('a double tap on Next leaves the fee to be asked @both', async ({ app }) => {
+  await app.launch({}, '/quote');
+  await app.startQuote('send', 'INR');
+  await app.type('1Z>26');
+  await app.doubleTap('key-next');
+  await app.type('15');
+  await expect(app.id('quote-paid')).toHaveText('1,015.00');
+});
+
+test("the browser's Back and the screen's each return to the picker before", async ({
+  app,
+  page,
+}) => {
+  await app.launch({}, '/quote');
+  await app.startQuote('sell', 'GBP', 'QAR');
+  await app.tapAndPause('back');
+  await expect(page.getByRole('heading', { name: 'Which currency do you get?' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Which currency do you sell?' })).toBeVisible();
+  await app.tapAndPause('option-GBP', 'back', 'back');
+  await expect(app.id('quote-sell')).toBeVisible();
+});
+
+test('a tap finds its offer in a form that has been scrolled', async ({ app, page }) => {
+  await app.launch({}, '/quote');
+  await app.startQuote('send', 'INR');
+  await page.keyboard.type('1000\n26\n1');
+  for (const fee of '2345') {
+    await app.id('quote-another').press('Enter');
+    await page.keyboard.type(`26\n${fee}`);
+  }
+  await app.finger.slide(app.id('quote-result'), 0, -250);
+  await app.pause();
+  await app.id('offer-4').tap();
+  await expect(app.id('quote-fee-number')).toHaveText('4 QAR');
 });

@@ -14,6 +14,7 @@ declare const pageClock: {
 export class App {
   /** How far the page's clock is ahead of the real one. */
   private skew = 0;
+  private lastKey = '';
   readonly standIn = createStandIn(() => this.now());
   readonly finger: Finger;
   /** Every request for another origin. */
@@ -89,8 +90,13 @@ export class App {
     }, toEntries(records));
   }
 
+  /** No Next is half of a double tap. */
   async type(keys: string) {
-    for (const id of keyIds(keys)) await this.id(id).tap();
+    for (const id of keyIds(keys)) {
+      if (id === 'key-next' && this.lastKey === id) await this.pause();
+      await this.id(id).tap();
+      this.lastKey = id;
+    }
   }
 
   /** Pastes it into a field, as no user's browser has been granted the clipboard. */

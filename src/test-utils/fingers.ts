@@ -48,8 +48,12 @@ export const landOnRow = (code, x = WINDOW.width / 2, share = 0.5) =>
 
 export const landOnHandle = (code) => landOnRow(code, isMirrored() ? 22 : WINDOW.width - 22);
 
+/** No Next is half of a double tap. */
 export async function type(keys) {
-  for (const id of keyIds(keys)) await (await landOnKey(id)).release();
+  for (const id of keyIds(keys)) {
+    if (id === 'key-next') await wait(PAUSE);
+    await (await landOnKey(id)).release();
+  }
   await wait();
 }
 

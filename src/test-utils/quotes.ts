@@ -1,3 +1,4 @@
+import { screen } from 'expo-router/testing-library';
 import { QUOTE_RATES } from '~/mocks/quoteRates';
 import { snapshotAt } from '~/mocks/records';
 import { byId, launch, press, search } from './app';
@@ -26,6 +27,11 @@ export async function startQuote(words, keys = '') {
   await press(`quote-${purpose}`);
   for (const code of codes) await pick(code);
   await type(keys);
+}
+
+/** From a quote, past its pickers, to the choices. */
+export async function backToChoices() {
+  while (!screen.queryByTestId('quote-send')) await press('back');
 }
 
 export async function fill(field, keys) {

@@ -1,3 +1,4 @@
 export { OffersPage } from './ui/OffersPage';
 export { PurposePage } from './ui/PurposePage';
 export { QuoteCurrencyPage } from './ui/QuoteCurrencyPage';
+export { SaleCurrencyPage } from './ui/SaleCurrencyPage';

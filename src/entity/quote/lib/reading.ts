@@ -1,5 +1,5 @@
-import { Decimal, significantQuotient, type CurrencyCode } from '~/entity/currency';
-import { compare, distanceFrom, isNear, type Exchange, type Market } from './exchange';
+import { Decimal, significantQuotient, type CurrencyCode, type Rates } from '~/entity/currency';
+import { compare, distanceFrom, isNear, marketOf, type Exchange, type Market } from './exchange';
 import type { Pair, Reading } from './quote';
 
 /** Enough to tell a margin of a hundredth of a percent. */
@@ -43,4 +43,12 @@ export function readingsOf(rate: string, market: Market) {
   const nearest = () =>
     all.sort((one, other) => distanceFrom(market, one) - distanceFrom(market, other)).slice(0, 1);
   return (near.length > 0 ? near : nearest()).map(({ reading }) => reading);
+}
+
+/** The market rate as the board writes its own; null where a currency has none. */
+export function marketRate(pair: Pair, boardsReading: Reading | null, rates: Rates) {
+  const market = marketOf(pair, rates);
+  if (!market) return null;
+  const reading = boardsReading ?? uprightReading(market, pair);
+  return { reading, rate: rateOf(market, reading, pair) };
 }

@@ -1,6 +1,6 @@
-import { CURRENCIES, divide, type CurrencyCode, type Exact } from '~/entity/currency';
+import { CURRENCIES, divide, isAboveZero, type CurrencyCode, type Exact } from '~/entity/currency';
 import { compare, weigh, type Exchange, type Market } from './exchange';
-import { ownSide, type Purpose } from './quote';
+import { PURPOSES, type Purpose } from './purposes';
 
 export interface Loss {
   cost: string;
@@ -8,16 +8,15 @@ export interface Loss {
   code: CurrencyCode;
   /** In the currency paid, where home is neither side. */
   costAsPaid: string | null;
-  /** Of all that is paid; for a card, of the bill, as a card's own margin is. */
   percent: string;
 }
 
+/** With neither a favour nor a loss, it is the same as the market. */
 export interface Verdict {
   /** All that is paid and got, with the fee. */
   totals: Exchange;
   paid: string;
   got: string;
-  isSame: boolean;
   /** By what percentage the rate alone is in the user's favour, if it is. */
   favour: string | null;
   loss: Loss | null;
@@ -32,7 +31,7 @@ const placesOf = (code: CurrencyCode) => CURRENCIES[code].decimals;
 const quotient = (dividend: Exact, divisor: Exact, places: number) =>
   divide(dividend, divisor, places).toFixed(places);
 
-/** An amount that was typed before its currency was corrected may have more decimals than that has. */
+/** Release 1.3.0 could store an amount with more decimals than its currency has. */
 const digitsOf = (amount: Exact, code: CurrencyCode) =>
   amount.toFixed(Math.max(placesOf(code), amount.decimalPlaces() ?? 0));
 
@@ -44,17 +43,21 @@ export function judge(
   homeRate: number | undefined
 ): Verdict {
   const { payCode, getCode } = market;
+  const { ownSide, percentOf } = PURPOSES[purpose];
 
   function isAsMarket(amounts: Exchange) {
     const { paid, got } = weigh(amounts, market);
     if (divide(paid, market.pay, placesOf(getCode)).eq(amounts.get)) return true;
-    return ownSide(purpose) === 'get' && divide(got, market.get, placesOf(payCode)).eq(amounts.pay);
+    return ownSide === 'get' && divide(got, market.get, placesOf(payCode)).eq(amounts.pay);
   }
 
   const [{ paid, got }, rateAlone] = [weigh(totals, market), weigh(rate, market)];
   const [lost, gained] = [paid.minus(got), rateAlone.got.minus(rateAlone.paid)];
-  const isSame = isAsMarket(totals);
-  const isInFavour = compare(beforeFee, market) > 0 && !isAsMarket(beforeFee);
+  const percent = quotient(lost.times(100), percentOf === 'pay' ? paid : got, 2);
+  const favour = quotient(gained.times(100), rateAlone.paid, 2);
+  // What shows as 0.00% is neither.
+  const isLoss = lost.gt(0) && !isAsMarket(totals) && isAboveZero(percent);
+  const isFavour = compare(beforeFee, market) > 0 && !isAsMarket(beforeFee) && isAboveZero(favour);
   const code = homeRate ? home : payCode;
   const loss = () => ({
     code,
@@ -65,14 +68,13 @@ export function judge(
     ),
     costAsPaid:
       code === payCode || code === getCode ? null : quotient(lost, market.get, placesOf(payCode)),
-    percent: quotient(lost.times(100), purpose === 'card' ? got : paid, 2),
+    percent,
   });
   return {
     totals,
     paid: digitsOf(totals.pay, payCode),
     got: digitsOf(totals.get, getCode),
-    isSame,
-    favour: isInFavour ? quotient(gained.times(100), rateAlone.paid, 2) : null,
-    loss: lost.gt(0) && !isSame ? loss() : null,
+    favour: isFavour ? favour : null,
+    loss: isLoss ? loss() : null,
   };
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 import { CURRENCIES, isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { defineRecord } from '~/shared/lib/storage/records';
-import { blankOffer, PURPOSES, type Quote } from '../lib/quote';
+import { isPurpose, type Purpose } from '../lib/purposes';
+import { blankOffer, type Quote } from '../lib/quote';
 
 const code = z.custom<CurrencyCode>(isCurrencyCode);
 const digits = z.string().regex(/^(?!\.)\d{0,40}\.?\d{0,12}$/);
@@ -28,7 +29,7 @@ const offerSchema = z.object({
 const quoteSchema = z
   .object({
     id: z.string(),
-    purpose: z.enum(PURPOSES),
+    purpose: z.custom<Purpose>(isPurpose),
     payCode: code,
     getCode: code,
     feeCode: code,
@@ -39,7 +40,11 @@ const quoteSchema = z
   })
   .transform(({ offers, current, ...quote }): Quote => {
     const shown = offers.find(({ number }) => number === current) ?? offers[0];
-    return { ...quote, offers, current: shown.number };
+    // Release 1.3.0 used a removed offer's number again, and took their amount before the user's own.
+    const inOrder = offers
+      .map((offer) => ({ ...offer, forAmount: offer.forAmount || quote.amount }))
+      .sort((one, other) => one.number - other.number);
+    return { ...quote, offers: inOrder, current: shown.number };
   });
 
 const keptOfferSchema = z.object({

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { DAY } from '~/shared/consts/time';
 import { saveChange } from '~/shared/lib/storage/storageTrouble';
-import { isTyped, type Quote } from '../lib/quote';
+import type { Quote } from '../lib/quote';
 import { quotesRecord } from './quotesRecord';
 
 /** The quotes that are stored. */
@@ -21,7 +21,8 @@ export async function adoptStoredQuotes() {
 export function storeQuote(quote: Quote) {
   const stored = useQuotes.getState().quotes;
   const others = stored.filter(({ id }) => id !== quote.id);
-  if (others.length === stored.length && !quote.offers.some(isTyped)) return;
+  const hasOffer = quote.offers.some(({ rate, theirAmount }) => rate || theirAmount);
+  if (others.length === stored.length && !hasOffer) return;
   const quotes = recentQuotes([quote, ...others], Date.now());
   useQuotes.setState({ quotes });
   void saveChange([quotesRecord.write(quotes)], true);

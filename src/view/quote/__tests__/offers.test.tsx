@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { act, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { DAY, HOUR, MINUTE } from '~/shared/consts/time';
 import { byId, press, relaunch, returnAfter, toast, wait } from '~/test-utils/app';
 import { NOW, shiftClock } from '~/test-utils/clock';
@@ -8,15 +7,15 @@ import { landOnKey, tapAt, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, spoken } from '~/test-utils/phone';
 import { TOPS } from '~/test-utils/places';
-import { expectShown, fill, openChoices, startQuote } from '~/test-utils/quotes';
+import { backToChoices, expectShown, fill, openChoices, startQuote } from '~/test-utils/quotes';
 
 const lines = () => screen.queryAllByTestId(/^offer-\d/);
-const numbers = (found = lines()) => found.map(({ props }) => Number(props.testID.at(-1)));
+const numbers = (found = lines()) => found.map(({ props }) => Number(props.testID.slice(6)));
 const cheapest = () => numbers(lines().filter((line) => within(line).queryByTestId('cheapest')));
 const continueLines = () => screen.queryAllByTestId(/^continue-/);
 
 async function another(keys) {
-  await press('quote-another');
+  await tapAt('quote-another');
   await type(keys);
 }
 
@@ -35,7 +34,7 @@ describe('comparing', () => {
   test('each offer has its line, and all follow the amount', async () => {
     await twoHouses();
     expect(byId('offer-1')).toHaveTextContent(
-      'Offer 1CheapestLose 35.56 QAR17.05 · fee 15pay 2,947.56 · get 50,000.00'
+      'Offer 1CheapestLose 1.21%17.05 · fee 15pay 2,947.56 · get 50,000.00'
     );
     expect(spoken().at(-1)).toMatch(/^Offer 2, Fee, 5 QAR. Offer 2: .*Offer 1, Cheapest$/);
     await fill('get', '1Z');
@@ -51,30 +50,48 @@ describe('comparing', () => {
     expect(byId('offer-2')).toHaveTextContent(/pay 3,008.58/);
   });
 
-  test('a new offer waits for its fee, and Done on an empty one means none', async () => {
-    await twoHouses();
-    await another('');
-    await fill('pay', '2930');
-    expectShown({ result: 'When this is typed, tap Next for their fee.' });
-    await type('>');
-    expectShown({ result: 'Type their fee, or tap Done if there is none.' });
-    expect(cheapest()).toEqual([]);
-    await type('>');
-    expect(byId('offer-3')).toHaveTextContent(/CheapestLose 18.00 QAR17.0648 · no fee/);
-    expect(screen.queryByTestId('quote-another')).toBeNull();
-  });
+  testInBothLanguages(
+    'an empty fee is unknown until it is typed, or Done says that there is none',
+    async (say) => {
+      const beforeFee = say(/before any fee/, /قبل أي رسوم/);
+      await openChoices();
+      await startQuote('exact PHP', '50Z>17.05');
+      expectShown({ cost: '20.56', result: beforeFee });
+      expect(spoken().at(-1)).toMatch(beforeFee);
+      await type('>');
+      expectShown({ result: say(/tap Done for none/, /اضغط «تم»/) });
+      expect(screen.queryByTestId('quote-another')).toBeNull();
+      await type('>');
+      expect(byId('quote-result')).not.toHaveTextContent(beforeFee);
 
-  test('no link reaches the picker once there is a second offer', async () => {
-    await twoHouses();
-    act(() => router.navigate('/quote/currency?side=pay'));
-    await wait();
-    expect(screen.queryByTestId('search')).toBeNull();
-  });
+      await another('17.12');
+      expect(byId('offer-1')).toHaveTextContent(say(/no fee/, /بلا رسوم/));
+      expect(byId('offer-2')).toHaveTextContent(say(/17.12 · fee\?/, /الرسوم؟/));
+      expect([cheapest(), screen.queryByTestId('quote-another')]).toEqual([[], null]);
+      await type('>20');
+      expect(cheapest()).toEqual([1]);
+      await type('C');
+      expect([cheapest(), screen.queryByTestId('quote-another')]).toEqual([[], null]);
+    }
+  );
 
-  test('no blank offer is added beside another', async () => {
+  testInBothLanguages('the lines give percentages, which rank as Cheapest does', async () => {
     await openChoices();
-    await startQuote('send PHP', '1Z');
-    expect(screen.queryByTestId('quote-another')).toBeNull();
+    await startQuote('send PHP', '1Z>16.7>>');
+    await another('17.12>25');
+    expect(byId('offer-1')).toHaveTextContent(/2.74%/);
+    expect(byId('offer-2')).toHaveTextContent(/2.72%/);
+    expect(cheapest()).toEqual([2]);
+  });
+
+  test('a slip beside a poor rate is not Cheapest', async () => {
+    await openChoices();
+    await startQuote('sell TRY GEL', '3Z>.039>>');
+    await another('.38>>');
+    expect(byId('offer-2')).toHaveTextContent(/Check the numbers/);
+    expect(cheapest()).toEqual([]);
+    await fill('rate', '.038>');
+    expect(cheapest()).toEqual([1]);
   });
 
   test('a tap puts an offer in the fields, which say whose they are', async () => {
@@ -88,13 +105,11 @@ describe('comparing', () => {
   test('removing one renumbers none, and leaves no key aimed at another', async () => {
     await twoHouses();
     await press('remove-offer-1');
-    await another('17>');
-    expect(numbers()).toEqual([2, 3]);
-    await another('17.1');
-    expect(numbers()).toEqual([1, 2, 3]);
-    await press('remove-offer-1');
-    expectShown({ rate: /^Offer 3/ });
-    expect([numbers(), screen.queryByTestId('keypad')]).toEqual([[2, 3], null]);
+    for (const keys of ['17>1', '17>2', '17>3']) await another(keys);
+    expect(numbers()).toEqual([2, 3, 4, 5]);
+    await press('remove-offer-5');
+    expectShown({ rate: /^Offer 4/ });
+    expect([numbers(), screen.queryByTestId('keypad')]).toEqual([[2, 3, 4], null]);
   });
 
   test('a double tap on Done removes no offer that it uncovers', async () => {
@@ -103,6 +118,21 @@ describe('comparing', () => {
     await tapAt('remove-offer-2', { x: 350, y: TOPS.keys + 150 });
     expect(numbers()).toEqual([1, 2]);
   });
+
+  test.each([
+    ['quote-another', 'offer-1', 3, [1, 2, 3]],
+    ['offer-1', 'remove-offer-1', 1, [1, 2]],
+    ['remove-offer-1', 'quote-another', 2, [2]],
+  ])(
+    'a double tap on %s misses %s, which it brings under the finger',
+    async (first, second, current, all) => {
+      await twoHouses();
+      await tapAt(first);
+      await tapAt(second);
+      const [quote] = stored('offers');
+      expect([quote.current, quote.offers.map(({ number }) => number)]).toEqual([current, all]);
+    }
+  );
 
   test('boards that write their rates in different ways are told apart', async () => {
     await twoHouses();
@@ -123,7 +153,6 @@ describe('Continue', () => {
     await press('continue-1');
     expectShown({ 'get-number': '50,000', 'fee-number': '5 QAR', cost: '51.58' });
     expect([cheapest(), screen.queryByTestId('keypad')]).toEqual([[1], null]);
-    expect(byId('quote-get-code')).toBeDisabled();
   });
 
   test('lists those with an offer, newest first, for 24 hours from their last change', async () => {
@@ -134,7 +163,7 @@ describe('Continue', () => {
       'send INR': '5',
     })) {
       await startQuote(words, keys);
-      await press('back');
+      await backToChoices();
       await returnAfter(HOUR);
     }
     expect(continueLines()).toHaveLength(2);
@@ -149,6 +178,18 @@ describe('Continue', () => {
     expect(continueLines()).toHaveLength(2);
     await returnAfter(-2 * DAY);
     expect(continueLines()).toEqual([]);
+  });
+
+  test('stays on its page while that slides away, and no key redraws it', async () => {
+    await twoHouses();
+    await reopen();
+    await press('continue-1');
+    await fill('get', '7');
+    expect(screen.getByTestId('continue-1', { includeHiddenElements: true })).toHaveTextContent(
+      /^Get 50,000 PHP/
+    );
+    await press('back');
+    expect(byId('continue-1')).toHaveTextContent(/^Get 7 PHP/);
   });
 
   test('keeps a quote whose offer was cleared to be typed again', async () => {

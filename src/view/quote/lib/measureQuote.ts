@@ -12,7 +12,7 @@ export const FIELD_BORDER = 2;
 export function measureQuote({ density, isCrowded, listWidth, pinnedScale }: WindowLayout) {
   const { margin, gap, leastHeight } = DENSITIES[density === 'regular' ? 'regular' : 'compact'];
   const width = listWidth - 2 * margin;
-  // Room for the fee's label, or for a flag, a code and a chevron.
+  // Room for the fee's label, or for a flag and a code.
   const narrow = Math.round(isCrowded ? 24 + 62 * pinnedScale : 72 + 40 * pinnedScale);
   const twoLines = FONT_SIZES.caption * FONT_LINE_HEIGHT + FONT_SIZES.title * NUMBER_LINE_HEIGHT;
   const rowHeight = Math.max(leastHeight, Math.ceil(twoLines * pinnedScale) + 2 * FIELD_BORDER + 1);

@@ -1,4 +1,11 @@
-import { isDoubtful, type Price, type Quote, type QuoteForm, type Verdict } from '~/entity/quote';
+import {
+  isDoubtful,
+  PURPOSES,
+  type Price,
+  type Quote,
+  type QuoteForm,
+  type Verdict,
+} from '~/entity/quote';
 import { getWords } from '~/shared/i18n';
 import { choiceWords, show, speakField } from './fieldWords';
 import { promptFor } from './prompts';
@@ -13,29 +20,31 @@ export interface Answer {
   /** What introduces the loss, or stands in its place. */
   headline?: string;
   verdict?: Verdict;
+  /** That the fee is still unknown. */
+  caveat?: string;
 }
 
 function leadOf({ loss }: Verdict, { purpose, getCode: code }: Quote) {
-  if (purpose !== 'card') return undefined;
+  if (!PURPOSES[purpose].givesAdvice) return undefined;
   const { t } = getWords();
   return loss
     ? t('answer.choose', { code, percent: show(loss.percent) })
     : t('answer.usually', { code });
 }
 
-function headlineOf({ isSame, favour, loss }: Verdict, { offers, current }: Quote) {
+function headlineOf({ favour, loss }: Verdict, { offers, current }: Quote) {
   const { t } = getWords();
-  if (!loss) return isSame && !favour ? t('answer.same') : undefined;
+  if (!loss) return favour ? undefined : t('answer.same');
   if (favour) return t('answer.stillLose');
   return offers.length > 1 ? t('answer.offerLoses', { number: current }) : t('answer.lose');
 }
 
 export function answerTo(form: QuoteForm, price: Price, date: string): Answer {
   const { t } = getWords();
-  const { quote } = form;
-  const { isFar, need, verdict } = price;
+  const { quote, active } = form;
+  const { isFar, isFeeKnown, need, verdict } = price;
   if (!verdict) {
-    const note = promptFor(need ?? 'offer', form);
+    const note = promptFor(need, form);
     return isFar ? { look: 'warning', lead: t('answer.check'), note } : { look: 'prompt', note };
   }
   const { favour } = verdict;
@@ -48,21 +57,24 @@ export function answerTo(form: QuoteForm, price: Price, date: string): Answer {
         : undefined,
     headline: headlineOf(verdict, quote),
     verdict,
+    caveat: isFeeKnown ? undefined : t(active === 'fee' ? 'answer.askFee' : 'answer.beforeFee'),
   };
 }
 
-function speakVerdict({ headline, verdict }: Answer, { purpose, payCode, getCode }: Quote) {
+function speakVerdict({ headline, verdict, caveat }: Answer, { purpose, payCode, getCode }: Quote) {
   if (!verdict) return [];
   const { t } = getWords();
   const { loss, paid, got } = verdict;
+  const { place, givesAdvice } = PURPOSES[purpose];
   const figures = loss && [
     `${show(loss.cost)} ${loss.code}`,
     loss.costAsPaid && `${show(loss.costAsPaid)} ${payCode}`,
-    purpose !== 'card' && `${show(loss.percent)}%`,
+    !givesAdvice && `${show(loss.percent)}%`,
   ];
   return [
     figures ? `${headline} ${figures.filter(Boolean).join(t('app.comma'))}` : headline,
-    `${t('answer.paid')} ${show(paid)} ${payCode} ${t(purpose === 'card' ? 'answer.for' : 'answer.got')} ${show(got)} ${getCode}`,
+    caveat,
+    `${t('answer.paid')} ${show(paid)} ${payCode} ${t(`${place}.got`)} ${show(got)} ${getCode}`,
   ];
 }
 

@@ -3,24 +3,24 @@ import { isDoubtful, isSameReading, type Price, type Quote } from '~/entity/quot
 import { getWords } from '~/shared/i18n';
 import { rateLine, show } from './fieldWords';
 
+/** A percentage, since that ranks offers as Cheapest does, and a sum of money need not. */
 function outcomeOf({ isFar, verdict }: Price) {
   const { t } = getWords();
-  if (verdict?.loss)
-    return t('offer.lose', { amount: show(verdict.loss.cost), code: verdict.loss.code });
+  if (verdict?.loss) return t('offer.lose', { percent: show(verdict.loss.percent) });
   if (isFar) return t('offer.check');
   if (!verdict) return t('offer.waiting');
-  return t(verdict.isSame ? 'offer.same' : 'offer.favour');
+  return t(verdict.favour ? 'offer.favour' : 'offer.same');
 }
 
 /** An offer's line. Its bare rate will do only while all the boards write theirs the same way. */
 export function offerWords(price: Price, all: readonly Price[], quote: Quote) {
   const { t } = getWords();
-  const { fee, need, verdict } = price;
+  const { fee, isFeeKnown, verdict } = price;
   const isAlike = all.every(({ reading }) => !reading || isSameReading(reading, price.reading));
   const rate = isAlike ? show(price.rate) : rateLine(price, quote);
-  const hasNoFee = !isAboveZero(fee) && (fee !== '' || need === null);
+  const knownFee = isAboveZero(fee) ? 'offer.withFee' : 'offer.noFee';
   return {
-    terms: t(hasNoFee ? 'offer.noFee' : 'offer.withFee', { rate, fee: show(fee) }),
+    terms: t(isFeeKnown ? knownFee : 'offer.unknownFee', { rate, fee: show(fee) }),
     outcome: outcomeOf(price),
     totals: verdict && t('offer.totals', { paid: show(verdict.paid), got: show(verdict.got) }),
     isDoubtful: isDoubtful(price),

@@ -1,13 +1,10 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
-import { ownSide, useQuoteForm, type QuoteForm } from '~/entity/quote';
+import { useQuoteForm } from '~/entity/quote';
 import { clamp } from '~/shared/lib/numbers/clamp';
 import { noteScroll } from '~/shared/lib/touch/coasting';
 
-function rowOf({ quote, active }: QuoteForm) {
-  if (active === ownSide(quote.purpose)) return 0;
-  return active === 'rate' || active === 'fee' ? 2 : 1;
-}
+const ROWS = { amount: 0, theirAmount: 1, rate: 2, fee: 2 };
 
 /** Scrolls just far enough to show the field being typed, and with it all it can of the answer. */
 export function useKeepInView(rowPitch: number) {
@@ -18,7 +15,7 @@ export function useKeepInView(rowPitch: number) {
     const { offset, windowHeight, answerEnd } = place.current;
     const form = useQuoteForm.getState();
     if (!form?.active) return;
-    const fieldTop = rowOf(form) * rowPitch;
+    const fieldTop = ROWS[form.active] * rowPitch;
     const y = clamp(offset, answerEnd - windowHeight, fieldTop);
     if (y !== offset) ref.current?.scrollTo({ y, animated: false });
   }, [rowPitch]);

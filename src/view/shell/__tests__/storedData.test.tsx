@@ -23,7 +23,7 @@ import { NOW, shiftClock } from '~/test-utils/clock';
 import { swipe, tapRow, type } from '~/test-utils/fingers';
 import { store, stored } from '~/test-utils/disk';
 import { phone, setAppState, spoken } from '~/test-utils/phone';
-import { expectShown } from '~/test-utils/quotes';
+import { expectShown, fill } from '~/test-utils/quotes';
 
 // What each release stored, to the letter. Every later one has to open these.
 const RELEASE_1_0 = {
@@ -60,6 +60,11 @@ const RELEASE_1_3 = {
   offers:
     '{"version":2,"data":[{"id":"1799225300000","purpose":"exact","payCode":"QAR","getCode":"INR","feeCode":"QAR","amount":"50000","offers":[{"number":1,"rate":"3.82","reading":{"unit":"INR","per":100},"theirAmount":"","forAmount":"","fee":"15"},{"number":2,"rate":"","reading":null,"theirAmount":"1920","forAmount":"50000","fee":"0"}],"current":2,"changedAt":1799225400000}]}',
 };
+
+// Quotes that only 1.3.0 could make: a fee never asked for, a number used again, their amount typed
+// first, and an amount whose currency was corrected.
+const ODD_QUOTES_1_3 =
+  '{"version":2,"data":[{"id":"3","purpose":"exact","payCode":"QAR","getCode":"INR","feeCode":"QAR","amount":"50000","offers":[{"number":2,"rate":"26.1","reading":null,"theirAmount":"","forAmount":"","fee":""},{"number":1,"rate":"","reading":null,"theirAmount":"1920","forAmount":"","fee":"20"}],"current":1,"changedAt":1799225400000},{"id":"2","purpose":"exact","payCode":"QAR","getCode":"INR","feeCode":"QAR","amount":"","offers":[{"number":1,"rate":"","reading":null,"theirAmount":"1920","forAmount":"","fee":""}],"current":1,"changedAt":1799225300000},{"id":"1","purpose":"sell","payCode":"INR","getCode":"QAR","feeCode":"QAR","amount":"100.555","offers":[{"number":1,"rate":"27","reading":null,"theirAmount":"","forAmount":"","fee":"0"}],"current":1,"changedAt":1799225200000}]}';
 
 const WHOLE = { amount: '12.5 KWD', list: 'INR QAR', theme: 'dark', source: 'network' };
 
@@ -103,6 +108,24 @@ test('the records of 1.3.0 open whole', async () => {
   await press('continue-1');
   expect(byId('offer-1')).toHaveTextContent(/100 INR = 3.82 QAR · fee 15pay 1,925.00/);
   expectShown({ rate: /^Offer 2/, paid: '1,920.00', got: '50,000.00' });
+});
+
+test('the quotes that only 1.3.0 could make open whole', async () => {
+  await launch({ ...RELEASE_1_3, offers: ODD_QUOTES_1_3 }, '/quote');
+  await press('continue-3');
+  expectShown({ 'pay-number': '100.555', paid: '100.555', got: '3.72' });
+  await press('back');
+
+  await press('continue-2');
+  expectShown({ 'get-number': '…', 'pay-number': '1,920' });
+  await press('back');
+
+  await press('continue-1');
+  const [first, second] = screen.getAllByTestId(/^offer-\d/);
+  expect(first).toHaveTextContent(/^Offer 1.*pay 1,940.00/);
+  expect(second).toHaveTextContent(/^Offer 2.*26.1 · fee\?/);
+  await fill('get', '45Z');
+  expectShown({ result: /^Their amount was for 50,000 INR/ });
 });
 
 test('the records of 1.1.0 open whole', async () => {

@@ -16,7 +16,7 @@ function leastHeight(view) {
 const isSmall = (view) => leastHeight(view) < 44 || StyleSheet.flatten(view.props.style).width < 44;
 
 async function compareTwoOffers() {
-  await startQuote('send AED', '100>1');
+  await startQuote('send AED', '100>1>5');
   await press('quote-another');
   await type('1.03');
 }

@@ -73,6 +73,12 @@ export function frameOf(key: KeyName, { columns, rowHeight, gap }: Grid) {
   };
 }
 
+/** A key with its share of the gaps, in a window where the grid starts at this corner. */
+export function reachOf(key: KeyName, grid: Grid, corner: Spot) {
+  const { left, top, width, height } = frameOf(key, { ...grid, gap: 0 });
+  return { x: corner.x + left, y: corner.y + top, width, height };
+}
+
 /** The gaps belong to the nearest key, so no touch on the grid is lost. */
 export function keyAt({ x, y }: Spot, { columns, rowHeight }: Grid) {
   const column = columns.find(({ left, width }) => x < left + width) ?? columns.at(-1);

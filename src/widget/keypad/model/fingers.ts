@@ -2,10 +2,10 @@ import { Dimensions } from 'react-native';
 import type { TouchData } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
 import { spotOf, type FingerListener } from '~/shared/lib/touch/everyFinger';
-import { distanceBetween, type Spot } from '~/shared/lib/touch/finger';
+import { distanceBetween, type Area, type Spot } from '~/shared/lib/touch/finger';
 import { takeTurn, type Turn } from '~/shared/lib/touch/keyTurns';
-import { admitTouch } from '~/shared/lib/touch/strayTouch';
-import { actsOnRelease, keyAt, type Grid, type KeyName } from '../lib/keyGrid';
+import { admitTouch, guardArea } from '~/shared/lib/touch/strayTouch';
+import { actsOnRelease, keyAt, reachOf, type Grid, type KeyName } from '../lib/keyGrid';
 
 /** Thumbs roll as they type, so a key allows more travel than a tap does. */
 const SLIP_DISTANCE = 24;
@@ -18,6 +18,8 @@ interface Finger {
   id: number;
   key: KeyName;
   landedAt: Spot;
+  /** The part of the window that is its key's. */
+  reach: Area;
   turn: Turn;
   takeBack?: () => void;
 }
@@ -53,20 +55,25 @@ export function followFingers(fingers: Fingers, { grid, press }: Keys): FingerLi
   }
 
   function finish(isFinished: (finger: Finger) => boolean) {
-    for (const { key, turn } of remove(isFinished))
+    for (const { key, reach, turn } of remove(isFinished)) {
+      // A second Next would pass a field by, or answer it as Done.
+      if (key === 'next') guardArea(reach);
       if (actsOnRelease(key)) turn.act(() => press(key));
+    }
   }
 
   function land(touch: TouchData) {
     // An id is used again, and a finger whose end was never reported must not act for it.
     remove(({ id }) => id === touch.id);
-    const [key, landedAt] = [keyAt(touch, grid), spotOf(touch)];
-    if (!key || !admitTouch(landedAt)) return;
     // Keys count in the order that they landed, so one that waits for its release acts now.
     finish((finger) => actsOnRelease(finger.key));
+    const [key, landedAt] = [keyAt(touch, grid), spotOf(touch)];
+    if (!key || !admitTouch(landedAt)) return;
+    const reach = reachOf(key, grid, { x: landedAt.x - touch.x, y: landedAt.y - touch.y });
     const turn = takeTurn();
     const takeBack = actsOnRelease(key) ? undefined : turn.act(() => press(key));
-    fingers.setState((all) => [...all, { id: touch.id, key, landedAt, turn, takeBack }], true);
+    const finger = { id: touch.id, key, landedAt, reach, turn, takeBack };
+    fingers.setState((all) => [...all, finger], true);
   }
 
   function move(touch: TouchData) {

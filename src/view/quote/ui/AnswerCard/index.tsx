@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import type { CurrencyCode } from '~/entity/currency';
-import type { Quote } from '~/entity/quote';
+import { PURPOSES, type Quote } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { actionProps } from '~/shared/lib/access/screenReader';
 import { PinnedText } from '~/shared/ui';
@@ -56,27 +56,23 @@ interface AnswerCardProps {
 
 export function AnswerCard({ answer, quote, width }: AnswerCardProps) {
   const { t } = useWords();
-  const { look, lead, note, headline, verdict } = answer;
-  const { purpose, payCode, getCode } = quote;
+  const { look, lead, note, headline, verdict, caveat } = answer;
+  const { payCode, getCode } = quote;
+  const { place, givesAdvice } = PURPOSES[quote.purpose];
   const { fill, tone } = LOOKS[look];
   const words = { tone, size: 'note' } as const;
   const number = { ...words, room: width - 2 * PADDING };
   const loss = verdict?.loss;
-  const copyAction = (name: string, digits: string | undefined, code = payCode) =>
-    digits
-      ? [
-          {
-            name,
-            label: t('answer.copy', { amount: show(digits), code }),
-            run: () => copyDigits(digits, code),
-          },
-        ]
-      : [];
+  const copyAction = (name: string, digits: string, code: CurrencyCode) => ({
+    name,
+    label: t('answer.copy', { amount: show(digits), code }),
+    run: () => copyDigits(digits, code),
+  });
   const actions = [
-    ...copyAction('copyLoss', loss?.cost, loss?.code),
-    ...copyAction('copyPaid', verdict?.paid),
-    ...copyAction('copyGot', verdict?.got, getCode),
-  ];
+    loss && copyAction('copyLoss', loss.cost, loss.code),
+    verdict && copyAction('copyPaid', verdict.paid, payCode),
+    verdict && copyAction('copyGot', verdict.got, getCode),
+  ].flatMap((action) => action ?? []);
   return (
     <View
       accessible
@@ -101,13 +97,14 @@ export function AnswerCard({ answer, quote, width }: AnswerCardProps) {
           {loss.costAsPaid && (
             <Sum testID="quote-cost-paid" digits={loss.costAsPaid} code={payCode} {...number} />
           )}
-          {purpose !== 'card' && (
+          {!givesAdvice && (
             <QuoteNumber testID="quote-percent" suffix="%" isStrong={false} {...number} size="body">
               {show(loss.percent)}
             </QuoteNumber>
           )}
         </View>
       )}
+      {caveat && <PinnedText {...words}>{caveat}</PinnedText>}
       {verdict && (
         <View className="flex-row flex-wrap items-center gap-x-1">
           <Sum
@@ -118,7 +115,7 @@ export function AnswerCard({ answer, quote, width }: AnswerCardProps) {
             {...number}
           />
           <Sum
-            label={t(purpose === 'card' ? 'answer.for' : 'answer.got')}
+            label={t(`${place}.got`)}
             testID="quote-got"
             digits={verdict.got}
             code={getCode}

@@ -1,4 +1,11 @@
-import { canAddOffer, cheapestOf, type Offer, type Price, type QuoteForm } from '~/entity/quote';
+import {
+  cheapestOf,
+  isComplete,
+  PURPOSES,
+  type Offer,
+  type Price,
+  type QuoteForm,
+} from '~/entity/quote';
 import { speakAnswer, type Answer } from '../../model/answer';
 import { offerWords } from '../../model/offerWords';
 import { useSpokenChange } from '../../model/useSpokenChange';
@@ -16,8 +23,7 @@ interface ComparisonProps {
 /** A line for each offer. It speaks the answer too, as that ends with which is cheapest. */
 export function Comparison({ form, price, answer, priceOf }: ComparisonProps) {
   const { quote } = form;
-  const offers = [...quote.offers].sort((one, other) => one.number - other.number);
-  const lines = offers.map((offer) => ({
+  const lines = quote.offers.map((offer) => ({
     number: offer.number,
     price: offer.number === quote.current ? price : priceOf(offer),
   }));
@@ -39,7 +45,7 @@ export function Comparison({ form, price, answer, priceOf }: ComparisonProps) {
             {...offerWords(line.price, prices, quote)}
           />
         ))}
-      {canAddOffer(quote) && <AnotherOffer />}
+      {PURPOSES[quote.purpose].hasRivals && prices.every(isComplete) && <AnotherOffer />}
     </>
   );
 }

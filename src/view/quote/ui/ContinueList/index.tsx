@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { continueQuote, recentQuotes, useQuotes, type Quote } from '~/entity/quote';
 import { HOUR, MINUTE } from '~/shared/consts/time';
 import { useWords, type Translate } from '~/shared/i18n';
@@ -18,11 +18,21 @@ function open(quote: Quote) {
   router.navigate('/quote/offers');
 }
 
+const readStored = () => ({ stored: useQuotes.getState().quotes, now: Date.now() });
+
 export function ContinueList() {
   const { t } = useWords();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => onReturn(() => setNow(Date.now())), []);
-  const quotes = recentQuotes(useQuotes().quotes, now);
+  const [{ stored, now }, setRead] = useState(readStored);
+  // Under an open quote it stays as it was, or each of that quote's keys would redraw it.
+  useFocusEffect(
+    useCallback(() => {
+      const read = () => setRead(readStored());
+      const stops = [useQuotes.subscribe(read), onReturn(read)];
+      read();
+      return () => stops.forEach((stop) => stop());
+    }, [])
+  );
+  const quotes = recentQuotes(stored, now);
   if (quotes.length === 0) return null;
   return (
     <>

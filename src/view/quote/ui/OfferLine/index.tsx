@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { removeOffer, selectOffer } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
+import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { AppText, IconButton } from '~/shared/ui';
 import type { offerWords } from '../../model/offerWords';
 import { OfferButton } from '../OfferButton';
@@ -15,7 +16,8 @@ interface OfferLineProps extends ReturnType<typeof offerWords> {
 }
 
 const ROW = 'flex-row flex-wrap items-center gap-x-1.5';
-const AT_END = { align: 'end', className: 'max-w-full grow' } as const;
+const SECOND_COLUMN = { align: 'end', className: 'max-w-full grow' } as const;
+const OWN_LINE = { className: 'w-full' };
 
 const RemoveOffer = memo(function RemoveOffer({ number }: { number: number }) {
   const { t } = useWords();
@@ -39,6 +41,7 @@ const RemoveOffer = memo(function RemoveOffer({ number }: { number: number }) {
 export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
   const { number, terms, outcome, totals, isDoubtful, isCurrent, isCheapest } = props;
   const { t } = useWords();
+  const figures = useWindowLayout().isCrowded ? OWN_LINE : SECOND_COLUMN;
   return (
     <View className={clsx('flex-row items-center rounded', isCurrent ? 'bg-surface' : 'bg-ground')}>
       <OfferButton
@@ -59,7 +62,7 @@ export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
               {t('offer.cheapest')}
             </AppText>
           )}
-          <AppText size="note" tone={isDoubtful ? 'warning' : 'ink'} isStrong {...AT_END}>
+          <AppText size="note" tone={isDoubtful ? 'warning' : 'ink'} isStrong {...figures}>
             {outcome}
           </AppText>
         </View>
@@ -67,7 +70,7 @@ export const OfferLine = memo(function OfferLine(props: OfferLineProps) {
           <AppText size="caption" tone="muted" className="max-w-full">
             {terms}
           </AppText>
-          <AppText size="caption" tone="muted" {...AT_END}>
+          <AppText size="caption" tone="muted" {...figures}>
             {totals}
           </AppText>
         </View>

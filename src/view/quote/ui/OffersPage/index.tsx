@@ -34,7 +34,7 @@ export function OffersPage() {
       <TitleBar
         title={t(`purpose.${purpose}`, { code })}
         note={<StaleWarning />}
-        onBack={() => router.dismissTo('/quote')}
+        onBack={router.back}
       />
       <HoldSurface hasScroll>
         <ScrollView

@@ -1,8 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreferences } from '~/entity/preferences';
-import { PURPOSES } from '~/entity/quote';
+import { isPurpose, PURPOSES } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
 import { AppText, Screen, TitleBar, ToastHost, Touchable } from '~/shared/ui';
 import { ContinueList } from '../ContinueList';
@@ -12,7 +12,6 @@ export function PurposePage() {
   const { t } = useWords();
   const code = usePreferences((state) => state.home);
   const { bottom } = useSafeAreaInsets();
-  const isInFront = useIsFocused();
   return (
     <Screen>
       <TitleBar title={t('quote.title')} />
@@ -20,20 +19,21 @@ export function PurposePage() {
         <AppText tone="muted" className="mx-4 mb-3">
           {t('quote.about')}
         </AppText>
-        {PURPOSES.map((purpose) => (
-          <Touchable
-            key={purpose}
-            testID={`quote-${purpose}`}
-            className="mx-4 mb-2 min-h-13 rounded bg-surface px-4 py-3 active:bg-pressed"
-            onPress={() => router.navigate({ pathname: '/quote/currency', params: { purpose } })}>
-            <AppText isStrong>{t(`purpose.${purpose}`, { code })}</AppText>
-            <AppText size="note" tone="muted">
-              {t(`purpose.${purpose}.detail`, { code })}
-            </AppText>
-          </Touchable>
-        ))}
-        {/* Under an open quote, each of its keys would redraw this. */}
-        {isInFront && <ContinueList />}
+        {Object.keys(PURPOSES)
+          .filter(isPurpose)
+          .map((purpose) => (
+            <Touchable
+              key={purpose}
+              testID={`quote-${purpose}`}
+              className="mx-4 mb-2 min-h-13 rounded bg-surface px-4 py-3 active:bg-pressed"
+              onPress={() => router.navigate({ pathname: '/quote/currency', params: { purpose } })}>
+              <AppText isStrong>{t(`purpose.${purpose}`, { code })}</AppText>
+              <AppText size="note" tone="muted">
+                {t(`purpose.${purpose}.detail`, { code })}
+              </AppText>
+            </Touchable>
+          ))}
+        <ContinueList />
       </ScrollView>
       <ToastHost bottomInset={bottom} />
     </Screen>

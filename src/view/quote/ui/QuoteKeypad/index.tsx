@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 import type { View } from 'react-native';
-import type { AmountKey } from '~/entity/currency';
+import { isAboveZero, type AmountKey } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
 import { advance, nextField, numberIn, typeIntoQuote, useQuoteForm } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
@@ -15,6 +15,7 @@ export function QuoteKeypad() {
     (form) => !form?.active || numberIn(form.active, form.quote).decimals > 0
   );
   const isLastField = useQuoteForm((form) => !form || nextField(form) === null);
+  const hasAmount = useQuoteForm((form) => isAboveZero(form?.quote.amount ?? ''));
 
   const next = useCallback(() => {
     hapticTick();
@@ -30,6 +31,7 @@ export function QuoteKeypad() {
       onKey={type}
       onNext={next}
       isLastField={isLastField}
+      isNextDisabled={!hasAmount}
       hasDecimals={hasDecimals}
     />
   );

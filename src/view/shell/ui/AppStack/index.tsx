@@ -19,6 +19,7 @@ export function AppStack() {
       <Stack.Screen name="settings" options={CARD} />
       <Stack.Screen name="quote/index" options={CARD} />
       <Stack.Screen name="quote/currency" options={CARD} />
+      <Stack.Screen name="quote/sale" options={CARD} />
       {/* From iOS 26 a swipe anywhere goes back, which a thumb rolling on a key could start. */}
       <Stack.Screen name="quote/offers" options={{ ...CARD, fullScreenGestureEnabled: false }} />
     </Stack>

@@ -9,6 +9,7 @@ interface CurrencyOptionProps {
   /** Why it cannot be picked, if it cannot. */
   takenNote: string | null;
   isCurrent: boolean;
+  isInFront: boolean;
   onPick: (code: CurrencyCode) => void;
 }
 
@@ -16,6 +17,7 @@ export const CurrencyOption = memo(function CurrencyOption({
   code,
   takenNote,
   isCurrent,
+  isInFront,
   onPick,
 }: CurrencyOptionProps) {
   const { t, language } = useWords();
@@ -24,7 +26,7 @@ export const CurrencyOption = memo(function CurrencyOption({
   const notes = [takenNote, isCurrent && t('picker.current')];
   return (
     <Touchable
-      testID={`option-${code}`}
+      testID={isInFront ? `option-${code}` : undefined}
       aria-label={[name, code, ...notes].filter(Boolean).join(t('app.comma'))}
       disabled={isTaken}
       className="ms-4 min-h-14 flex-row items-center gap-2.5 border-b border-line py-1.5 pe-4 active:opacity-60"

@@ -1,5 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isCurrencyCode, type CurrencyCode } from '~/entity/currency';
 import { useWords } from '~/shared/i18n';
@@ -41,6 +43,17 @@ export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: Cur
   const [everyItem] = useState(() => browseItems({ own, taken }, takenAs, language));
   const listRef = useRef<FlashListRef<Item>>(null);
   const { bottom } = useSafeAreaInsets();
+  // A covered picker leaves its test ids to the one in front.
+  const isInFront = useIsFocused();
+
+  // A step stays open under the next screen, and must not keep the keyboard up.
+  const pick = useCallback(
+    (code: CurrencyCode) => {
+      Keyboard.dismiss();
+      onPick(code);
+    },
+    [onPick]
+  );
 
   function search(query: string) {
     const found = query.trim() === '' ? null : searchItems(query);
@@ -55,8 +68,8 @@ export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: Cur
     if (item === 'noMatch') return <NoMatch advice={result?.advice} />;
     if (isCurrencyCode(item)) {
       const takenNote = taken.includes(item) ? t(`heading.${takenAs}`) : null;
-      const marks = { takenNote, isCurrent: item === current };
-      return <CurrencyOption code={item} onPick={onPick} {...marks} />;
+      const marks = { takenNote, isCurrent: item === current, isInFront };
+      return <CurrencyOption code={item} onPick={pick} {...marks} />;
     }
     return <ListHeading>{t(`heading.${item}`)}</ListHeading>;
   }
@@ -64,7 +77,7 @@ export function CurrencyPicker({ title, isStep, onPick, onClose, ...codes }: Cur
   return (
     <Screen isSystemSheet={process.env.EXPO_OS === 'ios' && !isStep}>
       <TitleBar title={title} onBack={onClose} />
-      <SearchField onSearch={search} onEscape={onClose} />
+      <SearchField testID={isInFront ? 'search' : undefined} onSearch={search} onEscape={onClose} />
       <AboveKeyboard>
         <List
           ref={listRef}

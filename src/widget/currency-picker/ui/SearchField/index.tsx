@@ -9,18 +9,19 @@ import { Icon, usePalette } from '~/shared/ui';
 const MAX_QUERY_LENGTH = 60;
 
 interface SearchFieldProps {
+  testID?: string;
   onSearch: (query: string) => void;
   onEscape: () => void;
 }
 
-export function SearchField({ onSearch, onEscape }: SearchFieldProps) {
+export function SearchField({ testID, onSearch, onEscape }: SearchFieldProps) {
   const { t, isRtl } = useWords();
   const palette = usePalette();
   const scheme = useScheme();
   return (
     <View className="mx-4 mb-2 justify-center">
       <TextInput
-        testID="search"
+        testID={testID}
         role="searchbox"
         aria-label={t('picker.search')}
         placeholder={t('picker.placeholder')}

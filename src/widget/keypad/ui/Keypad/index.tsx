@@ -24,6 +24,7 @@ interface KeypadProps {
   /** Without them it has Next, which is Done in the last field. */
   onNext?: () => void;
   isLastField?: boolean;
+  isNextDisabled?: boolean;
   hasDecimals: boolean;
   /** What lies on top of the keys. */
   strip?: ReactNode;
@@ -31,7 +32,8 @@ interface KeypadProps {
 }
 
 export function Keypad(props: KeypadProps) {
-  const { onKey, onSumKey, onNext, isLastField = false, hasDecimals, strip, ref } = props;
+  const { onKey, onSumKey, onNext, hasDecimals, strip, ref } = props;
+  const { isLastField = false, isNextDisabled = false } = props;
   const { t } = useWords();
   const decimalSign = useNumberStyle((style) => style.decimalSeparator);
   const layout = useWindowLayout();
@@ -78,7 +80,7 @@ export function Keypad(props: KeypadProps) {
               decimalSign={decimalSign}
               t={t}
               isDone={name === 'next' && isLastField}
-              isDisabled={name === 'decimal' && !hasDecimals}
+              isDisabled={name === 'next' ? isNextDisabled : name === 'decimal' && !hasDecimals}
               isInFront={isInFront}
               onPress={press}
             />
