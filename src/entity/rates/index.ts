@@ -6,5 +6,6 @@ export { loadLastReturn, useLastReturn } from './model/lastReturn';
 export { loadSnapshot } from './model/refresh';
 export { refreshEvents } from './model/refreshEvents';
 export { onRefreshReport, type RefreshReport } from './model/reports';
+export type { RateSnapshot } from './model/snapshot';
 export { getRates, useRates } from './model/useRates';
 export { useRefresh } from './model/useRefresh';

@@ -1,5 +1,5 @@
 export { startAutoRefresh } from './model/autoRefresh';
-export { useRatesDate } from './model/useFreshness';
+export { useRatesDate } from './model/ratesDate';
 export { Attribution } from './ui/Attribution';
 export { FreshnessLabel } from './ui/FreshnessLabel';
 export { PullToRefresh } from './ui/PullToRefresh';

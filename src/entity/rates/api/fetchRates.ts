@@ -26,10 +26,17 @@ function causeOf({ code, response }: AxiosError, isInTime: boolean): RequestFail
   return isInTime && code !== AxiosError.ETIMEDOUT ? 'noAnswer' : 'timeout';
 }
 
-async function download(signal?: AbortSignal): Promise<RateSnapshot> {
+interface Asking {
+  signal: AbortSignal;
+  /** Whether a 429 is being waited out. Having no connection comes before that. */
+  isHeldBack: () => boolean;
+}
+
+async function download({ signal, isHeldBack }: Asking): Promise<RateSnapshot> {
   const startedAt = Date.now();
   // Offline, the system's cache could answer and pass old rates off as new.
   if (await isOffline()) throw new RatesError({ cause: 'noConnection' }, 'no request was made');
+  if (isHeldBack()) throw new RatesError({ cause: 'heldBack' }, 'no request was made');
 
   const { data, headers } = await axios
     .get(RATES_URL, {
@@ -68,11 +75,11 @@ async function download(signal?: AbortSignal): Promise<RateSnapshot> {
  * The app's only request. Whatever it rejects with but a RatesError is a bug. It has a deadline of
  * its own, since iOS times only the silence between packets, and nothing times the connection check.
  */
-export function fetchRates(signal?: AbortSignal) {
+export function fetchRates(asking: Asking) {
   let timer: ReturnType<typeof setTimeout>;
   const deadline = new Promise<never>((_, reject) => {
     const giveUp = () => reject(new RatesError({ cause: 'timeout' }, 'no answer in time'));
     timer = setTimeout(giveUp, REQUEST_TIMEOUT);
   });
-  return Promise.race([download(signal), deadline]).finally(() => clearTimeout(timer));
+  return Promise.race([download(asking), deadline]).finally(() => clearTimeout(timer));
 }

@@ -4,7 +4,10 @@ export type RequestFailure = 'noConnection' | 'noAnswer' | 'timeout' | 'rateLimi
 
 /** Why a refresh brought no rates. */
 export type RefreshFailure =
-  | { cause: RequestFailure | 'invalid' | 'implausible' | 'older' | 'bug' }
+  | {
+      cause:
+        RequestFailure | 'heldBack' | 'invalid' | 'implausible' | 'incomplete' | 'older' | 'bug';
+    }
   | { cause: 'missingRates'; codes: CurrencyCode[]; isCuredByRemoval: boolean };
 
 export const failureKind = ({ cause }: RefreshFailure) =>

@@ -15,6 +15,9 @@ const DRIFT_BOUNDS = { gulf: 2, other: 50 };
 /** One or two currencies can collapse. When this many seem to, the table is at fault. */
 const TOO_MANY_WRONG = 3;
 
+/** A provider may drop a currency or two. When this many are missing, no row is to blame. */
+const TOO_MANY_MISSING = 10;
+
 /** The built-in rate is the yardstick, because no bad answer can move it. */
 function isNearBuiltIn(rate: unknown, code: CurrencyCode) {
   const builtIn = Number(SEED.rates[code]);
@@ -50,6 +53,9 @@ export function checkAnswer(answer: RateSnapshot, inHand: RateSnapshot, listed: 
     (code) => inHand.rates[code] && !answer.rates[code]
   );
   if (codes.length === 0) return answer;
+  const missing = CURRENCY_CODES.filter((code) => !answer.rates[code]).length;
+  if (missing >= TOO_MANY_MISSING)
+    throw new RatesError({ cause: 'incomplete' }, `${missing} missing`);
   const isCuredByRemoval = codes.every((code) => listed.removable.includes(code));
   throw new RatesError({ cause: 'missingRates', codes, isCuredByRemoval }, codes.join(' '));
 }

@@ -46,13 +46,17 @@ const SECOND_LOOK_DELAY = 5 * SECOND;
 export const pauseLeft = ({ rateLimitedAt }: Backoff, now: number) =>
   rateLimitedAt === null || rateLimitedAt > now ? 0 : rateLimitedAt + RATE_LIMIT_PAUSE - now;
 
-/** The wait before the next try. With no connection no request was made, so none is counted. */
+export const isHeldBack = (backoff: Backoff, triggers: Trigger[], now: number) =>
+  pauseLeft(backoff, now) > 0 && triggers.every((trigger) => TRIGGERS[trigger].waitsAfter429);
+
+/** The wait before the next try, apart from a 429's. A try that made no request is not counted. */
 export function planRetry(
   before: Backoff,
   { cause }: RefreshFailure,
   triggers: Trigger[],
   now: number
 ) {
+  if (cause === 'heldBack') return { backoff: before, delay: 0 };
   if (cause === 'noConnection') {
     const needsSecondLook = triggers.some((trigger) => trigger !== 'timer');
     return { backoff: before, delay: needsSecondLook ? SECOND_LOOK_DELAY : STEADY_DELAY };

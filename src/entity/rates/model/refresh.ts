@@ -4,7 +4,14 @@ import { fetchRates } from '../api/fetchRates';
 import { isLive } from '../api/provider';
 import { isUnanswered, RatesError, type RefreshFailure } from '../lib/failure';
 import { checkAnswer, type ListedCodes } from '../lib/judge';
-import { fullerFeedback, pauseLeft, planRetry, TRIGGERS, type Trigger } from '../lib/policy';
+import {
+  fullerFeedback,
+  isHeldBack,
+  pauseLeft,
+  planRetry,
+  TRIGGERS,
+  type Trigger,
+} from '../lib/policy';
 import { adoptStoredSnapshot, saveSnapshot } from './persistence';
 import { reportFailure, reportSuccess } from './reports';
 import type { RateSnapshot } from './snapshot';
@@ -13,17 +20,15 @@ import { enter, IDLE, NO_FAILURES, useRefresh, type Attempt } from './useRefresh
 
 const { getState, setState } = useRefresh;
 
-/** Joins the request under way or starts one. A try that a 429 holds back fails with that 429. */
+/** Joins the request under way or starts one. */
 export function tryRefresh(trigger: Trigger, getListedCodes: () => ListedCodes) {
-  const { phase, feedback, backoff } = getState();
+  const { phase, feedback } = getState();
   setState({ feedback: fullerFeedback(feedback, TRIGGERS[trigger].feedback) });
   if (phase.name === 'refreshing' && isLive(phase.request.startedAt, Date.now())) {
     const triggers = [...new Set([...phase.attempt.triggers, trigger])];
     return enter({ phase: { ...phase, attempt: { triggers, getListedCodes } } });
   }
-  const attempt = { triggers: [trigger], getListedCodes };
-  const pause = TRIGGERS[trigger].waitsAfter429 ? pauseLeft(backoff, Date.now()) : 0;
-  return pause > 0 ? owe(attempt, { cause: 'rateLimited' }, pause) : start(attempt);
+  start({ triggers: [trigger], getListedCodes });
 }
 
 /** Makes a request, in place of any that is under way. */
@@ -33,8 +38,14 @@ export function start(attempt: Attempt) {
   enter({ phase: { name: 'refreshing', attempt, request, wasLeft: !isOnScreen() } });
 }
 
+/** Asked at the last moment, since a pull, which does not wait, may have joined the try by then. */
+function isTryHeldBack() {
+  const { phase, backoff } = getState();
+  return phase.name === 'refreshing' && isHeldBack(backoff, phase.attempt.triggers, Date.now());
+}
+
 async function download({ getListedCodes }: Attempt, controller: AbortController) {
-  const outcome = await fetchRates(controller.signal)
+  const outcome = await fetchRates({ signal: controller.signal, isHeldBack: isTryHeldBack })
     .then((answer) => checkAnswer(answer, getSnapshot(), getListedCodes()))
     .catch((error: unknown) => ({ error }));
   const { phase } = getState();

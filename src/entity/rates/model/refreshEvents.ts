@@ -55,6 +55,7 @@ export function refreshEvents(getListedCodes: () => ListedCodes) {
       const before = getSnapshot();
       if (areRatesDue() || isOwed()) tryRefresh('background', getListedCodes);
       const failure = await requestOf(getState().phase)?.done;
+      if (failure?.cause === 'heldBack') return 'skipped';
       if (failure && failureKind(failure) === 'failedError') return 'failed';
       return getSnapshot() === before ? 'skipped' : 'updated';
     },

@@ -1,5 +1,6 @@
 import { act } from 'expo-router/testing-library';
 import { addCurrency, removeCurrency } from '~/entity/converter';
+import { CURRENCY_CODES } from '~/entity/currency';
 import { changePreferences } from '~/entity/preferences';
 import { useRates } from '~/entity/rates';
 import { BAD_ANSWERS, dated, noAnswer, success } from '~/mocks/answers';
@@ -106,6 +107,24 @@ test.each([
   expect(spoken()).toEqual([`Couldn't update rates. ${cause}`]);
   expect(useRates.getState().snapshot).toEqual(OLD);
   expect(stored('snapshot')).toEqual(OLD);
+});
+
+const lacking = (codes) => success(Object.fromEntries(codes.map((code) => [code, undefined])));
+
+test.each([
+  [9, NO_EURO],
+  [10, 'The answer lacked too many rates'],
+])('an answer that lacks %d of the 60, a row among them, says "%s"', async (count, cause) => {
+  standIn.answerWith(lacking(['EUR', ...CURRENCY_CODES.slice(1 - count)]));
+  await launch({ snapshot: OLD, list: FEW_ROWS });
+  expect(spoken()).toEqual([`Couldn't update rates. ${cause}`]);
+});
+
+test('an answer that lacks half its table advises removing none of the starter rows', async () => {
+  standIn.answerWith(lacking(CURRENCY_CODES.filter((_, index) => index % 2 === 1)));
+  await launch({ snapshot: OLD });
+  expectOldRatesKept();
+  expect(toast()).toHaveTextContent(/The answer lacked too many rates$/);
 });
 
 test('stored rates open as they are, however wrong, and keep no good answer out', async () => {

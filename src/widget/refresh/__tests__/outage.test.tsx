@@ -1,3 +1,4 @@
+import { BackgroundFetchResult } from 'expo-background-fetch';
 import { act } from 'expo-router/testing-library';
 import { noAnswer, rateLimited, serverError, success } from '~/mocks/answers';
 import { snapshotAt } from '~/mocks/records';
@@ -6,7 +7,8 @@ import { byId, isSpinning, launch, pull, returnAfter, wait } from '~/test-utils/
 import { NOW } from '~/test-utils/clock';
 import { logged } from '~/test-utils/log';
 import { runBackgroundTask } from '~/test-utils/nativeMocks';
-import { phone, setAppState, setConnected, spoken } from '~/test-utils/phone';
+import { checkConnection } from '~/test-utils/netInfo';
+import { connectionState, phone, setAppState, setConnected, spoken } from '~/test-utils/phone';
 import { standIn } from '~/test-utils/provider';
 
 const BUSY = "Couldn't update rates. The rates service is busy";
@@ -128,7 +130,7 @@ test('a pull that meets a 429 off the screen is told on the return, which waits 
 test('the background task waits out a 429 too', async () => {
   await launchInto(rateLimited);
   act(() => setAppState('background'));
-  await act(runBackgroundTask);
+  expect(await act(runBackgroundTask)).toBe(BackgroundFetchResult.NoData);
   expect(standIn.calls).toBe(1);
 });
 
@@ -141,4 +143,30 @@ test('"Offline" does not outlast the loss of connection while a 429 is waited ou
   await connect();
   expect(byId('freshness')).toHaveTextContent("Updated 2 hours agoCouldn't update");
   expect(standIn.calls).toBe(1);
+});
+
+test('a return with no connection is offline, though a silent retry met a 429', async () => {
+  await launch({ list: ['QAR', 'EUR'] });
+  await returnAfter(59 * MINUTE);
+  standIn.answerWith(serverError);
+  await pull();
+  standIn.answerWith(rateLimited);
+  await stay(10 * SECOND);
+  phone.isConnected = false;
+  await returnAfter(2 * MINUTE);
+  expect(spoken().at(-1)).toBe('Offline — showing saved rates');
+  expect(byId('freshness')).toHaveTextContent(/Offline$/);
+  expect(standIn.calls).toBe(2);
+});
+
+test('a pull that joins a try which a 429 would hold back is made', async () => {
+  await launchInto(rateLimited);
+  standIn.answerWith(success());
+  checkConnection.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, SECOND, connectionState()))
+  );
+  await returnAfter(0);
+  await pull();
+  await wait(SECOND);
+  expect(byId('freshness')).toHaveTextContent('Updated just now');
 });

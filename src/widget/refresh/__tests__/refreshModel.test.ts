@@ -101,7 +101,7 @@ function createModel() {
     const flags = { isPull: isPull || live?.isPull, isReturn: isReturn || live?.isReturn, isTimed };
     model.untilRetry = null;
     if (live && isRecent(live.startedAt, 10 * SECOND)) Object.assign(live, flags);
-    else if (flags.isPull || pauseLeft() <= 0) start(flags);
+    else if (flags.isPull || pauseLeft() <= 0 || !phone.isConnected) start(flags);
     else owe("Couldn't update", 0, flags);
   }
 

@@ -206,15 +206,27 @@ describe('the offline toast of a return', () => {
   });
 });
 
-testInBothLanguages('a pull that brings the same rates says why', async (say) => {
+testInBothLanguages('a pull that brings the same rates gives their date', async (say) => {
   await launch({ snapshot: snapshotAt(NOW - 10 * MINUTE) });
   standIn.answerWith(success({}, { time_last_update_unix: NOW / SECOND }));
   await pull();
   await pull();
   const done = say('Rates updated', 'تم تحديث الأسعار');
-  const onceADay = say('Rates are set once a day', 'تُحدَّد الأسعار مرة واحدة يوميًا');
-  expect(spoken()).toEqual([done, `${done}. ${onceADay}`]);
-  expect(toast()).toHaveTextContent(new RegExp(onceADay));
+  const still = say(
+    'Still the daily rates of 6 Jan 2027',
+    'ما زالت الأسعار اليومية بتاريخ 6 يناير 2027'
+  );
+  expect(spoken()).toEqual([done, `${done}. ${still}`]);
+  expect(toast()).toHaveTextContent(new RegExp(still));
+});
+
+test('so does a pull from a provider that has served one table for five days', async () => {
+  const providerUpdatedAt = (NOW - 5 * DAY) / SECOND;
+  standIn.answerWith(success({}, { time_last_update_unix: providerUpdatedAt }));
+  await launch({ snapshot: snapshotAt(NOW, { providerUpdatedAt }) });
+  await pull();
+  expect(toast()).toHaveTextContent(/Still the daily rates of 1 Jan 2027$/);
+  expect(byId('freshness')).toHaveTextContent(/^Rates may be out of date/);
 });
 
 test('"Offline" leaves the label with the connection, also when no rates are due', async () => {

@@ -1,7 +1,8 @@
-import type { RefreshFailure, RefreshReport } from '~/entity/rates';
+import { useRates, type RefreshFailure, type RefreshReport } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
 import { announce } from '~/shared/lib/access/screenReader';
 import { showToast, withdrawToast, type ToastMessage } from '~/shared/lib/feedback/toasts';
+import { ratesDate } from './ratesDate';
 
 function messageFor(failure: RefreshFailure): ToastMessage {
   const { t } = getWords();
@@ -21,7 +22,8 @@ export function reportOutcome(report: RefreshReport) {
   withdrawToast('refresh');
   const { t } = getWords();
   const title = t('refresh.done');
-  const detail = report.hasSameRates ? t('refresh.sameRates') : null;
+  const date = ratesDate(useRates.getState().snapshot, t);
+  const detail = report.hasSameRates ? t('refresh.sameRates', { date }) : null;
   if (report.success === 'shown') showToast({ icon: 'checkmark-circle-outline', title, detail });
   if (report.success === 'spoken') announce(title);
 }

@@ -3,7 +3,6 @@ import { useShallow } from 'zustand/shallow';
 import {
   failureKind,
   freshnessOf,
-  publishedAt,
   untilFreshnessChanges,
   useLastReturn,
   useRates,
@@ -11,6 +10,7 @@ import {
 } from '~/entity/rates';
 import { useWords } from '~/shared/i18n';
 import { isOnScreen, onPresenceChange } from '~/shared/lib/lifecycle/appState';
+import { useRatesDate } from './ratesDate';
 
 /** The rates' freshness, kept true to the clock by a timer that runs only on screen. */
 function useFreshness() {
@@ -40,13 +40,6 @@ function useFreshness() {
 
   const freshnessAt = useShallow((now: number) => freshnessOf(snapshot, now, wasClockSetBack));
   return useSyncExternalStore(followClock, () => freshnessAt(Date.now()));
-}
-
-/** The rates' date as published, in UTC: west of Greenwich the local date would be a day early. */
-export function useRatesDate() {
-  const date = new Date(useRates(({ snapshot }) => publishedAt(snapshot)));
-  const month = useWords().t('age.months').split(' ')[date.getUTCMonth()];
-  return `${date.getUTCDate()} ${month} ${date.getUTCFullYear()}`;
 }
 
 const FAILURE_LINES = { failedOffline: 'age.offline', failedError: 'age.failed' } as const;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useWords } from '~/shared/i18n';
 import { AppText } from '~/shared/ui';
-import { useRatesDate } from '../../model/useFreshness';
+import { useRatesDate } from '../../model/ratesDate';
 import { Attribution } from '../Attribution';
 
 /** What the rates are, their date and their source. */
