@@ -19,9 +19,9 @@ export {
   groupsWithDecimalSign,
   speakAmount,
 } from './lib/format';
-export { nearSpellings } from './lib/nearSpellings';
 export { numberStyleOf, type NumberStyle } from './lib/numberStyle';
 export { searchCurrencies } from './lib/search';
+export { suggestionsFor } from './lib/suggestions';
 export {
   CURRENCIES,
   CURRENCY_CODES,

@@ -73,7 +73,7 @@ function otherCountriesFitting(words: string[]) {
   return [...new Set(whole.length > 0 ? whole : byName)];
 }
 
-function findByWords(words: string[]): Found | undefined {
+export function findByWords(words: string[]): Found | undefined {
   if (words.length === 0) return undefined;
   // A whole name comes ahead of any beginning, or Niger would be given Nigeria's naira.
   const called = otherCountriesCalled(words);

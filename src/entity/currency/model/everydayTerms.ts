@@ -24,7 +24,7 @@ export const EVERYDAY_TERMS: Partial<Record<CurrencyCode, string[]>> = {
   BDT: ['Tk'],
   NPR: ['Nepali rupees'],
   LKR: ['سيريلانكا'],
-  PHP: ['Filipino pesos', 'Piso', 'Pilipinas', 'Philipines', 'Phillipines', 'بيسو'],
+  PHP: ['Filipino pesos', 'Piso', 'Pilipinas', 'Philipines', 'Phillipines', 'بيسو', 'الفيليبين'],
   EGP: ['LE'],
   JOD: ['JD'],
   LBP: ['LL', 'Lebanese lira'],

@@ -59,14 +59,17 @@ test('the keyboard stays down until the field is tapped', async () => {
   expect(byId('search').props.autoFocus).toBe(false);
 });
 
-test('a near spelling is offered and spoken, and can be added', async () => {
-  await launch({}, '/add');
-  await search('Phillippines');
-  expect(byId('options')).toHaveTextContent(/^No currency matchesDid you mean.*Philippine peso/);
-  expect(spoken()).toEqual(['No currency matches. Did you mean Philippine peso']);
-  await press('option-PHP');
-  expect(rows()).toBe(`${STARTER_ROWS} PHP`);
-});
+test.each(['Phillippines', 'Manila airport'])(
+  'for "%s" the peso is offered and spoken, and can be added',
+  async (query) => {
+    await launch({}, '/add');
+    await search(query);
+    expect(byId('options')).toHaveTextContent(/^No currency matchesDid you mean.*Philippine peso/);
+    expect(spoken()).toEqual(['No currency matches. Did you mean Philippine peso']);
+    await press('option-PHP');
+    expect(rows()).toBe(`${STARTER_ROWS} PHP`);
+  }
+);
 
 test('the sixtieth currency can be added', async () => {
   await launch({ list: CURRENCY_CODES.slice(0, -1) }, '/add');

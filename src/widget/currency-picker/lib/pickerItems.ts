@@ -1,9 +1,9 @@
 import {
   CURRENCY_CODES,
   currencyName,
-  nearSpellings,
   REGIONS,
   searchCurrencies,
+  suggestionsFor,
   type CurrencyCode,
   type Region,
 } from '~/entity/currency';
@@ -33,7 +33,7 @@ export function searchItems(query: string): SearchResult {
     const facts = { country: otherCountry[language], total: CURRENCY_CODES.length };
     return { items: ['noMatch'], advice: t('picker.notCarried', facts) };
   }
-  const near = nearSpellings(query);
+  const near = suggestionsFor(query);
   if (near.length > 0) return { items: ['noMatch', 'near', ...near] };
   return { items: ['noMatch'], advice: t('picker.tryCountry') };
 }

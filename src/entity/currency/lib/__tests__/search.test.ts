@@ -1,8 +1,8 @@
 import { runInNewContext } from 'node:vm';
 import { CURRENCIES, CURRENCY_CODES } from '../../model/catalogue';
 import { currencyName } from '../format';
-import { nearSpellings } from '../nearSpellings';
 import { searchCurrencies } from '../search';
+import { suggestionsFor } from '../suggestions';
 
 // Node's own copy of the countries' names, which the app's file does not come from.
 const { DisplayNames } = runInNewContext('Intl');
@@ -31,7 +31,16 @@ test.each([
 
 test.each(
   Object.entries({
-    PHP: ['Philippines', 'Philipines', 'بيسو', 'philippine pesos', '₱', 'pesos filipino', 'phil'],
+    PHP: [
+      'Philippines',
+      'Philipines',
+      'بيسو',
+      'الفيليبين',
+      'philippine pesos',
+      '₱',
+      'pesos filipino',
+      'phil',
+    ],
     NPR: ['Nepali', 'nepal rupee', 'rupee nepal'],
     TRY: ['ليرة', 'ليره', 'Turkey', 'TÜRKİYE', 'LİRA', 'tl'],
     THB: ['Thailand'],
@@ -117,10 +126,23 @@ test.each([
   ['بنغلادش', 'BDT'],
   ['كازخستان', 'KZT'],
 ])('"%s" is a near spelling of %s alone', (query, code) => {
-  expect([find(query), nearSpellings(query)]).toEqual([[], [code]]);
+  expect([find(query), suggestionsFor(query)]).toEqual([[], [code]]);
 });
 
 test.each([
+  ['London Heathrow', 'GBP'],
+  ['Tbilisi (TBS)', 'GEL'],
+  ['Seoul Incheon', 'KRW'],
+  ['Denpasar Bali', 'IDR'],
+  ['مطار اسطنبول', 'TRY'],
+  ['the airport of Paris, France', 'EUR'],
+])('the words of "%s" find %s alone, which is offered', (query, code) => {
+  expect([find(query), suggestionsFor(query)]).toEqual([[], [code]]);
+});
+
+test.each([
+  'London Paris',
+  'Damascus London',
   'xyzzy',
   '(.*',
   '$$$^',
@@ -132,7 +154,7 @@ test.each([
   'Port Louis',
   'East Caribbean dollar',
 ])('"%s" names no one country, and is near none of the 60', (query) =>
-  expect([searchCurrencies(query), nearSpellings(query)]).toEqual([{ codes: [] }, []])
+  expect([searchCurrencies(query), suggestionsFor(query)]).toEqual([{ codes: [] }, []])
 );
 
 test('any one slip in the name of a Gulf country is forgiven', () => {
@@ -145,7 +167,7 @@ test('any one slip in the name of a Gulf country is forgiven', () => {
       const swapped = before + after.slice(0, 1) + letter + after.slice(1);
       return [swapped, ...['', stray, stray + letter].map((typed) => before + typed + after)];
     });
-    return slips.filter((slip) => find(slip).length === 0 && !nearSpellings(slip).includes(code));
+    return slips.filter((slip) => find(slip).length === 0 && !suggestionsFor(slip).includes(code));
   });
   expect(missed).toEqual([]);
 });
