@@ -6,7 +6,7 @@ export { ErrorScreen } from './ErrorScreen';
 export { Flag } from './Flag';
 export { HoldArea, type HoldAreaProps } from './HoldArea';
 export { HoldSurface } from './HoldSurface';
-export { Icon, type IconName } from './Icon';
+export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { List, type CellProps } from './List';
 export { ListHeading } from './ListHeading';

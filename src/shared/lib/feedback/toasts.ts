@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { IconName } from '../../ui/Icon';
+import type { IconName } from '../../consts/icons';
 import { announce } from '../access/screenReader';
 
 export interface ToastMessage {

@@ -1,9 +1,8 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import { clsx } from 'clsx';
 import { Text, type TextProps } from 'react-native';
+import type { IconName } from '../../consts/icons';
 import { TONES, type Tone } from '../AppText';
-
-export type IconName = keyof typeof glyphs;
 
 const SIZES = {
   small: 'text-[18px]',

@@ -1,5 +1,6 @@
+import type { IconName } from '../../consts/icons';
 import type { Tone } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 interface IconButtonProps {
