@@ -270,7 +270,7 @@ describe('typing', () => {
 
   test.each([
     ['send PHP', '1Z>17.1703>>', /^Same as the market rate/],
-    ['card GBP', '200>>4.8213>', /^Paying in GBP is usually cheaperSame as the market rate/],
+    ['card GBP', '2Z>>4.8213>', /^Paying in GBP is usually cheaperSame as the market rate/],
   ])(
     'in "%s", the market rate that the screen shows is no gain and no loss',
     async (words, keys, result) => {

@@ -99,7 +99,7 @@ test.each([
   ['send 1000 QAR PHP', { rate: '17.1704' }, { favour: null, loss: null }],
   ['send 1000 QAR PHP', { rate: '17.1694' }, { favour: null, loss: { percent: '0.01' } }],
   ['send 1000 QAR PHP', { rate: '17.1712' }, { favour: '0.01', loss: null }],
-  ['card 200 QAR GBP', { rate: '4.8213' }, { favour: null, loss: null }],
+  ['card 2000 QAR GBP', { rate: '4.8213' }, { favour: null, loss: null }],
   ['send 1 QAR PHP', { rate: '17.1' }, { loss: { percent: '0.41' } }],
   ['send 1000 QAR USD', { rate: '3.64', fee: '15' }, { favour: null, loss: { cost: '14.98' } }],
   ['send 1000 QAR PHP', { rate: '17.25' }, { favour: '0.46', loss: null }],
