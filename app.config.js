@@ -1,7 +1,5 @@
-const basePath = require('./scripts/basePath');
-
-// Adds the one setting that differs from build to build to what app.json says.
+// Adds the one setting that only the web export has to what app.json says.
 module.exports = ({ config }) => ({
   ...config,
-  experiments: { ...config.experiments, baseUrl: basePath },
+  experiments: { ...config.experiments, baseUrl: process.env.EXPORT_BASE_URL ?? '' },
 });

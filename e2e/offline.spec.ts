@@ -5,6 +5,8 @@ import { HOUR } from '../src/shared/consts/time';
 import { openWindow, startHost } from './support/host';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 /** The build as a later release, whose script has another name and says so. */
 async function writeNextRelease(folder) {
   cpSync('dist', folder, { recursive: true, filter: (file) => !file.endsWith('sw.js') });

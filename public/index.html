@@ -47,20 +47,5 @@
       // Loads the browser's locale data while it would otherwise wait for the bundle.
       (0).toLocaleString();
     </script>
-    <script>
-      // During an upload a host may send this page in place of the script or the styles, and the
-      // browser may keep that answer. The app cannot start then, so it falls to the page to ask again.
-      addEventListener('load', async () => {
-        // These show that both came. Fetching sound files would slow the next launch by half.
-        if (window.expo && getComputedStyle(document.body).boxSizing === 'border-box') return;
-        const isPage = async (url, cache) =>
-          /html/.test((await fetch(url, { cache })).headers.get('Content-Type'));
-        const mend = async (url) =>
-          (await isPage(url, 'force-cache')) && !(await isPage(url, 'reload'));
-        const files = [...document.querySelectorAll('script[src], link[rel=stylesheet]')];
-        const mended = await Promise.allSettled(files.map((file) => mend(file.src ?? file.href)));
-        if (mended.some(({ value }) => value)) location.reload();
-      });
-    </script>
   </body>
 </html>

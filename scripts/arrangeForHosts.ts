@@ -1,21 +1,21 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import basePath from './basePath';
 import { cutIconFont } from './cutIconFont';
 import { filesIn } from './filesIn';
+import { BASE_PATH_MARK } from './webExport';
 
 /** The router's pictures for its own headers and error pages, none of which the app shows. */
 const NEVER_DRAWN = 'assets/node_modules/expo-router/';
 
 /**
- * Moves an export's fonts, styles and script into static/. Expo puts them in assets/node_modules/ and
+ * Moves an export's fonts, styles and script into static/, and gives its addresses the site's path. Expo puts them in assets/node_modules/ and
  * _expo/, and hosts leave out folders that are named node_modules or begin with an underscore.
  */
-export async function arrangeForHosts(folder: string) {
+export async function arrangeForHosts(folder: string, basePath: string) {
   const read = (file: string) => readFileSync(path.join(folder, file));
   const under = (top: string) => filesIn(folder).filter((file) => file.startsWith(`${top}/`));
-  const moves: { from: string; to: string }[] = [];
+  const moves = [{ from: BASE_PATH_MARK, to: basePath }];
 
   const withNewAddresses = (file: string) =>
     moves.reduce((text, { from, to }) => text.replaceAll(from, to), read(file).toString());

@@ -63,11 +63,14 @@ export class App {
     await this.open(path);
   }
 
-  /** Waits for the offline copy too, so that no test cuts the connection while it is being made. */
   async open(path = '/') {
     await this.page.goto(this.url + path);
     await this.page.getByRole('button').first().waitFor();
-    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
+
+  /** For a test that allows the service worker, before it cuts the connection. */
+  waitForOfflineCopy() {
+    return this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
   async relaunch() {

@@ -24,5 +24,6 @@ export async function startHost(folder: string, firstQuirk?: Quirk) {
 export async function openWindow(context: BrowserContext, host: { url: string }, path = '/') {
   const app = await App.attach(await context.newPage(), host.url);
   await app.open(path);
+  await app.waitForOfflineCopy();
   return app;
 }

@@ -4,6 +4,9 @@ import { App } from './App';
 
 export { expect };
 
+/** The browser logs each request that the stand-in refuses, and Playwright each worker that it blocks. */
+const NOT_THE_APPS = /^(Failed to load resource|Service Worker registration blocked)/;
+
 export const test = base.extend<
   { app: App; log: string[]; say: <Value>(english: Value, arabic: Value) => Value },
   { siteUrl: string }
@@ -32,8 +35,7 @@ export const test = base.extend<
     page.on('console', (message) => {
       const text = message.text();
       if (message.type() === 'warning' && text.startsWith('[gulf-converter]')) log.push(text);
-      // The browser itself logs each request that the stand-in refuses.
-      else if (!text.startsWith('Failed to load resource')) complaints.push(text);
+      else if (!NOT_THE_APPS.test(text)) complaints.push(text);
     });
     await provide(await App.attach(page, siteUrl));
     expect(complaints).toEqual([]);

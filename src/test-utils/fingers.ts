@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 import { keyIds } from '~/mocks/keyIds';
 import { cellOf, wait } from './app';
@@ -18,10 +18,9 @@ async function run(step) {
   await act(async () => void step());
 }
 
-/** A finger on any view, at a spot in the window. */
-export async function landOn(testId, spot = { x: 200, y: 100 }) {
+async function landOnView(view, spot) {
   let finger;
-  await run(() => (finger = touch(byId(testId), spot, TOPS[testId])));
+  await run(() => (finger = touch(view, spot, TOPS[view.props.testID])));
   return {
     /** In small steps, as gestures are told apart by how they start. */
     async moveBy(across, down, steps = 50) {
@@ -35,12 +34,16 @@ export async function landOn(testId, spot = { x: 200, y: 100 }) {
   };
 }
 
+/** A finger on any view, at a spot in the window. */
+export const landOn = (testId, spot = { x: 200, y: 100 }) => landOnView(byId(testId), spot);
+
 /** The same, at a place that counts from the corner of a view with a gesture. */
 export const land = (areaId, x, y) => landOn(areaId, { x, y: TOPS[areaId] + y });
 
-export function landOnKey(testId, share = 0.5) {
-  const { left, top, width, height } = StyleSheet.flatten(byId(testId).props.style);
-  return land('keys', left + width / 2, top + height * share);
+export function landOnKey(testId, share = 0.5, keys = byId('keys')) {
+  const key = within(keys).getByTestId(testId, { includeHiddenElements: true });
+  const { left, top, width, height } = StyleSheet.flatten(key.props.style);
+  return landOnView(keys, { x: left + width / 2, y: TOPS.keys + top + height * share });
 }
 
 export const landOnRow = (code, x = WINDOW.width / 2, share = 0.5) =>
@@ -49,10 +52,12 @@ export const landOnRow = (code, x = WINDOW.width / 2, share = 0.5) =>
 export const landOnHandle = (code) => landOnRow(code, isMirrored() ? 22 : WINDOW.width - 22);
 
 /** No Next is half of a double tap. */
-export async function type(keys) {
-  for (const id of keyIds(keys)) {
+export async function type(spelt) {
+  // Finding a view takes longer than a key does.
+  const keys = spelt && byId('keys');
+  for (const id of keyIds(spelt)) {
     if (id === 'key-next') await wait(PAUSE);
-    await (await landOnKey(id)).release();
+    await (await landOnKey(id, 0.5, keys)).release();
   }
   await wait();
 }

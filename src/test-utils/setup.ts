@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { admitTouch } from '~/shared/lib/touch/strayTouch';
 import { NOW } from './clock';
 import { becomeHermes } from './hermes';
+import './lighten';
 import { captureLog } from './log';
 import { wipeMemory } from './memory';
 import { restartNetInfo } from './netInfo';
