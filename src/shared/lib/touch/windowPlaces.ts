@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent, View } from 'react-native';
+import { createStore } from 'zustand';
 import type { Area, Spot } from './finger';
 
 // In an iOS sheet, React Native's places count from the sheet's corner, while gestures and the
@@ -9,7 +10,7 @@ import type { Area, Spot } from './finger';
 export const PageKind = createContext<'window' | 'sheet'>('window');
 
 /** On the screen, as the last touch on each kind of page showed it. */
-const corners = { window: { x: 0, y: 0 }, sheet: { x: 0, y: 0 } };
+const corners = createStore(() => ({ window: { x: 0, y: 0 }, sheet: { x: 0, y: 0 } }));
 
 /** Fabric sends these, though React Native's types leave them out. */
 type Touch = NativeTouchEvent & { screenX?: number; screenY?: number };
@@ -18,17 +19,17 @@ type Touch = NativeTouchEvent & { screenX?: number; screenY?: number };
 export function useWindowPlaces() {
   const kind = use(PageKind);
 
-  const inWindow = ({ x, y }: Spot) => ({
-    x: x + corners[kind].x - corners.window.x,
-    y: y + corners[kind].y - corners.window.y,
-  });
+  function inWindow({ x, y }: Spot) {
+    const { [kind]: own, window: origin } = corners.getState();
+    return { x: x + own.x - origin.x, y: y + own.y - origin.y };
+  }
 
   return {
     /** Null for a screen reader's or a keyboard's press, which has no place. */
     spotOf({ nativeEvent }: GestureResponderEvent) {
       const { pageX, pageY, screenX = pageX, screenY = pageY }: Touch = nativeEvent;
       if (!pageX && !pageY) return null;
-      corners[kind] = { x: screenX - pageX, y: screenY - pageY };
+      corners.setState({ [kind]: { x: screenX - pageX, y: screenY - pageY } });
       return inWindow({ x: pageX, y: pageY });
     },
 

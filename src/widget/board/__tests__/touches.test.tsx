@@ -1,20 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { CURRENCY_CODES } from '~/entity/currency';
 import { SECOND } from '~/shared/consts/time';
-import {
-  byId,
-  launch,
-  press,
-  pull,
-  returnAfter,
-  rows,
-  STARTER_ROWS,
-  toast,
-  wait,
-} from '~/test-utils/app';
+import { byId, launch, pull, returnAfter, rows, STARTER_ROWS, toast, wait } from '~/test-utils/app';
 import { stored } from '~/test-utils/disk';
 import {
   land,
@@ -31,7 +21,7 @@ import {
 } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { phone, WINDOW } from '~/test-utils/phone';
-import { TOPS } from '~/test-utils/places';
+import { SHEET_TOP, TOPS } from '~/test-utils/places';
 import { stuckGestures } from '~/test-utils/recognisers';
 import { scrolls } from '~/test-utils/touchScreen';
 
@@ -290,11 +280,21 @@ test('Undo guards nothing as it expires under another screen', async () => {
   await launch({ list: ['QAR', 'AED'] });
   await swipe('AED');
   await wait(3.8 * SECOND);
-  await press('open-add');
+  await tapAt('open-add');
   await wait(200);
   expect(screen.queryByTestId('undo', { includeHiddenElements: true })).toBeNull();
   await tapAt('option-SAR', { x: 195, y: 360 });
   expect(stored('list')).toEqual(['QAR', 'SAR']);
+});
+
+test('a double tap on a toast in the Add sheet misses the currency beneath', async () => {
+  await launch({ list: ['QAR'] });
+  await pull();
+  await tapAt('open-add');
+  const toastsFoot = { x: 195, y: 380 + (Platform.OS === 'ios' ? SHEET_TOP : 0) };
+  await tapAt('toast', toastsFoot);
+  await tapAt('option-SAR', toastsFoot);
+  expect([toast(), stored('list')]).toEqual([null, ['QAR']]);
 });
 
 test("a second tap's guard has its own full time", async () => {
