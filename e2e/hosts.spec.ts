@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
-import { statSync } from 'node:fs';
+import { mkdtempSync, rmdirSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { filesIn } from '../scripts/filesIn';
 import { snapshotAt, toEntries } from '../src/mocks/records';
 import { en } from '../src/shared/i18n/en';
@@ -82,6 +83,13 @@ test('built for a sub-path, it asks for nothing outside it, installs there and o
   await app.relaunch();
   await expect(app.id('amount-AED')).toHaveText('100.89');
   expect(await latinFonts(app)).toEqual(['loaded', 'loaded', 'loaded']);
+});
+
+test('a site is not written over a folder outside the project', () => {
+  const folder = mkdtempSync(`${tmpdir()}/site-`);
+  const write = () => execSync(`npx tsx scripts/writeSite.ts "${folder}"`, { stdio: 'pipe' });
+  expect(write).toThrow('a folder within the project');
+  rmdirSync(folder);
 });
 
 for (const [occasion, bringAbout] of Object.entries({
