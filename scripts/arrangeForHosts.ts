@@ -9,8 +9,9 @@ import { BASE_PATH_MARK } from './webExport';
 const NEVER_DRAWN = 'assets/node_modules/expo-router/';
 
 /**
- * Moves an export's fonts, styles and script into static/, and gives its addresses the site's path. Expo puts them in assets/node_modules/ and
- * _expo/, and hosts leave out folders that are named node_modules or begin with an underscore.
+ * Gives an export's addresses the site's path, and moves its fonts, styles and script into static/.
+ * Expo puts them in assets/node_modules/ and _expo/, and hosts leave out folders that are named
+ * node_modules or begin with an underscore.
  */
 export async function arrangeForHosts(folder: string, basePath: string) {
   const read = (file: string) => readFileSync(path.join(folder, file));
