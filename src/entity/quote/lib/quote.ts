@@ -1,7 +1,7 @@
 import { Decimal, type CurrencyCode } from '~/entity/currency';
 import { PURPOSES, type Purpose, type Side } from './purposes';
 
-export type AmountField = 'amount' | 'theirAmount';
+type AmountField = 'amount' | 'theirAmount';
 export type Field = AmountField | 'rate' | 'fee';
 
 export interface Pair {
