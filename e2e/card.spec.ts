@@ -16,9 +16,6 @@ const EVERYDAY_CARDS = [
   ...CURRENCY_CODES.map((code) => [code, (9999999).toFixed(CURRENCIES[code].decimals)]),
 ];
 
-const twoFrames = () =>
-  new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-
 const fontSize = (text) =>
   text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
 
@@ -123,8 +120,6 @@ for (const [viewport, scale] of [
       const list = [baseCode, CURRENCY_CODES.at(CURRENCY_CODES.indexOf(baseCode) - 1)];
       await app.storeElsewhere({ converter: { baseCode, amountText }, list });
       await expect(app.id('base-code')).toHaveText(baseCode);
-      // The list makes room for a row that has grown once it has measured that row.
-      await page.evaluate(twoFrames);
       const parts = page.getByTestId(/^base-(flag|code|name)$/);
       const found = [
         parts.count(),
@@ -133,6 +128,41 @@ for (const [viewport, scale] of [
       ];
       expect(await Promise.all(found), baseCode).toEqual([3, 1, []]);
     }
+  });
+}
+
+/** Runs in the page. Notes the top and the bottom of each row, in every frame from now on. */
+function watchRows() {
+  const frames = [];
+  requestAnimationFrame(function note() {
+    const boxes = [...document.querySelectorAll('[data-testid=cell]')].map((cell) =>
+      cell.getBoundingClientRect().toJSON()
+    );
+    frames.push(boxes.sort((one, other) => one.top - other.top));
+    requestAnimationFrame(note);
+  });
+  return frames;
+}
+
+const widestSeam = (rows) =>
+  Math.max(...rows.slice(1).map(({ top }, index) => Math.abs(top - rows[index].bottom)));
+
+for (const scale of [1, 1.3, 2]) {
+  test(`at 320 points and ${scale * 100}% text, rows that grow and shrink meet in every frame @both`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 844 });
+    await app.setTextScale(scale);
+    const converter = { baseCode: 'QAR', amountText: '1' };
+    await app.launch({ converter, list: ['QAR', 'BAM', 'KWD', 'IDR'] });
+    const watched = await page.evaluateHandle(watchRows);
+    await app.type('9ZZZ');
+    await app.tapAndPause('row-BAM', 'row-QAR', 'key-clear');
+    const frames = await watched.jsonValue();
+    expect(new Set(frames.map((rows) => rows[2].top - rows[0].top)).size).toBeGreaterThan(1);
+    // The list rounds its measures, and ignores a change of one point.
+    expect(Math.max(...frames.map(widestSeam))).toBeLessThan(2);
   });
 }
 

@@ -82,5 +82,6 @@ export function fitRowAmount(text: string, leadWidth: number, layout: WindowLayo
   const sizeIn = (width: number) =>
     fitNumber(text, width, lineSize / pinnedScale, pinnedScale) * pinnedScale;
   const fontSize = sizeIn(line);
-  return { width: sizeIn(beside) === fontSize ? beside : line, fontSize, lineSize };
+  const hasOwnLine = sizeIn(beside) !== fontSize;
+  return { hasOwnLine, width: hasOwnLine ? line : beside, fontSize, lineSize };
 }

@@ -5,6 +5,7 @@ import { AppText, NumberText } from '~/shared/ui';
 import { fitRowAmount, fitUnitLine } from '../../lib/fitRow';
 import { showAmount, showUnitRate } from '../../model/shownNumbers';
 import { useConversion, useFromConversion } from '../../model/useConversion';
+import { useRemeasure } from '../../model/useRemeasure';
 
 interface NumberProps {
   code: CurrencyCode;
@@ -22,9 +23,13 @@ interface AmountProps extends NumberProps {
 
 /** The one part of a row that a key redraws. */
 export function RowAmount({ code, position, layout, leadWidth, ...props }: AmountProps) {
-  const text = showAmount(code, useConversion(position)) ?? '—';
+  const conversion = useConversion(position);
+  const text = showAmount(code, conversion) ?? '—';
+  const { hasOwnLine, ...fit } = fitRowAmount(text, leadWidth, layout);
+  // Such a row is past its least height, so its name and its unit line count too.
+  useRemeasure(hasOwnLine && code + conversion.baseCode);
   return (
-    <NumberText {...fitRowAmount(text, leadWidth, layout)} {...props}>
+    <NumberText {...fit} {...props}>
       {text}
     </NumberText>
   );
