@@ -31,6 +31,13 @@ export const haptics = {
 export const ticks = () =>
   haptics.selectionAsync.mock.calls.length + haptics.performAndroidHapticsAsync.mock.calls.length;
 
+/** Android's. Its library sends a style only when that changes, so the bar keeps the last. */
+export const navigationBar = {
+  icons: null,
+  setStyle: async (style) => void (navigationBar.icons = style),
+  setHidden: async () => {},
+};
+
 export const definedTasks = new Map();
 
 export const taskManager = { defineTask: (name, task) => definedTasks.set(name, task) };

@@ -27,7 +27,10 @@ jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(async () => true),
   hide: jest.fn(),
 }));
-jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
+jest.mock(
+  '../../node_modules/expo-navigation-bar/src/ExpoNavigationBar',
+  () => jest.requireActual('./nativeMocks').navigationBar
+);
 jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => ({
   __esModule: true,
   default: jest.requireActual('./scrollView').ScrollView,
@@ -44,10 +47,7 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove() {} }),
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
-);
+jest.mock('react-native-safe-area-context', () => jest.requireActual('./safeArea').safeArea);
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   ...jest.requireActual('./nativeMocks').listLayout,

@@ -1,25 +1,27 @@
-import { NavigationBar } from 'expo-navigation-bar';
 import { screen, within } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 import { byId, launch, press, pull, wait, relaunch, rows, STARTER_ROWS } from '~/test-utils/app';
 import { land, swipe, tapAt, tapRow, type } from '~/test-utils/fingers';
 import { testInBothLanguages } from '~/test-utils/languages';
 import { stored } from '~/test-utils/disk';
-import { ticks } from '~/test-utils/nativeMocks';
+import { navigationBar, ticks } from '~/test-utils/nativeMocks';
 import { SettingsPage } from '..';
 
-const barIcons = () =>
-  [StatusBar, NavigationBar].map((bar) => screen.UNSAFE_getByType(bar).props.style);
+function expectBarIcons(style) {
+  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe(style);
+  expect(navigationBar.icons).toBe(Platform.OS === 'android' ? style : null);
+}
 
 testInBothLanguages(
   "check 12: Dark and red outlast a relaunch, and the system's bars follow",
   async () => {
     await launch({}, '/settings');
-    expect(barIcons()).toEqual(['dark', 'dark']);
+    expectBarIcons('dark');
     await press('theme-dark');
     await press('accent-red');
     await relaunch();
-    expect(barIcons()).toEqual(['light', 'light']);
+    expectBarIcons('light');
     await press('open-settings');
     expect(byId('theme-dark')).toBeChecked();
     expect(byId('accent-red')).toBeChecked();

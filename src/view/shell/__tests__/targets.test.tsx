@@ -1,9 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
-import { launch, press } from '~/test-utils/app';
+import { byId, launch, press } from '~/test-utils/app';
 import { swipe, type } from '~/test-utils/fingers';
 import { phone, WINDOW } from '~/test-utils/phone';
 import { startQuote } from '~/test-utils/quotes';
+import { INSETS } from '~/test-utils/safeArea';
+import { viewsHolding } from '~/test-utils/tree';
 
 const TARGET_ROLES = /^(button|link|radio|switch|searchbox)$/;
 
@@ -42,4 +44,13 @@ describe.each([
       expect(targets.filter(isSmall).map(({ props }) => props.testID)).toEqual([]);
     }
   );
+});
+
+const paddingsAround = (testId, side) =>
+  viewsHolding(byId(testId)).map(({ props }) => StyleSheet.flatten(props.style)?.[side]);
+
+test('the header keeps clear of the status bar, and the keys of the home bar', async () => {
+  await launch();
+  expect(paddingsAround('open-add', 'paddingTop')).toContain(INSETS.top);
+  expect(paddingsAround('key-0', 'paddingBottom')).toContain(INSETS.bottom);
 });
