@@ -64,6 +64,13 @@ for (const [width, height] of WINDOWS) {
       await app.type('+485');
       await expectWhole('sum');
       expect(await findAxeFaults(page)).toEqual([]);
+
+      // In Arabic a refused key's message names the currency, and few names are longer.
+      await app.storeElsewhere({ converter: { baseCode: 'ZAR', amountText: '1' } });
+      await expect(app.id('base-code')).toHaveText('ZAR');
+      await app.type('C1.234');
+      await app.id('toast').waitFor();
+      expect(await page.evaluate(findHidden, clearOfToast)).toEqual([]);
     });
   }
 }

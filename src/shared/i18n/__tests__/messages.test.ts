@@ -35,6 +35,5 @@ test('each Arabic message takes the values that its English does', () => {
   const differing = Object.keys(ar).filter(
     (key) => `${valuesIn(ar[key])}` !== `${valuesIn(en[key] ?? en[key.replace(/_\w+$/, '_other')])}`
   );
-  // Arabic speaks the home currency's name where English speaks its code.
-  expect(differing).toEqual(['card.spokenHome']);
+  expect(differing).toEqual([]);
 });

@@ -81,12 +81,12 @@ testInBothLanguages(
   }
 );
 
-test('a currency without a rate says so and cannot be the base', async () => {
+testInBothLanguages('a currency without a rate says so and cannot be the base', async (say) => {
   await launch({ snapshot: snapshotAt(NOW, { rates: { ...STAND_IN_RATES, GBP: undefined } }) });
   expect(byId('amount-GBP')).toHaveTextContent('—');
-  expect(byId('unit-GBP')).toHaveTextContent('Rate unavailable');
+  expect(byId('unit-GBP')).toHaveTextContent(say('Rate unavailable', 'السعر غير متوفر'));
   await tapRow('GBP');
-  expect(toast()).toHaveTextContent(/There is no rate for GBP/);
+  expect(toast()).toHaveTextContent(say(/There is no rate for GBP/, /جنيه إسترليني: لا يتوفر سعر/));
   expect(byId('base-code')).toHaveTextContent('QAR');
 });
 

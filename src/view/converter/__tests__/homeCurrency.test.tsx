@@ -5,6 +5,7 @@ import { byId, launch, press, relaunch } from '~/test-utils/app';
 import { NOW } from '~/test-utils/clock';
 import { stored } from '~/test-utils/disk';
 import { tapRow, type } from '~/test-utils/fingers';
+import { testInBothLanguages } from '~/test-utils/languages';
 
 const IN_DOLLARS = { converter: { baseCode: 'USD', amountText: '100' }, list: ['USD', 'EUR'] };
 
@@ -20,14 +21,17 @@ test('a price in another base shows in riyals on the card, key by key and after 
   expect(byId('base')).toHaveAccessibleName('From Turkish lira, 4,850 lira, equals 360.32 QAR');
 });
 
-test('the line needs no row, and says so without a rate', async () => {
+testInBothLanguages('the line needs no row, and says so without a rate', async (say) => {
   await launch(IN_DOLLARS);
   expect(byId('home-amount')).toHaveTextContent('364.00');
   screen.unmount();
   const snapshot = snapshotAt(NOW, { rates: { ...STAND_IN_RATES, OMR: undefined } });
   await launch({ ...IN_DOLLARS, snapshot, preferences: { home: 'OMR' } });
-  expect(screen.getByText('No rate for OMR')).toBeOnTheScreen();
-  expect(byId('base')).toHaveAccessibleName('From US dollar, 100 dollars, No rate for OMR');
+  const noRate = say('No rate for OMR', 'ريال عماني: لا يتوفر سعر');
+  expect(screen.getByText(noRate)).toBeOnTheScreen();
+  expect(byId('base')).toHaveAccessibleName(
+    say('From US dollar, 100 dollars, ', 'التحويل من دولار أمريكي، 100 دولار أمريكي، ') + noRate
+  );
 });
 
 test('Settings offers the six Gulf currencies as home, and a reset leaves the choice', async () => {

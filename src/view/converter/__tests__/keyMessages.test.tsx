@@ -25,10 +25,10 @@ test.each([
   ['en-QA', 'TND', '1.2500', `TND has 3 decimals${NEW_AMOUNT}`],
   ['ar-QA', 'GBP', '12.508', 'اضغط C لكتابة مبلغ جديد'],
   ['en-QA', 'QAR', '450+320+85.505', 'QAR has 2 decimals'],
-  ['ar-QA', 'QAR', '450+320+85.505', 'الحد الأقصى خانتان عشريتان في QAR'],
+  ['ar-QA', 'QAR', '450+320+85.505', 'ريال قطري: خانتان عشريتان فقط'],
   ['en-QA', 'TRY', '450+1.250', `TRY has 2 decimals${POINT}`],
   ['en-QA', 'JPY', '1500.00', 'JPY has no decimals'],
-  ['ar-QA', 'JPY', '1500.00', 'لا كسور عشرية في JPY'],
+  ['ar-QA', 'JPY', '1500.00', 'ين ياباني: بلا كسور عشرية'],
   ['en-QA', 'TRY', '1ZZZZ', 'An amount takes up to 12 digits'],
   ['en-QA', 'TRY', '2*1.250', `count as decimals${POINT}`],
   ['en-QA', 'TRY', '2*1.250=', `count as decimals${POINT}`],
@@ -64,9 +64,9 @@ testInBothLanguages('a message stays its full time while the typing goes on', as
   expect(toast()).toBeNull();
 });
 
-testInBothLanguages('a new base ends a message about the old one', async () => {
+testInBothLanguages('a new base ends a message about the old one', async (say) => {
   await typeIn('USD', '12.505');
-  expect(toast()).toHaveTextContent(/USD/);
+  expect(toast()).toHaveTextContent(say(/USD/, /دولار أمريكي/));
   await tapRow('JOD');
   expect(toast()).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { currencyLabel } from '~/entity/currency';
 import { codeIn, currentOffer, priceFieldOf, type Need, type QuoteForm } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
 import { getWords } from '~/shared/i18n';
@@ -14,11 +15,13 @@ function askToType({ quote, active }: QuoteForm) {
 }
 
 export function promptFor(need: Need | null, form: QuoteForm) {
-  const { t } = getWords();
+  const { t, language } = getWords();
   const { quote } = form;
   if (need === 'reading' || need === 'smallerFee') return t(`prompt.${need}`);
-  if (need === 'marketRate')
-    return t('row.noRate', { code: getRates()[quote.payCode] ? quote.getCode : quote.payCode });
+  if (need === 'marketRate') {
+    const code = getRates()[quote.payCode] ? quote.getCode : quote.payCode;
+    return t('row.noRate', { currency: currencyLabel(code, language) });
+  }
   if (need !== 'amountAgain') return askToType(form);
   const sum = { amount: show(currentOffer(quote).forAmount || '0'), code: codeIn('amount', quote) };
   return `${t('prompt.otherSum', sum)} ${askToType(form)}`;

@@ -28,10 +28,14 @@ const reportFailure = (title: string, detail?: string) =>
 
 const nameOf = (code: CurrencyCode) => currencyName(code, getWords().language);
 
+const labelOf = (code: CurrencyCode) => currencyLabel(code, getWords().language);
+
+const noRateFor = (code: CurrencyCode) => getWords().t('row.noRate', { currency: labelOf(code) });
+
 /** Returns whether the currency has become the base. */
 function changeAndTell(code: CurrencyCode, change: typeof swapBase) {
   const { t } = getWords();
-  if (!getRates()[code]) reportFailure(t('row.noRate', { code }));
+  if (!getRates()[code]) reportFailure(noRateFor(code));
   if (!change(code, getRates())) return false;
   hapticTick();
   announce(t('row.swapped', { name: nameOf(code) }));
@@ -43,12 +47,12 @@ export const swapRow = (code: CurrencyCode) => changeAndTell(code, swapBase);
 export const chooseBase = (code: CurrencyCode) => changeAndTell(code, nameBase);
 
 export async function copyAmount(code: CurrencyCode) {
-  const { t, language } = getWords();
+  const { t } = getWords();
   const digits = amountIn(code, useConverter.getState(), getRates());
-  if (digits === null) return reportFailure(t('row.copyFailed'), t('row.noRate', { code }));
+  if (digits === null) return reportFailure(t('row.copyFailed'), noRateFor(code));
   pause();
   const text = formatForClipboard(digits, useNumberStyle.getState());
-  await copyAndTell(text, currencyLabel(code, language));
+  await copyAndTell(text, labelOf(code));
 }
 
 export async function removeRow(code: CurrencyCode) {
@@ -80,6 +84,6 @@ export const rowActions = (code: CurrencyCode, t: Translate): SpokenAction[] => 
 
 export function cardActions(base: CurrencyCode, home: CurrencyCode, t: Translate): SpokenAction[] {
   const copy = { name: 'copy', label: t('row.copy'), run: () => copyAmount(base) };
-  const label = t('card.copyHome', { code: home });
+  const label = t('card.copyHome', { currency: labelOf(home) });
   return base === home ? [copy] : [copy, { name: 'copyHome', label, run: () => copyAmount(home) }];
 }

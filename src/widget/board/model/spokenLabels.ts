@@ -1,4 +1,4 @@
-import { currencyName, speakAmount, type CurrencyCode } from '~/entity/currency';
+import { currencyLabel, currencyName, speakAmount, type CurrencyCode } from '~/entity/currency';
 import { getWords } from '~/shared/i18n';
 import { showAmount, showUnitRate } from './shownNumbers';
 import type { Conversion } from './useConversion';
@@ -24,7 +24,8 @@ export function cardLabel(conversion: Conversion) {
   });
   if (homeCode === baseCode) return from;
   const amount = showAmount(homeCode, conversion);
-  if (amount === null) return from + t('app.comma') + t('card.noRate', { code: homeCode });
-  const name = currencyName(homeCode, language);
-  return t('card.spokenHome', { from, amount, code: homeCode, name });
+  const currency = currencyLabel(homeCode, language);
+  return amount === null
+    ? from + t('app.comma') + t('card.noRate', { currency })
+    : t('card.spokenHome', { from, amount, currency });
 }

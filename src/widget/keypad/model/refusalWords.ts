@@ -1,5 +1,6 @@
 import { MAX_NUMBERS, type SumRefusal } from '~/entity/converter';
 import {
+  currencyLabel,
   groupsWithDecimalSign,
   MAX_WHOLE_DIGITS,
   type CurrencyCode,
@@ -9,7 +10,7 @@ import { useNumberStyle } from '~/entity/preferences';
 import { getWords } from '~/shared/i18n';
 
 export function limitOf(refusal: Refusal | SumRefusal) {
-  const { t } = getWords();
+  const { t, language } = getWords();
   if (!('subject' in refusal)) {
     const limit = refusal.limit === 'numbers' ? MAX_NUMBERS : MAX_WHOLE_DIGITS;
     return t(`key.sum.${refusal.limit}`, { limit });
@@ -19,9 +20,10 @@ export function limitOf(refusal: Refusal | SumRefusal) {
     return t(`key.rate.${limit}`, { limit: limit === 'decimals' ? decimals : MAX_WHOLE_DIGITS });
   if (limit !== 'decimals') return t(`key.${limit}`, { limit: MAX_WHOLE_DIGITS });
   if (subject === 'factor') return t('key.sum.decimals', { limit: decimals });
+  const currency = currencyLabel(code, language);
   return decimals === 0
-    ? t('key.noDecimals', { code })
-    : t('key.decimals', { code, count: decimals });
+    ? t('key.noDecimals', { currency })
+    : t('key.decimals', { currency, count: decimals });
 }
 
 export function groupingHint(code: CurrencyCode) {

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { currencyLabel } from '~/entity/currency';
 import { FONT_SIZES } from '~/shared/consts/typography';
 import { useWords } from '~/shared/i18n';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
@@ -19,7 +20,7 @@ export function HomeLine({ isHeld }: { isHeld: boolean }) {
     if (homeAmount === null) {
       return (
         <PinnedText size="caption" tone="on-accent-muted">
-          {t('card.noRate', { code: conversion.homeCode })}
+          {t('card.noRate', { currency: currencyLabel(conversion.homeCode, language) })}
         </PinnedText>
       );
     }
