@@ -57,6 +57,8 @@ export const swapBase = (code: CurrencyCode, rates: Rates) =>
 
 /** Makes a currency the base of the same number: people type a price, and then say what it is in. */
 export function nameBase(code: CurrencyCode, rates: Rates) {
+  // The price is finished, even if it turns out to be in the base.
+  pause();
   const { amountText } = useConverter.getState();
   return changeBase(code, withinDecimals(amountText, CURRENCIES[code].decimals), rates);
 }

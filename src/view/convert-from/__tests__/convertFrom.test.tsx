@@ -66,10 +66,22 @@ test('a row that was just removed can be chosen, and Undo then goes', async () =
 test.each([
   ['QAR', null],
   ['MXN', /There is no rate for MXN/],
-])('choosing %s, the base or one without a rate, changes nothing', async (code, message) => {
+])('choosing %s, the base or one without a rate, changes no row', async (code, message) => {
   await launch({ snapshot: snapshotAt(NOW, { rates: { ...STAND_IN_RATES, MXN: undefined } }) });
   await convertFrom(code);
   expect(screen).toHavePathname('/');
   expect(stored('list')).toBeUndefined();
   if (message) expect(toast()).toHaveTextContent(message);
+});
+
+test.each([
+  ['1250', '85'],
+  ['450+320', '85'],
+  ['450+320+', '855'],
+])('choosing the base itself is a pause: after %s, typing 85 gives %s', async (keys, amount) => {
+  await launch();
+  await type(keys);
+  await convertFrom('QAR');
+  await type('85');
+  expect(byId('base-amount')).toHaveTextContent(amount);
 });
