@@ -243,6 +243,7 @@ export const ar: Record<ArabicKey, string> = {
   'offer.favour': 'ربما تغيّر السوق',
   'offer.check': 'تحقّق من الأرقام',
   'offer.waiting': 'غير مكتمل',
+  'offer.smallerFee': 'الرسوم تفوق المبلغ',
   'offer.remove': 'إزالة العرض {{number}}',
   'offer.removed': 'تمت إزالة العرض',
 

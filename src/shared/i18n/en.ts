@@ -208,6 +208,7 @@ export const en = {
   'offer.favour': 'Market may have moved',
   'offer.check': 'Check the numbers',
   'offer.waiting': 'Not complete',
+  'offer.smallerFee': 'The fee takes it all',
   'offer.remove': 'Remove offer {{number}}',
   'offer.removed': 'Offer removed',
 

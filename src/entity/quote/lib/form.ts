@@ -33,6 +33,13 @@ export function numberIn(field: Field, quote: Quote) {
 export const priceFieldOf = (quote: Quote) =>
   currentOffer(quote).theirAmount ? 'theirAmount' : PURPOSES[quote.purpose].priceField;
 
+/** Where the typing goes on in the current offer: at the fee if it lacks only that. */
+export function fieldToResume(quote: Quote): Field {
+  const offer = currentOffer(quote);
+  const hasPrice = offer.rate || standingAmount(offer, quote);
+  return hasPrice && offer.fee === '' ? 'fee' : priceFieldOf(quote);
+}
+
 /** Where the Next key leads; null where it is Done. */
 export function nextField({ quote, active }: QuoteForm): Field | null {
   if (active === 'amount') return priceFieldOf(quote);

@@ -9,7 +9,7 @@ import {
   type Rates,
 } from '~/entity/currency';
 import { marketOf } from '../lib/exchange';
-import { nextField, numberIn, priceFieldOf, withText, type QuoteForm } from '../lib/form';
+import { fieldToResume, nextField, numberIn, withText, type QuoteForm } from '../lib/form';
 import type { Purpose } from '../lib/purposes';
 import {
   blankOffer,
@@ -103,11 +103,11 @@ export const chooseReading = (reading: Reading) =>
 export const addOffer = () =>
   update(({ quote }) => ({ quote: withNewOffer(quote), active: 'rate' }));
 
-/** If the keypad is out, it goes to the number that this offer was typed as. */
+/** The keypad stays away if it is. */
 export const selectOffer = (current: number) =>
   update(({ quote: before, active }) => {
     const quote = { ...before, current };
-    return { quote, active: active && priceFieldOf(quote) };
+    return { quote, active: active && fieldToResume(quote) };
   });
 
 /** The keypad goes with the offer that it was typing, so that no key lands in another. */

@@ -102,6 +102,23 @@ describe('comparing', () => {
     expect(cheapest()).toEqual([2]);
   });
 
+  test('a tap on a line that asks for its fee puts the keypad on the fee', async () => {
+    await twoHouses();
+    await another('17.1');
+    await press('offer-1');
+    await press('offer-3');
+    await type('20');
+    expect(byId('offer-3')).toHaveTextContent(/17.1 · fee 20/);
+  });
+
+  testInBothLanguages('a line says so when its fee is more than would be got', async (say) => {
+    await openChoices();
+    await startQuote('sell GBP QAR', '200>4.7>15');
+    await another('4.6>>');
+    await fill('pay', '2');
+    expect(byId('offer-1')).toHaveTextContent(say(/The fee takes it all/, /الرسوم تفوق المبلغ/));
+  });
+
   test('removing one renumbers none, and leaves no key aimed at another', async () => {
     await twoHouses();
     await press('remove-offer-1');

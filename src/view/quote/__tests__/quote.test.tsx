@@ -490,6 +490,33 @@ describe('typing', () => {
     expect(setStringAsync.mock.calls.flat().slice(4)).toEqual(['2947.56', '35.56', '50000.00']);
   });
 
+  test('a copy is a pause, for the field and for the converter', async () => {
+    await openChoices();
+    await press('back');
+    await type('120');
+    await press('open-quote');
+    await startQuote('send PHP', '1Z>17>15');
+    await hold('quote-cost');
+    await type('2');
+    expectShown({ 'fee-number': '2 QAR' });
+    await backToChoices();
+    await press('back');
+    await type('85');
+    expect(byId('base-amount')).toHaveTextContent('85');
+  });
+
+  test.each([
+    ['Next', () => type('>')],
+    ['a tap on another field', () => tapAt('quote-rate')],
+  ])("%s ends a key's message, whose advice is for the field that is left", async (_, leave) => {
+    await openChoices();
+    await startQuote('send PHP', '1000.505');
+    expect(toast()).toHaveTextContent(/Tap C/);
+    await leave();
+    expect(activeField()).toBe('rate');
+    expect(toast()).toBeNull();
+  });
+
   test('a finger left on Clear as the quote closes clears nothing in the converter', async () => {
     await openChoices('200 GBP');
     await startQuote('send PHP');

@@ -4,11 +4,11 @@ import { getWords } from '~/shared/i18n';
 import { rateLine, show } from './fieldWords';
 
 /** A percentage, since that ranks offers as Cheapest does, and a sum of money need not. */
-function outcomeOf({ isFar, verdict }: Price) {
+function outcomeOf({ isFar, need, verdict }: Price) {
   const { t } = getWords();
   if (verdict?.loss) return t('offer.lose', { percent: show(verdict.loss.percent) });
   if (isFar) return t('offer.check');
-  if (!verdict) return t('offer.waiting');
+  if (!verdict) return t(need === 'smallerFee' ? 'offer.smallerFee' : 'offer.waiting');
   return t(verdict.favour ? 'offer.favour' : 'offer.same');
 }
 

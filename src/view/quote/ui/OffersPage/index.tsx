@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectField, useQuoteForm } from '~/entity/quote';
 import { useWords } from '~/shared/i18n';
-import { withdrawToast } from '~/shared/lib/feedback/toasts';
 import { useWindowLayout } from '~/shared/lib/layout/windowLayout';
 import { onAbsence } from '~/shared/lib/lifecycle/onAbsence';
 import { HoldSurface, TitleBar, ToastHost } from '~/shared/ui';
@@ -24,7 +23,6 @@ export function OffersPage() {
   const { margin, gap, rowHeight } = measureQuote(useWindowLayout());
   const { scrollProps, onAnswerLayout } = useKeepInView(rowHeight + gap);
   useEffect(() => onAbsence(selectField), []);
-  useEffect(() => () => withdrawToast('key'), []);
   // After a reload, the quote is to be found under Continue.
   if (!purpose) return <Redirect href="/quote" />;
 

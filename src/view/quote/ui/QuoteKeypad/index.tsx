@@ -1,9 +1,10 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { isAboveZero, type AmountKey } from '~/entity/currency';
 import { hapticTick } from '~/entity/preferences';
 import { advance, nextField, numberIn, typeIntoQuote, useQuoteForm } from '~/entity/quote';
 import { getRates } from '~/entity/rates';
+import { withdrawToast } from '~/shared/lib/feedback/toasts';
 import { guardArea } from '~/shared/lib/touch/strayTouch';
 import { Keypad } from '~/widget/keypad';
 
@@ -16,6 +17,9 @@ export function QuoteKeypad() {
   );
   const isLastField = useQuoteForm((form) => !form || nextField(form) === null);
   const hasAmount = useQuoteForm((form) => isAboveZero(form?.quote.amount ?? ''));
+  const active = useQuoteForm((form) => form?.active);
+  // A key's message is about one field, and its "Tap C" would clear the next.
+  useEffect(() => () => withdrawToast('key'), [active]);
 
   const next = useCallback(() => {
     hapticTick();
