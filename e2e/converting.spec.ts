@@ -31,6 +31,7 @@ test('check 2: the Kuwaiti dinar has three decimals', async ({ app }) => {
 
 test('check 3: the yen has no decimals or decimal key, tapped in a scrolled list', async ({
   app,
+  say,
 }) => {
   await app.launch();
   await app.scrollList(2000);
@@ -39,7 +40,7 @@ test('check 3: the yen has no decimals or decimal key, tapped in a scrolled list
   await app.id('amount-JPY').tap();
   await expect(app.id('key-decimal')).toBeDisabled();
   await app.id('key-decimal').tap({ force: true });
-  await expect(app.id('toast')).toContainText('JPY');
+  await expect(app.id('toast')).toContainText(say('JPY', 'ين ياباني'));
   await app.finger.down(app.id('key-decimal'));
   await app.finger.up();
   await expect(app.id('base-amount')).toHaveText('4,326');
