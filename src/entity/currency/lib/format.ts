@@ -27,7 +27,7 @@ export const groupsWithDecimalSign = (code: CurrencyCode, style: NumberStyle) =>
 export const currencyName = (code: CurrencyCode, language: Language) =>
   language === 'ar' ? ARABIC_NAMES[code] : CURRENCIES[code].name;
 
-/** What stands after an amount on screen: its code, or in Arabic its name. */
+/** What a currency is called after an amount or in a message: its code, or in Arabic its name. */
 export const currencyLabel = (code: CurrencyCode, language: Language) =>
   language === 'ar' ? ARABIC_NAMES[code] : code;
 

@@ -103,7 +103,7 @@ export const chooseReading = (reading: Reading) =>
 export const addOffer = () =>
   update(({ quote }) => ({ quote: withNewOffer(quote), active: 'rate' }));
 
-/** The keypad stays away if it is. */
+/** Puts an offer in the fields. A keypad that has been put away stays away. */
 export const selectOffer = (current: number) =>
   update(({ quote: before, active }) => {
     const quote = { ...before, current };

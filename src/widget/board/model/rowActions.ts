@@ -2,25 +2,19 @@ import {
   amountIn,
   moveCurrency,
   nameBase,
-  pause,
   removeCurrency,
   swapBase,
   undoRemoval,
   useConverter,
 } from '~/entity/converter';
-import {
-  currencyLabel,
-  currencyName,
-  formatForClipboard,
-  type CurrencyCode,
-} from '~/entity/currency';
-import { hapticTick, useNumberStyle } from '~/entity/preferences';
+import { currencyLabel, currencyName, type CurrencyCode } from '~/entity/currency';
+import { hapticTick } from '~/entity/preferences';
 import { getRates } from '~/entity/rates';
 import { getWords, type Translate } from '~/shared/i18n';
 import { clamp } from '~/shared/lib/numbers/clamp';
-import { copyAndTell } from '~/shared/lib/clipboard/copyAndTell';
 import { announce, type SpokenAction } from '~/shared/lib/access/screenReader';
 import { showToast } from '~/shared/lib/feedback/toasts';
+import { copyNumber } from './copyNumber';
 import { focusRow } from './followingFocus';
 
 const reportFailure = (title: string, detail?: string) =>
@@ -50,9 +44,7 @@ export async function copyAmount(code: CurrencyCode) {
   const { t } = getWords();
   const digits = amountIn(code, useConverter.getState(), getRates());
   if (digits === null) return reportFailure(t('row.copyFailed'), noRateFor(code));
-  pause();
-  const text = formatForClipboard(digits, useNumberStyle.getState());
-  await copyAndTell(text, labelOf(code));
+  await copyNumber(digits, code);
 }
 
 export async function removeRow(code: CurrencyCode) {
